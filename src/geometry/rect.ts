@@ -1,0 +1,65 @@
+'worklet';
+
+import type { Point } from './point';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** `x` and `y` are the top-left corner. */
+export interface Rect extends Point, Size {}
+
+export function getRectCenter(rect: Rect): Point {
+  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+}
+
+/** Returns the corners clockwise from the top left. */
+export function getRectCorners({ x, y, width, height }: Rect): Point[] {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+export function containsPoint(rect: Rect, { x, y }: Point): boolean {
+  return (
+    x >= rect.x &&
+    x <= rect.x + rect.width &&
+    y >= rect.y &&
+    y <= rect.y + rect.height
+  );
+}
+
+/** Returns the smallest rectangle that contains `points`, which must not be empty. */
+export function getBoundingRect(points: readonly Point[]): Rect {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+/** Returns the largest rectangle with the proportions of `content`, centred in `container`. */
+export function fitRect(content: Size, container: Size): Rect {
+  const scale = Math.min(
+    container.width / content.width,
+    container.height / content.height,
+  );
+  const width = content.width * scale;
+  const height = content.height * scale;
+  return {
+    x: (container.width - width) / 2,
+    y: (container.height - height) / 2,
+    width,
+    height,
+  };
+}

@@ -1,0 +1,37 @@
+import { MAX_CARTOON_SECONDS } from './limits';
+import type { CartoonItem, Project } from './schema/project';
+
+export function getContentFrameCount(
+  content: CartoonItem['content'],
+  fps: number,
+): number {
+  return content.kind === 'scene'
+    ? content.durationFrames
+    : Math.round(content.durationSec * fps);
+}
+
+/** Returns the frames between the item at `itemIndex` and the next one. */
+export function getTransitionFrameCount(
+  { items, fps }: Project,
+  itemIndex: number,
+): number {
+  const { type, durationSec } = items[itemIndex].transition;
+  return type === 'cut' || itemIndex === items.length - 1
+    ? 0
+    : Math.round(durationSec * fps);
+}
+
+export function getCartoonFrameCount(project: Project): number {
+  return project.items.reduce(
+    (frameCount, { content }, index) =>
+      frameCount +
+      getContentFrameCount(content, project.fps) +
+      getTransitionFrameCount(project, index),
+    0,
+  );
+}
+
+/** Returns the frames that can be added before the cartoon reaches its limit. */
+export function getRemainingFrameCount(project: Project): number {
+  return MAX_CARTOON_SECONDS * project.fps - getCartoonFrameCount(project);
+}
