@@ -1,0 +1,1 @@
+export const puppetry = {} as const;

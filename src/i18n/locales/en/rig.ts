@@ -1,0 +1,1 @@
+export const rig = {} as const;

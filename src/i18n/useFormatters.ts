@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRelativeDate } from './format-date';
+import { formatBytes, formatNumber } from './format-number';
+import { useLanguage } from './useLanguage';
+
+interface Formatters {
+  formatBytes: (byteCount: number) => string;
+  formatNumber: (value: number, decimalCount?: number) => string;
+  formatRelativeDate: (isoDate: string) => string;
+}
+
+/** Binds the language-dependent formatters to the active language. */
+export function useFormatters(): Formatters {
+  const { i18n } = useTranslation();
+  const language = useLanguage();
+  return useMemo(
+    () => ({
+      formatBytes: byteCount => formatBytes(byteCount, language),
+      formatNumber: (value, decimalCount = 0) =>
+        formatNumber(value, decimalCount, language),
+      formatRelativeDate: isoDate =>
+        formatRelativeDate(new Date(isoDate), new Date(), i18n),
+    }),
+    [i18n, language],
+  );
+}
