@@ -1,0 +1,18 @@
+import { normalizeAngle } from '../geometry/angle';
+import type { Bone } from '../project/schema/bone';
+
+export type AngleLimits = Pick<Bone, 'minAngle' | 'maxAngle'>;
+
+/** Returns the allowed angle that is closest to `angle` around the circle. */
+export function clampToLimits(
+  angle: number,
+  { minAngle, maxAngle }: AngleLimits,
+): number {
+  const normalizedAngle = normalizeAngle(angle);
+  if (normalizedAngle >= minAngle && normalizedAngle <= maxAngle) {
+    return normalizedAngle;
+  }
+  const distanceToMin = Math.abs(normalizeAngle(angle - minAngle));
+  const distanceToMax = Math.abs(normalizeAngle(angle - maxAngle));
+  return distanceToMin < distanceToMax ? minAngle : maxAngle;
+}
