@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { MAX_CHROME_FONT_SCALE } from '../theme/typography';
+import { useLayout } from '../theme/useLayout';
+import { MaxFontScaleContext } from './AppText';
+import { joinClassNames } from './class-names';
+import { useScreenInsets } from './useScreenInsets';
+
+interface ScreenProps {
+  /**
+   * - `form` scrolls inside the screen margins, in a centred column at most 520 wide.
+   * - `fill` gives the children the whole area.
+   * - `editor` is `fill` with the system text size capped.
+   */
+  variant?: 'form' | 'fill' | 'editor';
+  header?: ReactNode;
+  /** Pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False lets artwork extend under the status bar. */
+  hasTopInset?: boolean;
+  /** False lets an InlineSheet extend under the home indicator. */
+  hasBottomInset?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  variant = 'fill',
+  header,
+  footer,
+  hasTopInset = true,
+  hasBottomInset = true,
+  children,
+}: ScreenProps): React.JSX.Element {
+  const { margin } = useLayout();
+  const insets = useScreenInsets();
+  const columnClassName =
+    variant === 'form' && 'w-full max-w-[520px] self-center';
+  const marginStyle = { paddingHorizontal: margin };
+  const insetStyle = {
+    paddingTop: hasTopInset ? insets.top : 0,
+    paddingBottom: hasBottomInset ? insets.bottom : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <MaxFontScaleContext
+      value={variant === 'editor' ? MAX_CHROME_FONT_SCALE : undefined}
+    >
+      <View className="flex-1 bg-background" style={insetStyle}>
+        {/* Android does not resize an edge-to-edge window for the keyboard, so both platforms pad. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {header}
+          {variant === 'form' ? (
+            <ScrollView
+              className="flex-1"
+              contentContainerClassName="grow"
+              keyboardShouldPersistTaps="handled"
+            >
+              <View
+                className={joinClassNames('grow pb-3', columnClassName)}
+                style={marginStyle}
+              >
+                {children}
+              </View>
+            </ScrollView>
+          ) : (
+            <View className="flex-1">{children}</View>
+          )}
+          {footer ? (
+            <View
+              className={joinClassNames('gap-2 pb-1.5 pt-2', columnClassName)}
+              style={marginStyle}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </KeyboardAvoidingView>
+      </View>
+    </MaxFontScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

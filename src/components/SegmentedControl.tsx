@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { joinClassNames } from './class-names';
+import { ControlText } from './ControlText';
+import { Icon } from './Icon';
+import { useControlFill } from './surface';
+import { Touchable } from './Touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  size?: 'regular' | 'large';
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  size = 'regular',
+  className,
+}: SegmentedControlProps<Value>): React.JSX.Element {
+  const controlFill = useControlFill();
+  const isLarge = size === 'large';
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={joinClassNames(
+        'flex-row rounded-full',
+        controlFill,
+        className,
+      )}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const tone = isSelected ? 'primary' : 'secondary';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            isDisabled={option.isDisabled}
+            className={joinClassNames(
+              'min-w-11 shrink grow',
+              isLarge ? 'h-[52px] p-1' : 'h-11 p-[3px]',
+            )}
+            onPress={() => onChange(option.value)}
+          >
+            <View
+              className={joinClassNames(
+                'grow flex-row items-center justify-center gap-1.5 rounded-full px-2.5',
+                isSelected ? 'bg-control-selected' : 'bg-transparent',
+              )}
+            >
+              {option.icon && (
+                <Icon icon={option.icon} size={isLarge ? 18 : 16} tone={tone} />
+              )}
+              <ControlText
+                variant={isLarge ? 'label' : 'footnote'}
+                weight="semibold"
+                tone={tone}
+                className="shrink"
+              >
+                {option.label}
+              </ControlText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

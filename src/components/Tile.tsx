@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { joinClassNames } from './class-names';
+import { useControlFill } from './surface';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface TileProps extends TouchableProps {
+  /** Read by screen readers. The visible content is `children`. */
+  label: string;
+  /** Makes the tile a radio button. Without it, the tile is a plain button. */
+  isSelected?: boolean;
+}
+
+export function Tile({
+  label,
+  isSelected,
+  className,
+  children,
+  ...touchableProps
+}: TileProps): React.JSX.Element {
+  const controlFill = useControlFill();
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      className={joinClassNames(
+        'min-h-11 overflow-hidden rounded-card',
+        isSelected ? 'bg-accent-tint' : controlFill,
+        className,
+      )}
+      {...touchableProps}
+    >
+      {children}
+      {isSelected && (
+        <View className="pointer-events-none absolute inset-0 rounded-card border-2 border-accent-text" />
+      )}
+    </Touchable>
+  );
+}
