@@ -1,4 +1,40 @@
 import type { Translations } from '../../translations';
 import type { home as english } from '../en/home';
 
-export const home: Translations<typeof english> = {};
+export const home: Translations<typeof english> = {
+  'home.wordmark': 'Bobbin',
+  'home.status.guest': 'Gast',
+  'home.settings': 'Einstellungen',
+  'home.tabs': 'Mediathek',
+  'home.tab.projects': 'Projekte',
+  'home.tab.films': 'Filme',
+  'home.new': 'Neu',
+  'home.newProject': 'Neues Projekt',
+  'home.pro.title': 'Bobbin Pro',
+  'home.pro.benefits': 'Alle Puppen, 4K-Export',
+  'home.pro.trial': '1 Woche gratis testen',
+  'home.recent': 'Zuletzt',
+  'home.projectCount_one': '{{count}} Projekt',
+  'home.projectCount_other': '{{count}} Projekte',
+  'home.empty.title': 'Erschaffe deine erste Figur',
+  'home.empty.message':
+    'Zeichne selbst oder wähle eine Filzpuppe und lass sie laufen und sprechen.',
+  'home.empty.signIn': 'Anmelden und synchronisieren',
+  'home.loadFailed.title': 'Projekte nicht geladen',
+  'home.loadFailed.message':
+    'Bobbin konnte seinen Speicher nicht lesen. Es wurde nichts gelöscht.',
+  'home.project.tooNew': 'Zum Öffnen Bobbin aktualisieren',
+  'home.project.damagedTitle': 'Beschädigtes Projekt',
+  'home.project.damaged': 'Dateien nicht lesbar',
+  'home.rename.title': 'Projekt umbenennen',
+  'home.copySuffix': ' (Kopie)',
+  'home.delete.title': '„{{title}}“ löschen?',
+  'home.delete.message':
+    'Du kannst es 30 Tage lang in den Einstellungen unter „Zuletzt gelöscht“ wiederherstellen. Seine Filme bleiben.',
+  'home.openFailed': 'Das Projekt konnte nicht geöffnet werden.',
+  'home.changeFailed': 'Die Änderung konnte nicht gespeichert werden.',
+  'home.storageFull': 'Nicht genug Speicher. Schaffe zuerst etwas Platz.',
+  'home.films.emptyTitle': 'Hier erscheinen deine Filme',
+  'home.films.emptyMessage':
+    'Öffne ein Projekt und exportiere es als deinen ersten Film.',
+};

@@ -1,4 +1,15 @@
 import type { Translations } from '../../translations';
 import type { puppetLibrary as english } from '../en/puppet-library';
 
-export const puppetLibrary: Translations<typeof english> = {};
+export const puppetLibrary: Translations<typeof english> = {
+  'puppetLibrary.title': 'Puppenkiste',
+  'puppetLibrary.filter.all': 'Alle',
+  'puppetLibrary.filter.free': 'Gratis',
+  'puppetLibrary.filter.pro': 'Pro',
+  'puppetLibrary.rigged': 'Mit Skelett',
+  'puppetLibrary.lockedPuppet': '{{name}}, nur mit Pro',
+  'puppetLibrary.add': '{{name}} hinzufügen',
+  'puppetLibrary.unlock': 'Mit Pro freischalten',
+  'puppetLibrary.layerLimit':
+    'Diese Szene hat schon {{max}} Ebenen. Lösche eine, um eine Puppe hinzuzufügen.',
+};

@@ -1,1 +1,22 @@
-export const newProject = {} as const;
+export const newProject = {
+  'newProject.title': 'New Project',
+  'newProject.titleLabel': 'Title',
+  'newProject.untitled': 'Untitled',
+  'newProject.aspect': 'Aspect ratio',
+  'newProject.aspect.wide': 'Wide',
+  'newProject.aspect.vertical': 'Vertical',
+  'newProject.aspect.square': 'Square',
+  'newProject.aspect.portrait': 'Portrait',
+  'newProject.frameRate': 'Frame rate',
+  'newProject.frameRate.12': 'Handmade, like stop motion',
+  'newProject.frameRate.24': 'Smooth, like a film',
+  'newProject.frameRate.30': 'Smoothest, like a video',
+  'newProject.fps': '{{fps}} fps',
+  'newProject.startWith': 'Start with',
+  'newProject.draw': 'Draw',
+  'newProject.drawDetail': 'Your own character',
+  'newProject.puppetDetail': 'Ready to animate',
+  'newProject.saveFailed': 'We couldn’t save the project. Try again.',
+  'newProject.storageFull':
+    'Not enough storage. Free up some space, then try again.',
+} as const;

@@ -1,1 +1,12 @@
-export const puppetLibrary = {} as const;
+export const puppetLibrary = {
+  'puppetLibrary.title': 'Puppet Library',
+  'puppetLibrary.filter.all': 'All',
+  'puppetLibrary.filter.free': 'Free',
+  'puppetLibrary.filter.pro': 'Pro',
+  'puppetLibrary.rigged': 'Already rigged',
+  'puppetLibrary.lockedPuppet': '{{name}}, needs Pro',
+  'puppetLibrary.add': 'Add {{name}}',
+  'puppetLibrary.unlock': 'Unlock with Pro',
+  'puppetLibrary.layerLimit':
+    'This scene has {{max}} layers, the most it can hold. Delete one to add a puppet.',
+} as const;
