@@ -1,0 +1,74 @@
+// Package account owns the account row, whose lock serializes all writes to an account's data.
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// ErrNotFound means that the account has been deleted.
+var ErrNotFound = errors.New("account does not exist")
+
+// Account is a row of accounts.
+type Account struct {
+	ID    uuid.UUID
+	Email string
+	// Version is the change counter: the version of the latest write to a project or film.
+	Version int64
+	// StorageBytes is the total size of the account's media.
+	StorageBytes int64
+}
+
+// Get returns the account with accountID.
+func Get(db *gorm.DB, accountID uuid.UUID) (Account, error) {
+	var stored Account
+	err := db.Take(&stored, "id = ?", accountID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Account{}, ErrNotFound
+	}
+	if err != nil {
+		return Account{}, fmt.Errorf("get account %s: %w", accountID, err)
+	}
+	return stored, nil
+}
+
+// GetOrCreate returns the account of a normalized email. The caller serializes calls per email.
+func GetOrCreate(tx *gorm.DB, email string) (Account, error) {
+	var stored Account
+	err := tx.Where(Account{Email: email}).Attrs(Account{ID: uuid.New()}).FirstOrCreate(&stored).Error
+	if err != nil {
+		return Account{}, fmt.Errorf("get or create account: %w", err)
+	}
+	return stored, nil
+}
+
+// RunWithLock runs operation in a transaction that holds the row lock of the account.
+func RunWithLock(ctx context.Context, db *gorm.DB, accountID uuid.UUID, operation func(tx *gorm.DB, owner Account) error) error {
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		owner, err := Get(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), accountID)
+		if err != nil {
+			return err
+		}
+		return operation(tx, owner)
+	})
+}
+
+// IncrementVersion advances the change counter of a locked account and returns its new value.
+// The lock is held until the commit, so versions become visible in order and a pull skips none.
+func IncrementVersion(tx *gorm.DB, owner Account) (int64, error) {
+	version := owner.Version + 1
+	if err := tx.Model(&owner).Update("version", version).Error; err != nil {
+		return 0, fmt.Errorf("set version %d: %w", version, err)
+	}
+	return version, nil
+}
+
+// AddStorageBytes changes the storage usage of a locked account; deltaBytes may be negative.
+func AddStorageBytes(tx *gorm.DB, owner Account, deltaBytes int64) error {
+	return tx.Model(&owner).Update("storage_bytes", owner.StorageBytes+deltaBytes).Error
+}

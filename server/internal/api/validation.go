@@ -1,0 +1,96 @@
+package api
+
+import (
+	"bytes"
+	"errors"
+	"fmt"
+	"io"
+	"net/http"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/gin-gonic/gin"
+)
+
+const (
+	maxRecordBodyBytes = 2 << 20
+	maxOtherBodyBytes  = 4 << 10
+)
+
+// validateRequest buffers a JSON request and checks it against openapi.yaml.
+func (o operationIndex) validateRequest(c *gin.Context) error {
+	body, err := readBody(c)
+	if err != nil {
+		return err
+	}
+	if err := checkEncoding(body); err != nil {
+		return err
+	}
+	c.Request.Body = io.NopCloser(bytes.NewReader(body))
+	if err := openapi3filter.ValidateRequest(c.Request.Context(), o.newValidationInput(c)); err != nil {
+		return &requestError{err.Error()}
+	}
+	return nil
+}
+
+// validatePath checks only the path parameters. ValidateRequest would buffer a streamed body.
+func (o operationIndex) validatePath(c *gin.Context) error {
+	input := o.newValidationInput(c)
+	for _, parameter := range input.Route.PathItem.Parameters {
+		if err := openapi3filter.ValidateParameter(c.Request.Context(), input, parameter.Value); err != nil {
+			return &requestError{err.Error()}
+		}
+	}
+	return nil
+}
+
+func (o operationIndex) newValidationInput(c *gin.Context) *openapi3filter.RequestValidationInput {
+	pathParameters := map[string]string{}
+	for _, parameter := range c.Params {
+		pathParameters[parameter.Key] = parameter.Value
+	}
+	options := &openapi3filter.Options{
+		AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+		// Handlers get the validated value. A second decode would match keys case-insensitively.
+		KeepValidatedValue: true,
+	}
+	options.WithCustomSchemaErrorFunc(describeSchemaError)
+	return &openapi3filter.RequestValidationInput{Request: c.Request, PathParams: pathParameters, Route: o.getRoute(c), Options: options}
+}
+
+// describeSchemaError names the field and the rule; the default text dumps the schema and the value.
+func describeSchemaError(err *openapi3.SchemaError) string {
+	if fieldPath := err.JSONPointer(); len(fieldPath) > 0 {
+		return strings.Join(fieldPath, ".") + ": " + err.Reason
+	}
+	return err.Reason
+}
+
+func readBody(c *gin.Context) ([]byte, error) {
+	limitBytes := int64(maxOtherBodyBytes)
+	if c.Request.Method == http.MethodPut {
+		limitBytes = maxRecordBodyBytes
+	}
+	if c.Request.ContentLength > limitBytes {
+		return nil, &http.MaxBytesError{Limit: limitBytes}
+	}
+	body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, limitBytes))
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); err != nil && !isTooLarge {
+		return nil, fmt.Errorf("%w: %w", errIncompleteBody, err)
+	}
+	return body, err
+}
+
+// checkEncoding rejects the text that JSON decoding would alter or PostgreSQL cannot store.
+func checkEncoding(body []byte) error {
+	if !utf8.Valid(body) {
+		return &requestError{"request body is not valid UTF-8"}
+	}
+	withoutEscapedBackslashes := bytes.ReplaceAll(body, []byte(`\\`), nil)
+	if bytes.IndexByte(body, 0) >= 0 || bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`)) {
+		return &requestError{"request body contains a NUL character"}
+	}
+	return nil
+}
