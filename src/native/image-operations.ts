@@ -1,0 +1,65 @@
+'worklet';
+
+import {
+  BlendMode,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  type SkData,
+  type SkImage,
+  Skia,
+} from '@shopify/react-native-skia';
+import type { Size } from '../geometry/rect';
+
+const JPEG_QUALITY = 90;
+// Skia derives the zlib level of a PNG from this value. The image is lossless at any level.
+const PNG_QUALITY = 100;
+
+/** Skia decodes lazily, on the thread that first draws an image, so this always draws it. */
+function rasterizeImage(image: SkImage, { width, height }: Size): SkImage {
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) {
+    throw new Error(`cannot allocate a ${width}x${height} raster surface`);
+  }
+  const paint = Skia.Paint();
+  paint.setBlendMode(BlendMode.Src);
+  surface
+    .getCanvas()
+    .drawImageRectOptions(
+      image,
+      { x: 0, y: 0, width: image.width(), height: image.height() },
+      { x: 0, y: 0, width, height },
+      FilterMode.Linear,
+      MipmapMode.Nearest,
+      paint,
+    );
+  const snapshot = surface.makeImageSnapshot();
+  paint.dispose();
+  surface.dispose();
+  return snapshot;
+}
+
+/** Returns null if `data` is not an image: an error's class would be lost between threads. */
+export function decodeRasterImage(data: SkData, size?: Size): SkImage | null {
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  if (!image) {
+    return null;
+  }
+  try {
+    return rasterizeImage(
+      image,
+      size ?? { width: image.width(), height: image.height() },
+    );
+  } finally {
+    image.dispose();
+  }
+}
+
+export function encodeRasterImage(
+  image: SkImage,
+  type: 'png' | 'jpg',
+): Uint8Array {
+  return type === 'png'
+    ? image.encodeToBytes(ImageFormat.PNG, PNG_QUALITY)
+    : image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+}

@@ -1,0 +1,5 @@
+export type HapticType = 'selection' | 'light' | 'medium' | 'success' | 'error';
+
+export interface Haptics {
+  triggerHaptic(type: HapticType): void;
+}
