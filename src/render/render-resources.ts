@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { MediaReference } from '../project/schema/media';
 import type { AssetModule } from '../services/bundled-assets';
+import type { FontLibrary } from './font-library';
 
 export type ImageSource = AssetModule | MediaReference;
 export type ImageId = AssetModule | string;
@@ -10,4 +11,9 @@ export type LoadedImages = ReadonlyMap<ImageId, SkImage>;
 
 export function getImageId(source: ImageSource): ImageId {
   return typeof source === 'object' ? source.mediaKey : source;
+}
+
+export interface RenderResources {
+  images: LoadedImages;
+  fonts: FontLibrary;
 }

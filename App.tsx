@@ -1,0 +1,42 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ApplicationContext } from './src/app/useApplication';
+import { useOnBackground } from './src/app/useOnBackground';
+import { useStartup } from './src/app/useStartup';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { AppearanceProvider } from './src/components/startup/AppearanceProvider';
+import { StartupScreen } from './src/components/startup/StartupScreen';
+import { ToastProvider } from './src/components/ToastProvider';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import type { Services } from './src/services/services';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): React.JSX.Element {
+  const { application, hasFailed, startApplication } = useStartup(services);
+  useOnBackground(() => application?.workspace.flushChanges());
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <AppearanceProvider application={application}>
+          {application === null ? (
+            <StartupScreen hasFailed={hasFailed} onRetry={startApplication} />
+          ) : (
+            <ApplicationContext value={application}>
+              <ToastProvider>
+                <ErrorBoundary
+                  onError={() => application.workspace.closeSavedProject()}
+                >
+                  <AppNavigation />
+                </ErrorBoundary>
+              </ToastProvider>
+            </ApplicationContext>
+          )}
+        </AppearanceProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

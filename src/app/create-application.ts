@@ -1,0 +1,36 @@
+import { Skia } from '@shopify/react-native-skia';
+import { Workspace } from '../editor/workspace';
+import { type FontLibrary, loadFontLibrary } from '../render/font-library';
+import { ImageCache } from '../render/image-cache';
+import type { Services } from '../services/services';
+import { openStorage, type Storage } from '../storage/storage';
+
+/** The objects that live as long as the app. */
+export interface Application {
+  services: Services;
+  storage: Storage;
+  imageCache: ImageCache;
+  fonts: FontLibrary;
+  workspace: Workspace;
+}
+
+export async function createApplication(
+  services: Services,
+): Promise<Application> {
+  const [storage, fonts] = await Promise.all([
+    openStorage(services.fileSystem),
+    loadFontLibrary(services),
+  ]);
+  const imageCache = new ImageCache(services.imageCodec, async source =>
+    typeof source === 'object'
+      ? Skia.Data.fromBytes(await storage.blobs.readBytes(source))
+      : services.bundledAssets.loadData(source),
+  );
+  return {
+    services,
+    storage,
+    imageCache,
+    fonts,
+    workspace: new Workspace(storage.projects),
+  };
+}

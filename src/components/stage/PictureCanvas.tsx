@@ -1,0 +1,50 @@
+import { Canvas, Picture } from '@shopify/react-native-skia';
+import { useEffect, useMemo } from 'react';
+import type { Size } from '../../geometry/rect';
+import { type DrawFunction, usePublishedPicture } from './usePublishedPicture';
+
+export interface Subscribable {
+  subscribe(listener: () => void): () => void;
+}
+
+const NO_STORES: Subscribable[] = [];
+
+interface PictureCanvasProps extends Size {
+  /** Draws in logical pixels. The canvas redraws when the function changes. */
+  onDraw: DrawFunction;
+  /** Stores that `onDraw` reads. A change redraws the canvas without a React render. */
+  stores?: readonly Subscribable[];
+}
+
+export function PictureCanvas({
+  width,
+  height,
+  onDraw,
+  stores = NO_STORES,
+}: PictureCanvasProps): React.JSX.Element {
+  const { picture, publishPicture } = usePublishedPicture();
+
+  useEffect(() => {
+    let frameRequestId: number | null = null;
+    const requestRedraw = (): void => {
+      frameRequestId ??= requestAnimationFrame(() => {
+        frameRequestId = null;
+        publishPicture(onDraw);
+      });
+    };
+    publishPicture(onDraw);
+    const unsubscribeFunctions = stores.map(store =>
+      store.subscribe(requestRedraw),
+    );
+    return () => {
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      if (frameRequestId !== null) {
+        cancelAnimationFrame(frameRequestId);
+      }
+    };
+  }, [onDraw, stores, publishPicture]);
+
+  // New children would make Skia read the picture on the JavaScript thread while the UI thread replaces it.
+  const content = useMemo(() => <Picture picture={picture} />, [picture]);
+  return <Canvas style={{ width, height }}>{content}</Canvas>;
+}

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { PixelRatio } from 'react-native';
+import { getSceneSize } from '../../project/scene-size';
+import type { Aspect } from '../../project/schema/project';
+import type { Scene } from '../../project/schema/scene';
+import { listSceneImages } from '../../render/list-image-requests';
+import type { RenderResources } from '../../render/render-resources';
+import { getSceneText } from '../../render/scene-text';
+import { useImages } from './useImages';
+import { usePreparedFonts } from './usePreparedFonts';
+
+/** Loads what `drawScene` needs to show `scene` at `width` logical pixels. Null until the first load. */
+export function useSceneResources(
+  scene: Scene,
+  aspect: Aspect,
+  width: number,
+): RenderResources | null {
+  const pixelsPerUnit = (width * PixelRatio.get()) / getSceneSize(aspect).width;
+  const requests = useMemo(
+    () => listSceneImages(scene, aspect, pixelsPerUnit),
+    [scene, aspect, pixelsPerUnit],
+  );
+  const images = useImages(requests);
+  const preparedFonts = usePreparedFonts(getSceneText(scene));
+  return useMemo(
+    () => images && { images, ...preparedFonts },
+    [images, preparedFonts],
+  );
+}

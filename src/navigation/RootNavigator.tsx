@@ -1,0 +1,61 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AssemblerScreen } from '../screens/assembler/AssemblerScreen';
+import { BubbleScreen } from '../screens/bubble/BubbleScreen';
+import { DrawScreen } from '../screens/draw/DrawScreen';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { FilmPlayerScreen } from '../screens/film-player/FilmPlayerScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { LegalScreen } from '../screens/legal/LegalScreen';
+import { LicensesScreen } from '../screens/licenses/LicensesScreen';
+import { MotionCaptureScreen } from '../screens/motion-capture/MotionCaptureScreen';
+import { MusicScreen } from '../screens/music/MusicScreen';
+import { NewProjectScreen } from '../screens/new-project/NewProjectScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PhotoImportScreen } from '../screens/photo-import/PhotoImportScreen';
+import { PuppetLibraryScreen } from '../screens/puppet-library/PuppetLibraryScreen';
+import { RecentlyDeletedScreen } from '../screens/recently-deleted/RecentlyDeletedScreen';
+import { RigScreen } from '../screens/rig/RigScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SignInScreen } from '../screens/sign-in/SignInScreen';
+import { VoiceRecordScreen } from '../screens/voice-record/VoiceRecordScreen';
+import type { RouteParameters } from '../types/routes';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+export function RootNavigator(): React.JSX.Element {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="PuppetLibrary" component={PuppetLibraryScreen} />
+      <Stack.Screen name="PhotoImport" component={PhotoImportScreen} />
+      <Stack.Screen name="Music" component={MusicScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
+      {/* The swipe-back gesture would take over strokes and drags. */}
+      <Stack.Group screenOptions={{ gestureEnabled: false }}>
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Draw" component={DrawScreen} />
+        <Stack.Screen name="Rig" component={RigScreen} />
+        <Stack.Screen name="Assembler" component={AssemblerScreen} />
+      </Stack.Group>
+      <Stack.Group
+        screenOptions={{
+          animation: 'slide_from_bottom',
+          gestureEnabled: false,
+        }}
+      >
+        <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        <Stack.Screen name="Bubble" component={BubbleScreen} />
+        <Stack.Screen name="MotionCapture" component={MotionCaptureScreen} />
+        <Stack.Screen name="VoiceRecord" component={VoiceRecordScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="FilmPlayer" component={FilmPlayerScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

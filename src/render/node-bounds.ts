@@ -1,0 +1,58 @@
+import type { CharacterState } from '../animation/evaluate-character';
+import type { EvaluatedNode } from '../animation/evaluate-scene';
+import { getPuppet } from '../catalog/puppets';
+import { type Matrix, transformPoint } from '../geometry/matrix';
+import type { Point } from '../geometry/point';
+import { getBoundingRect, getRectCorners, type Rect } from '../geometry/rect';
+import { getRestTip } from '../rig/forward-kinematics';
+import { getBoneMatrix } from './draw-drawn-character';
+import { getPartMatrix, getPartSprite } from './draw-puppet';
+import { getLayerArtwork } from './draw-scene';
+
+function transformCorners(rect: Rect, matrix: Matrix): Point[] {
+  return getRectCorners(rect).map(corner => transformPoint(matrix, corner));
+}
+
+function listArtworkCorners(state: CharacterState): Point[] {
+  const { puppetId, layers } = state.character;
+  if (puppetId === null) {
+    return layers.flatMap(({ bitmap, boneId, visible }) =>
+      visible && bitmap !== null
+        ? transformCorners(bitmap.bounds, getBoneMatrix(state, boneId))
+        : [],
+    );
+  }
+  const puppet = getPuppet(puppetId);
+  return puppet.parts.flatMap(part =>
+    transformCorners(
+      getPartSprite(part, state).bounds,
+      getPartMatrix(puppet, part.boneId, state),
+    ),
+  );
+}
+
+/** Returns the bounds of the posed artwork and bones, in character space. */
+export function getCharacterBounds(state: CharacterState): Rect {
+  const { bones, pivot } = state.character;
+  const tips = bones.map((bone, index) =>
+    transformPoint(state.boneMatrices[index], getRestTip(bone)),
+  );
+  const points = [...listArtworkCorners(state), ...tips];
+  return points.length > 0
+    ? getBoundingRect(points)
+    : { ...pivot, width: 1, height: 1 };
+}
+
+/** Returns the node's bounds in its own space. */
+export function getNodeBounds(node: EvaluatedNode): Rect {
+  if (node.kind === 'character') {
+    return getCharacterBounds(node.state);
+  }
+  return (
+    getLayerArtwork(node.layer)?.bounds ?? {
+      ...node.layer.pivot,
+      width: 1,
+      height: 1,
+    }
+  );
+}
