@@ -12,8 +12,6 @@ import {
 import type { Size } from '../geometry/rect';
 
 const JPEG_QUALITY = 90;
-// Skia derives the zlib level of a PNG from this value. The image is lossless at any level.
-const PNG_QUALITY = 100;
 
 /** Skia decodes lazily, on the thread that first draws an image, so this always draws it. */
 function rasterizeImage(image: SkImage, { width, height }: Size): SkImage {
@@ -60,6 +58,6 @@ export function encodeRasterImage(
   type: 'png' | 'jpg',
 ): Uint8Array {
   return type === 'png'
-    ? image.encodeToBytes(ImageFormat.PNG, PNG_QUALITY)
+    ? image.encodeToBytes(ImageFormat.PNG)
     : image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
 }

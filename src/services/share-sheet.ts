@@ -1,4 +1,7 @@
 export interface ShareSheet {
-  /** The receiver sees the last segment of `path` as the file name. Dismissing the sheet resolves. */
+  /**
+   * `path` must be in the cache directory, the only one that Android exposes to other apps. The
+   * receiver sees its last segment as the file name. Dismissing the sheet resolves.
+   */
   shareFile(path: string, mimeType: string): Promise<void>;
 }

@@ -11,6 +11,9 @@ export class FakeShareSheet implements ShareSheet {
   constructor(private readonly fileSystem: FileSystem) {}
 
   async shareFile(path: string, mimeType: string): Promise<void> {
+    if (!path.startsWith(`${this.fileSystem.cacheDirectory}/`)) {
+      throw new Error(`path ${path} is outside the cache directory`);
+    }
     this.sharedFiles.push({
       path,
       mimeType,

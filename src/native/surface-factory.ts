@@ -1,0 +1,12 @@
+import { Skia } from '@shopify/react-native-skia';
+import type { SurfaceFactory } from '../services/surface-factory';
+
+export const surfaceFactory: SurfaceFactory = {
+  createSurface({ width, height }) {
+    const surface = Skia.Surface.MakeOffscreen(width, height);
+    if (!surface) {
+      throw new Error(`cannot create a ${width}x${height} GPU surface`);
+    }
+    return surface;
+  },
+};

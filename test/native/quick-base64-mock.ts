@@ -1,0 +1,7 @@
+export function fromByteArray(bytes: Uint8Array): string {
+  return Buffer.from(bytes).toString('base64');
+}
+
+export function toByteArray(base64: string): Uint8Array {
+  return new Uint8Array(Buffer.from(base64, 'base64'));
+}
