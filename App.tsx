@@ -1,6 +1,8 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApplicationContext } from './src/app/useApplication';
+import { useBackgroundTasks } from './src/app/useBackgroundTasks';
 import { useOnBackground } from './src/app/useOnBackground';
 import { useStartup } from './src/app/useStartup';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
@@ -16,6 +18,7 @@ interface AppProps {
 
 export function App({ services }: AppProps): React.JSX.Element {
   const { application, hasFailed, startApplication } = useStartup(services);
+  useBackgroundTasks(application);
   useOnBackground(() => application?.workspace.flushChanges());
 
   return (
@@ -26,13 +29,15 @@ export function App({ services }: AppProps): React.JSX.Element {
             <StartupScreen hasFailed={hasFailed} onRetry={startApplication} />
           ) : (
             <ApplicationContext value={application}>
-              <ToastProvider>
-                <ErrorBoundary
-                  onError={() => application.workspace.closeSavedProject()}
-                >
-                  <AppNavigation />
-                </ErrorBoundary>
-              </ToastProvider>
+              <QueryClientProvider client={application.queryClient}>
+                <ToastProvider>
+                  <ErrorBoundary
+                    onError={() => application.workspace.closeSavedProject()}
+                  >
+                    <AppNavigation />
+                  </ErrorBoundary>
+                </ToastProvider>
+              </QueryClientProvider>
             </ApplicationContext>
           )}
         </AppearanceProvider>

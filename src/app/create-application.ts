@@ -1,9 +1,15 @@
 import { Skia } from '@shopify/react-native-skia';
+import type { QueryClient } from '@tanstack/react-query';
+import { createHttpClient } from '../api/http-client';
+import { createQueryClient } from '../api/query-client';
+import type { Auth } from '../auth/auth';
 import { Workspace } from '../editor/workspace';
 import { type FontLibrary, loadFontLibrary } from '../render/font-library';
 import { ImageCache } from '../render/image-cache';
 import type { Services } from '../services/services';
 import { openStorage, type Storage } from '../storage/storage';
+import { createAccountContext } from '../sync/account-context';
+import type { SyncEngine } from '../sync/sync-engine';
 
 /** The objects that live as long as the app. */
 export interface Application {
@@ -12,6 +18,9 @@ export interface Application {
   imageCache: ImageCache;
   fonts: FontLibrary;
   workspace: Workspace;
+  auth: Auth;
+  sync: SyncEngine;
+  queryClient: QueryClient;
 }
 
 export async function createApplication(
@@ -21,6 +30,13 @@ export async function createApplication(
     openStorage(services.fileSystem),
     loadFontLibrary(services),
   ]);
+  const httpClient =
+    services.serverUrl === null ? null : createHttpClient(services.serverUrl);
+  const { auth, sync } = await createAccountContext(
+    httpClient,
+    services,
+    storage,
+  );
   const imageCache = new ImageCache(services.imageCodec, async source =>
     typeof source === 'object'
       ? Skia.Data.fromBytes(await storage.blobs.readBytes(source))
@@ -32,5 +48,8 @@ export async function createApplication(
     imageCache,
     fonts,
     workspace: new Workspace(storage.projects),
+    auth,
+    sync,
+    queryClient: createQueryClient(),
   };
 }

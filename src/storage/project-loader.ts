@@ -17,7 +17,7 @@ import {
   type SceneReference,
 } from './project-manifest';
 import type { StoredRecord } from './record-state';
-import type { RecordStore } from './record-store';
+import { RecordNotFoundError, type RecordStore } from './record-store';
 
 const BLANK_BACKGROUND: Background = { kind: 'color', color: '#FFFFFF' };
 
@@ -40,7 +40,14 @@ interface ProjectRevision {
 }
 
 /** Returns the newest readable manifest, or throws if this version of the app may not rewrite it. */
-export function getEditableManifest({ id, manifest }: StoredRecord): Manifest {
+export function getEditableManifest({
+  id,
+  manifest,
+  state,
+}: StoredRecord): Manifest {
+  if (state.deleted) {
+    throw new RecordNotFoundError(`project ${id} is deleted`);
+  }
   if (manifest === null) {
     throw new ProjectDamagedError(`project ${id} has no readable manifest`);
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from '../project/schema/primitives';
-import type { Manifest } from './manifest';
+import { type Manifest, manifestSchema } from './manifest';
 
 export const RESTORABLE_DAY_COUNT = 30;
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -16,7 +16,13 @@ export const recordStateSchema = z.object({
   /** The `updatedAt` that both sides started from. A side that still has it has not been edited. */
   baseUpdatedAt: timestampSchema.nullable(),
   /** A PUT whose outcome is unknown. It is repeated before anything newer is sent. */
-  upload: z.object({ mutationId: z.string(), revision: z.int() }).nullable(),
+  upload: z
+    .object({
+      mutationId: z.string(),
+      revision: z.int(),
+      manifest: manifestSchema,
+    })
+    .nullable(),
   deleted: z.boolean(),
   restorableUntil: timestampSchema.nullable(),
   /** The revisions that the latest editing sessions started from, newest first. */
@@ -54,6 +60,7 @@ export type SyncFailure =
   | 'deviceFull'
   | 'tooLarge'
   | 'damaged'
+  | 'conflict'
   | 'failed';
 
 export interface StoredRecord {
@@ -82,7 +89,7 @@ export function getSyncState(record: StoredRecord): SyncState {
     return 'local';
   }
   if (record.syncFailure !== null) {
-    return 'error';
+    return record.syncFailure === 'conflict' ? 'conflict' : 'error';
   }
   if (record.state.hasConflict) {
     return 'conflict';

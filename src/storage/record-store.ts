@@ -50,6 +50,13 @@ export class RecordStore {
     return Array.from(this.entries.values(), entry => entry.record);
   }
 
+  /** A null `ownerId` lists guest work. */
+  listOwnedRecords(ownerId: string | null): StoredRecord[] {
+    return this.listRecords().filter(
+      record => record.state.ownerId === ownerId,
+    );
+  }
+
   findRecord(id: string): StoredRecord | undefined {
     return this.entries.get(id)?.record;
   }
@@ -86,14 +93,13 @@ export class RecordStore {
   /** Resolves to the number of the new revision. */
   async appendManifest(id: string, manifest: Manifest): Promise<number> {
     const { manifests, record } = this.getEntry(id);
-    const { openedRevisions, syncedRevision, upload } = record.state;
+    const { openedRevisions, syncedRevision } = record.state;
     const revision = await manifests.appendRevision(manifest);
     this.blobs.markCommitted(Object.keys(manifest.mediaKeys));
-    this.updateRecord(id, { revision, manifest });
+    this.updateRecord(id, { revision, manifest, syncFailure: null });
     await manifests.pruneRevisions(KEPT_REVISION_COUNT, [
       ...openedRevisions,
       syncedRevision,
-      upload?.revision ?? 0,
     ]);
     return revision;
   }
