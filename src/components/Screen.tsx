@@ -18,6 +18,8 @@ interface ScreenProps {
    * - `editor` is `fill` with the system text size capped.
    */
   variant?: 'form' | 'fill' | 'editor';
+  /** Lifts the width limit of a form that has two columns. */
+  isWide?: boolean;
   header?: ReactNode;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
@@ -30,6 +32,7 @@ interface ScreenProps {
 
 export function Screen({
   variant = 'fill',
+  isWide = false,
   header,
   footer,
   hasTopInset = true,
@@ -39,7 +42,7 @@ export function Screen({
   const { margin } = useLayout();
   const insets = useScreenInsets();
   const columnClassName =
-    variant === 'form' && 'w-full max-w-[520px] self-center';
+    variant === 'form' && !isWide && 'w-full max-w-[520px] self-center';
   const marginStyle = { paddingHorizontal: margin };
   const insetStyle = {
     paddingTop: hasTopInset ? insets.top : 0,

@@ -20,9 +20,6 @@ export const home: Translations<typeof english> = {
   'home.empty.message':
     'Zeichne selbst oder wähle eine Filzpuppe und lass sie laufen und sprechen.',
   'home.empty.signIn': 'Anmelden und synchronisieren',
-  'home.loadFailed.title': 'Projekte nicht geladen',
-  'home.loadFailed.message':
-    'Bobbin konnte seinen Speicher nicht lesen. Es wurde nichts gelöscht.',
   'home.project.tooNew': 'Zum Öffnen Bobbin aktualisieren',
   'home.project.damagedTitle': 'Beschädigtes Projekt',
   'home.project.damaged': 'Dateien nicht lesbar',
@@ -37,4 +34,15 @@ export const home: Translations<typeof english> = {
   'home.films.emptyTitle': 'Hier erscheinen deine Filme',
   'home.films.emptyMessage':
     'Öffne ein Projekt und exportiere es als deinen ersten Film.',
+  'home.project.unknownDate': 'Datum unbekannt',
+  'home.delete.damagedMessage':
+    'Ein beschädigtes Projekt lässt sich nicht wiederherstellen. Seine Filme bleiben.',
+  'home.recovery.previousRevision':
+    'Der letzte Stand war beschädigt. Wir haben den vorherigen geöffnet.',
+  'home.recovery.partial':
+    'Teile dieses Projekts sind beschädigt. Wir haben geöffnet, was lesbar war.',
+  'home.sync.synced': 'Synchronisiert',
+  'home.sync.pending': 'Lädt',
+  'home.sync.conflict': 'Konflikt',
+  'home.sync.error': 'Erneut',
 };

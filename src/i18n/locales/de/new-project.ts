@@ -23,4 +23,7 @@ export const newProject: Translations<typeof english> = {
     'Das Projekt konnte nicht gespeichert werden. Versuch es noch einmal.',
   'newProject.storageFull':
     'Nicht genug Speicher. Schaffe etwas Platz und versuch es noch einmal.',
+  'newProject.discard.title': 'Dieses Projekt verwerfen?',
+  'newProject.discard.message':
+    'Wähle „Zeichnen“ oder „Puppenkiste“, um es zu behalten.',
 };

@@ -17,9 +17,6 @@ export const home = {
   'home.empty.message':
     'Draw your own or pick a felt puppet, then make it move and talk.',
   'home.empty.signIn': 'Sign in to sync your projects',
-  'home.loadFailed.title': 'Couldn’t load your projects',
-  'home.loadFailed.message':
-    'Bobbin couldn’t read its storage. Nothing was deleted.',
   'home.project.tooNew': 'Update Bobbin to open this',
   'home.project.damagedTitle': 'Damaged project',
   'home.project.damaged': 'Its files can’t be read',
@@ -34,4 +31,15 @@ export const home = {
   'home.films.emptyTitle': 'Your films will appear here',
   'home.films.emptyMessage':
     'Open a project and export it to make your first film.',
+  'home.project.unknownDate': 'Date unknown',
+  'home.delete.damagedMessage':
+    'A damaged project can’t be restored. Its films stay.',
+  'home.recovery.previousRevision':
+    'The latest save was damaged, so we opened the one before it.',
+  'home.recovery.partial':
+    'Parts of this project are damaged. We opened what we could.',
+  'home.sync.synced': 'Synced',
+  'home.sync.pending': 'Syncing',
+  'home.sync.conflict': 'Conflict',
+  'home.sync.error': 'Retry',
 } as const;

@@ -19,4 +19,6 @@ export const newProject = {
   'newProject.saveFailed': 'We couldn’t save the project. Try again.',
   'newProject.storageFull':
     'Not enough storage. Free up some space, then try again.',
+  'newProject.discard.title': 'Discard this project?',
+  'newProject.discard.message': 'To keep it, choose Draw or Puppet Library.',
 } as const;

@@ -1,0 +1,87 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { MediaThumbnail } from '../../../components/MediaThumbnail';
+import { Touchable } from '../../../components/Touchable';
+import { formatRelativeDate } from '../../../i18n/format-date';
+import { formatDuration } from '../../../i18n/format-time';
+import type { ProjectSummary } from '../../../storage/project-summary';
+import { ThemeScope } from '../../../theme/ThemeScope';
+import { getProjectTitle } from './project-title';
+import { SyncBadge } from './SyncBadge';
+
+interface ProjectCardProps {
+  project: ProjectSummary;
+  now: Date;
+  onOpen: (project: ProjectSummary) => void;
+  onShowMenu: (project: ProjectSummary) => void;
+}
+
+export const ProjectCard = memo(function ProjectCardContent({
+  project,
+  now,
+  onOpen,
+  onShowMenu,
+}: ProjectCardProps): React.JSX.Element {
+  const { t, i18n } = useTranslation();
+  const { availability, syncState } = project;
+  const date = formatRelativeDate(new Date(project.updatedAt), now, i18n);
+  // A badge with a label takes the room of the duration.
+  const hasDuration =
+    availability === 'available' &&
+    (syncState === 'local' || syncState === 'synced');
+  const detail = hasDuration
+    ? `${date} · ${formatDuration(project.durationMs / 1000)}`
+    : date;
+
+  return (
+    <Touchable
+      className="overflow-hidden rounded-card bg-card"
+      accessibilityActions={[{ name: 'showMenu', label: t('common.more') }]}
+      onAccessibilityAction={() => onShowMenu(project)}
+      onPress={() =>
+        availability === 'available' ? onOpen(project) : onShowMenu(project)
+      }
+      onLongPress={() => onShowMenu(project)}
+    >
+      <View>
+        <MediaThumbnail
+          media={project.thumbnail}
+          className="aspect-[173/107] w-full"
+        />
+        {availability !== 'available' && (
+          <ThemeScope
+            theme="dark"
+            className="absolute inset-0 items-center justify-center gap-1.5 bg-overlay px-3"
+          >
+            <Icon icon={TriangleAlert} tone="warning" />
+            <AppText
+              variant="caption"
+              weight="medium"
+              tone="primary"
+              className="text-center"
+            >
+              {t(`home.project.${availability}`)}
+            </AppText>
+          </ThemeScope>
+        )}
+      </View>
+      <View className="px-2.5 pb-[9px] pt-[7px]">
+        <AppText variant="label" numberOfLines={1}>
+          {getProjectTitle(project, t)}
+        </AppText>
+        <View className="flex-row items-center gap-1">
+          <AppText variant="caption" numberOfLines={1} className="flex-1">
+            {availability === 'damaged'
+              ? t('home.project.unknownDate')
+              : detail}
+          </AppText>
+          <SyncBadge project={project} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
