@@ -1,0 +1,3 @@
+import { createMouthBadge } from '../motifs/samples';
+
+export default createMouthBadge('mid');
