@@ -21,6 +21,25 @@ const nodeConfig = {
   transformIgnorePatterns: [],
 };
 
+const reactNativeProject = {
+  ...reactNativePreset,
+  ...sharedConfig,
+  displayName: 'react-native',
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    LOAD_CANVASKIT,
+    ...reactNativePreset.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/react-native-skia/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/environment/mock-native-libraries.js'],
+  transform: { ...assetTransform, '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@[^/]+/)?react-native|@react-native|@react-navigation|@shopify|@mediapipe|nativewind|lucide-react-native|uuid)',
+  ],
+};
+
 // A test whose subject imports React Native must be named *.test.tsx.
 module.exports = {
   testTimeout: 60000,
@@ -42,25 +61,13 @@ module.exports = {
           '<rootDir>/test/environment/headless-skia.js',
       },
     },
+    reactNativeProject,
+    // The preset resolves iOS modules, so the release entry runs once more with Android's.
     {
-      ...reactNativePreset,
-      ...sharedConfig,
-      displayName: 'react-native',
-      testMatch: ['**/*.test.tsx'],
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: [
-        LOAD_CANVASKIT,
-        ...reactNativePreset.setupFiles,
-        'react-native-gesture-handler/jestSetup',
-        '@shopify/react-native-skia/jestSetup.js',
-      ],
-      setupFilesAfterEnv: [
-        '<rootDir>/test/environment/mock-native-libraries.js',
-      ],
-      transform: { ...assetTransform, '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
-      transformIgnorePatterns: [
-        'node_modules/(?!(@[^/]+/)?react-native|@react-native|@react-navigation|@shopify|@mediapipe|nativewind|lucide-react-native|uuid)',
-      ],
+      ...reactNativeProject,
+      displayName: 'android',
+      testMatch: ['**/release-entry.test.tsx'],
+      haste: { ...reactNativePreset.haste, defaultPlatform: 'android' },
     },
   ],
 };
