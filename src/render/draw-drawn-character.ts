@@ -2,6 +2,8 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import type { CharacterState } from '../animation/evaluate-character';
 import { IDENTITY_MATRIX, type Matrix } from '../geometry/matrix';
 import { drawArtwork, drawWithMatrix } from './draw-artwork';
+import { drawEyes, drawMouth } from './draw-face';
+import { createSkinVertices, drawSkinnedBitmap } from './draw-skinned-bitmap';
 import { createLayerPaint } from './layer-paint';
 import type { LoadedImages } from './render-resources';
 
@@ -14,19 +16,45 @@ export function getBoneMatrix(
   return boneMatrices[Math.max(0, boneIndex)] ?? IDENTITY_MATRIX;
 }
 
+function drawLayers(
+  canvas: SkCanvas,
+  state: CharacterState,
+  images: LoadedImages,
+): void {
+  const skinVertices = createSkinVertices(state, images);
+  for (const layer of state.character.layers) {
+    const { bitmap } = layer;
+    if (!layer.visible || bitmap === null) {
+      continue;
+    }
+    const paint = createLayerPaint(layer.opacity, layer.blend);
+    if (layer.binding === 'skinned' && skinVertices !== null) {
+      drawSkinnedBitmap(canvas, skinVertices, bitmap, images, paint);
+    } else {
+      drawWithMatrix(canvas, getBoneMatrix(state, layer.boneId), () =>
+        drawArtwork(canvas, bitmap, images, paint),
+      );
+    }
+    paint.dispose();
+  }
+  skinVertices?.dispose();
+}
+
 export function drawDrawnCharacter(
   canvas: SkCanvas,
   state: CharacterState,
   images: LoadedImages,
 ): void {
-  for (const { visible, bitmap, opacity, blend, boneId } of state.character
-    .layers) {
-    if (visible && bitmap !== null) {
-      const paint = createLayerPaint(opacity, blend);
-      drawWithMatrix(canvas, getBoneMatrix(state, boneId), () =>
-        drawArtwork(canvas, bitmap, images, paint),
-      );
-      paint.dispose();
-    }
+  const { eyes, mouth } = state.character;
+  drawLayers(canvas, state, images);
+  if (mouth !== null) {
+    drawWithMatrix(canvas, getBoneMatrix(state, mouth.boneId), () =>
+      drawMouth(canvas, mouth, state.mouthShape, images),
+    );
+  }
+  if (eyes !== null) {
+    drawWithMatrix(canvas, getBoneMatrix(state, eyes.boneId), () =>
+      drawEyes(canvas, eyes, state.isBlinking, images),
+    );
   }
 }

@@ -35,3 +35,21 @@ export function createBone(
     ...properties,
   };
 }
+
+/** Returns one bone between each two consecutive `joints`, each the parent of the next. */
+export function createBoneChain(
+  joints: readonly Point[],
+  parentId: string | null,
+  properties: Partial<Bone> = {},
+): Bone[] {
+  const bones: Bone[] = [];
+  for (let index = 1; index < joints.length; index++) {
+    bones.push(
+      createBone(joints[index - 1], joints[index], {
+        ...properties,
+        parentId: bones[index - 2]?.id ?? parentId,
+      }),
+    );
+  }
+  return bones;
+}

@@ -1,0 +1,23 @@
+/** Returns the index of the first item with the highest score, or -1 if no score exceeds -Infinity. */
+export function findBestIndex<Item>(
+  items: ArrayLike<Item>,
+  getScore: (item: Item, index: number) => number,
+): number {
+  let bestIndex = -1;
+  let bestScore = -Infinity;
+  for (let index = 0; index < items.length; index++) {
+    const score = getScore(items[index], index);
+    if (score > bestScore) {
+      bestIndex = index;
+      bestScore = score;
+    }
+  }
+  return bestIndex;
+}
+
+export function findBestItem<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item | undefined {
+  return items[findBestIndex(items, getScore)];
+}
