@@ -1,25 +1,24 @@
 import { Mutex } from 'async-mutex';
-import type { Project } from '../project/schema/project';
 import { StorageFullError } from '../services/file-system';
 
 const SAVE_DELAY_MS = 500;
 
 export type SaveStatus = 'saved' | 'pending' | 'storageFull' | 'failed';
 
-/** Saves the newest project shortly after an edit, one save at a time. */
-export class Autosaver {
+/** Saves the newest value shortly after an edit, one save at a time. */
+export class Autosaver<Value> {
   private readonly saveLock = new Mutex();
-  private unsavedProject: Project | null = null;
+  private unsavedValue: Value | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    private readonly saveProject: (project: Project) => Promise<unknown>,
+    private readonly saveValue: (value: Value) => Promise<unknown>,
     private readonly onStatusChange: (status: SaveStatus) => void,
   ) {}
 
   /** Later edits do not postpone the save. */
-  scheduleSave(project: Project): void {
-    this.unsavedProject = project;
+  scheduleSave(value: Value): void {
+    this.unsavedValue = value;
     this.onStatusChange('pending');
     this.timer ??= setTimeout(() => this.flushChanges(), SAVE_DELAY_MS);
   }
@@ -43,12 +42,12 @@ export class Autosaver {
   }
 
   private async saveUntilCurrent(): Promise<void> {
-    while (this.unsavedProject !== null) {
-      const project = this.unsavedProject;
+    while (this.unsavedValue !== null) {
+      const value = this.unsavedValue;
       this.onStatusChange('pending');
-      await this.saveProject(project);
-      if (this.unsavedProject === project) {
-        this.unsavedProject = null;
+      await this.saveValue(value);
+      if (this.unsavedValue === value) {
+        this.unsavedValue = null;
       }
     }
   }

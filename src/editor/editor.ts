@@ -46,7 +46,7 @@ function getDefaultNodeId(scene: Scene): string | null {
 export class Editor {
   readonly store: StoreApi<EditorState>;
   readonly playhead = new Playhead();
-  private readonly autosaver: Autosaver;
+  private readonly autosaver: Autosaver<Project>;
   private lastMergeId: string | undefined;
 
   constructor(

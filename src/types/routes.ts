@@ -16,7 +16,7 @@ export type RouteParameters = {
   PuppetLibrary: undefined;
   Draw: DrawTarget;
   PhotoImport: undefined;
-  Rig: { characterId: string };
+  Rig: { characterId: string; initialMode?: 'face' };
   Bubble: { bubbleId: string } | { newStyle: 'speech' | 'text' };
   MotionCapture: undefined;
   VoiceRecord: undefined;

@@ -36,6 +36,8 @@ const voiceClipSchema = baseClipSchema.extend({
   file: mediaReferenceSchema,
   /** Null for the narrator. */
   speakerCharacterId: idSchema.nullable(),
+  /** Brings the recording to a standard level, before `volume`. */
+  normalizationGain: z.number().positive(),
   voiceEffect: z.enum(VOICE_EFFECTS),
   mouthKeyframes: z.array(mouthKeyframeSchema),
   /** Level of each untrimmed frame, from 0 to 100. */

@@ -1,0 +1,60 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useApplication } from '../../../app/useApplication';
+import { useEditorState } from '../../../app/useEditor';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { useActiveAccessor } from '../hooks/useActiveTrack';
+
+type HintName =
+  'add' | 'pose' | 'transform' | 'camera' | 'secondKey' | 'editKeys';
+
+/** Returns the hint for the next step on the active track. */
+function useHintName(): HintName {
+  const scene = useEditorState(state => state.scene);
+  const accessor = useActiveAccessor();
+  if (accessor === null) {
+    return 'add';
+  }
+  const keyframeCount = accessor.getTrack(scene).keyframes.length;
+  if (keyframeCount === 0) {
+    return accessor.targetType;
+  }
+  return keyframeCount === 1 ? 'secondKey' : 'editKeys';
+}
+
+export function EditorHint(): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const { preferences } = useApplication().storage;
+  const dismissedHintIds = useStore(
+    preferences,
+    state => state.dismissedHintIds,
+  );
+  const hintId = `editor.hint.${useHintName()}` as const;
+  if (dismissedHintIds.includes(hintId)) {
+    return null;
+  }
+  return (
+    <View className="mx-2 mb-1.5 mt-1 flex-row items-center gap-2 rounded-card bg-accent-tint pl-3">
+      <Icon icon={Lightbulb} size={18} tone="accent" />
+      <AppText variant="footnote" tone="primary" className="flex-1 py-1">
+        {t(hintId)}
+      </AppText>
+      <IconButton
+        icon={X}
+        variant="plain"
+        tone="secondary"
+        label={t('editor.dismissHint')}
+        onPress={() =>
+          preferences.setState({
+            dismissedHintIds: [...dismissedHintIds, hintId],
+          })
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,146 @@
+import { View } from 'react-native';
+import { useScreenInsets } from '../../../components/useScreenInsets';
+import { getSceneSize } from '../../../project/scene-size';
+import { useLayout } from '../../../theme/useLayout';
+import { useEditorContext, useViewState } from '../editor-context';
+import { usePanel } from '../hooks/usePanel';
+import { useInspector } from '../inspectors/useInspector';
+import { Timeline } from '../timeline/Timeline';
+import { ActionBar } from './ActionBar';
+import { EditorHint } from './EditorHint';
+import { StageArea } from './StageArea';
+import { RAIL_WIDTH } from './StageControls';
+import { Transport } from './Transport';
+
+const MAX_STAGE_FRACTION = 0.42;
+const MAX_COMPACT_STAGE_FRACTION = 0.38;
+
+function useBottomInsetStyle(): { paddingBottom: number } {
+  return { paddingBottom: useScreenInsets().bottom };
+}
+
+function useStageHeight(): number {
+  const { width, height, isCompact } = useLayout();
+  const { aspect } = useEditorContext().format;
+  const sceneSize = getSceneSize(aspect);
+  const stageWidth = aspect === '16:9' ? width : width - 2 * RAIL_WIDTH;
+  const maxHeight =
+    height * (isCompact ? MAX_COMPACT_STAGE_FRACTION : MAX_STAGE_FRACTION);
+  return Math.ceil(
+    Math.min(maxHeight, (stageWidth * sceneSize.height) / sceneSize.width),
+  );
+}
+
+function PortraitLayout(): React.JSX.Element {
+  const insetStyle = useBottomInsetStyle();
+  const stageHeight = useStageHeight();
+  const inspector = useInspector();
+  const panel = usePanel();
+  return (
+    <>
+      <StageArea stageHeight={stageHeight} />
+      {panel ? (
+        <View
+          className="mt-2 flex-1 rounded-t-sheet bg-card"
+          style={insetStyle}
+        >
+          {panel}
+        </View>
+      ) : (
+        <>
+          <Transport />
+          <View className="min-h-[108px] flex-1 bg-workspace">
+            <Timeline />
+            {inspector === null && <EditorHint />}
+          </View>
+          <View
+            className={
+              inspector
+                ? 'max-h-[34%] shrink rounded-t-sheet bg-card'
+                : 'bg-background'
+            }
+            style={insetStyle}
+          >
+            {inspector ?? <ActionBar />}
+          </View>
+        </>
+      )}
+    </>
+  );
+}
+
+function LandscapeLayout(): React.JSX.Element {
+  const inspector = useInspector();
+  const panel = usePanel();
+  return (
+    <View className="flex-1 flex-row" style={useBottomInsetStyle()}>
+      <View className="w-1/2">
+        <StageArea />
+        {panel === null && <Transport />}
+      </View>
+      {panel ? (
+        <View className="ml-2 flex-1 rounded-sheet bg-card">{panel}</View>
+      ) : (
+        <>
+          <View className="flex-1 border-l border-separator bg-workspace">
+            <View className="min-h-[108px] flex-1">
+              <Timeline />
+            </View>
+            {inspector ? (
+              <View className="shrink rounded-t-sheet bg-card">
+                {inspector}
+              </View>
+            ) : (
+              <EditorHint />
+            )}
+          </View>
+          <ActionBar />
+        </>
+      )}
+    </View>
+  );
+}
+
+function TabletLayout(): React.JSX.Element {
+  const inspector = useInspector({ isPermanent: true });
+  const panel = usePanel();
+  return (
+    <View className="flex-1" style={useBottomInsetStyle()}>
+      <View className="flex-1 flex-row">
+        <StageArea />
+        <View className="w-80 bg-card">{panel ?? inspector}</View>
+      </View>
+      {panel === null && (
+        <View className="h-[38%] min-h-[300px]">
+          <Transport />
+          <View className="flex-1 bg-workspace">
+            <Timeline />
+            <EditorHint />
+          </View>
+          <ActionBar />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function FullScreenLayout(): React.JSX.Element {
+  return (
+    <View className="flex-1" style={useBottomInsetStyle()}>
+      <StageArea />
+      <Transport />
+    </View>
+  );
+}
+
+export function EditorLayout(): React.JSX.Element {
+  const { isTablet, isLandscape } = useLayout();
+  const isFullScreen = useViewState(state => state.isFullScreen);
+  if (isFullScreen) {
+    return <FullScreenLayout />;
+  }
+  if (isTablet) {
+    return <TabletLayout />;
+  }
+  return isLandscape ? <LandscapeLayout /> : <PortraitLayout />;
+}

@@ -1,0 +1,40 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useEditorState } from '../../../app/useEditor';
+import { useOnBackground } from '../../../app/useOnBackground';
+import { useBackHandler } from '../../../components/useBackHandler';
+import { useEditorContext, useViewState } from '../editor-context';
+import { NO_ZOOM } from '../editor-view';
+
+/** Pauses and saves when the editor loses the screen, and resets view state that no longer applies. */
+export function useEditorLifecycle(): void {
+  const { editor, view } = useEditorContext();
+  const sceneId = useEditorState(state => state.scene.id);
+  const sheet = useViewState(state => state.sheet);
+  const canDismiss = useViewState(
+    state =>
+      state.isFullScreen || state.panel !== null || state.selection !== null,
+  );
+
+  useBackHandler(canDismiss, () =>
+    view.store.setState({ isFullScreen: false, panel: null, selection: null }),
+  );
+  useOnBackground(() => editor.playhead.pausePlayback());
+  useEffect(() => editor.playhead.pausePlayback(), [editor, sheet]);
+
+  useFocusEffect(
+    useCallback(() => {
+      editor.flushChanges();
+      return () => {
+        editor.playhead.pausePlayback();
+        editor.flushChanges();
+        view.store.setState({ selection: null, activeJoint: null });
+      };
+    }, [editor, view]),
+  );
+
+  useEffect(() => {
+    view.store.setState({ selection: null, activeJoint: null });
+    view.stageZoom.setState(NO_ZOOM);
+  }, [view, sceneId]);
+}

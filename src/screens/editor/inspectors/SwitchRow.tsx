@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Switch } from '../../../components/Switch';
+
+interface SwitchRowProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow(props: SwitchRowProps): React.JSX.Element {
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      <AppText variant="footnote" tone="secondary" className="flex-1">
+        {props.label}
+      </AppText>
+      <Switch {...props} />
+    </View>
+  );
+}

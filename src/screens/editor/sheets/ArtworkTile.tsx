@@ -1,0 +1,36 @@
+import type { LocalizedText } from '../../../catalog/artwork-types';
+import { ControlText } from '../../../components/ControlText';
+import { Illustration } from '../../../components/Illustration';
+import { Tile } from '../../../components/Tile';
+import { useLanguage } from '../../../i18n/useLanguage';
+import type { AssetModule } from '../../../services/bundled-assets';
+
+interface ArtworkTileProps {
+  item: { title: LocalizedText; thumbnail: AssetModule };
+  /** Sets the picture's proportions and padding. */
+  pictureClassName: string;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function ArtworkTile({
+  item,
+  pictureClassName,
+  isSelected,
+  onPress,
+}: ArtworkTileProps): React.JSX.Element {
+  const title = item.title[useLanguage()];
+  return (
+    <Tile label={title} isSelected={isSelected} onPress={onPress}>
+      <Illustration source={item.thumbnail} className={pictureClassName} />
+      <ControlText
+        variant="caption"
+        tone="primary"
+        weight="semibold"
+        className="px-1 py-1.5 text-center"
+      >
+        {title}
+      </ControlText>
+    </Tile>
+  );
+}

@@ -1,0 +1,4 @@
+export interface EditorSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}

@@ -1,0 +1,167 @@
+// Handles and guides, in view space. They lie over artwork, so they look the same in both themes.
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { samplePose } from '../../../animation/sample-pose';
+import type { AnyTrackAccessor } from '../../../animation/track-edits';
+import { transformPoint } from '../../../geometry/matrix';
+import { interpolatePoint, type Point } from '../../../geometry/point';
+import { getRectCorners } from '../../../geometry/rect';
+import { getById } from '../../../project/list-operations';
+import { getCharacter } from '../../../project/node-operations';
+import { getSceneSize } from '../../../project/scene-size';
+import type { Character } from '../../../project/schema/character';
+import { drawCircle, drawLine } from '../../../render/draw-shapes';
+import { listDraggedBoneIndices } from '../../../rig/drag-pose-handle';
+import { computeBoneMatrices } from '../../../rig/forward-kinematics';
+import { isHandlePinned } from '../../../rig/pose-handles';
+import { DARK_COLORS } from '../../../theme/colors';
+import type { ViewState } from '../editor-view';
+import {
+  isSameHandle,
+  listStageHandles,
+  type StageHandle,
+} from './stage-handles';
+import {
+  getNodeOutline,
+  getNodeViewMatrix,
+  getResizeHandle,
+  type StageModel,
+} from './stage-model';
+
+const { accent, onFill, trackCharacter } = DARK_COLORS;
+
+function drawDot(canvas: SkCanvas, position: Point, isPinned = false): void {
+  drawCircle(canvas, position, isPinned ? 5.5 : 4.2, {
+    color: isPinned ? onFill : accent,
+  });
+  drawCircle(canvas, position, isPinned ? 4 : 2.6, {
+    color: isPinned ? trackCharacter : onFill,
+  });
+}
+
+function drawGrip(canvas: SkCanvas, position: Point, color: string): void {
+  drawCircle(canvas, position, 13, { color, opacity: 0.25 });
+  drawCircle(canvas, position, 13, { color: onFill, strokeWidth: 1.5 });
+  drawCircle(canvas, position, 6.5, { color: onFill });
+  drawCircle(canvas, position, 4.5, { color });
+}
+
+/** Draws the bones that dragging the handle rotates, and its grip. */
+function drawActiveChain(
+  canvas: SkCanvas,
+  model: StageModel,
+  character: Character,
+  { handle, position }: StageHandle,
+): void {
+  const { bones } = character;
+  const viewMatrix = getNodeViewMatrix(
+    model,
+    getById(model.evaluatedScene.nodes, character.id),
+  );
+  const boneMatrices = computeBoneMatrices(
+    bones,
+    samplePose(character, model.frame),
+  );
+  const joints = [...listDraggedBoneIndices(bones, handle)]
+    .sort((first, second) => first - second)
+    .map(index =>
+      transformPoint(
+        viewMatrix,
+        transformPoint(boneMatrices[index], bones[index]),
+      ),
+    );
+  joints.forEach((joint, index) =>
+    drawLine(canvas, joint, joints[index + 1] ?? position, {
+      color: onFill,
+      strokeWidth: 2.5,
+    }),
+  );
+  joints.forEach(joint => drawDot(canvas, joint));
+  drawGrip(
+    canvas,
+    position,
+    isHandlePinned(bones, handle) ? trackCharacter : accent,
+  );
+}
+
+function drawPoseHandles(
+  canvas: SkCanvas,
+  model: StageModel,
+  character: Character,
+  activeJoint: ViewState['activeJoint'],
+): void {
+  const stageHandles = listStageHandles(model, character);
+  for (const { handle, position } of stageHandles) {
+    drawDot(canvas, position, isHandlePinned(character.bones, handle));
+  }
+  const activeHandle = stageHandles.find(({ handle }) =>
+    isSameHandle(handle, activeJoint?.handle),
+  );
+  if (activeHandle && activeJoint?.characterId === character.id) {
+    drawActiveChain(canvas, model, character, activeHandle);
+  }
+}
+
+function drawNodeOutline(
+  canvas: SkCanvas,
+  model: StageModel,
+  nodeId: string,
+): void {
+  const node = getById(model.evaluatedScene.nodes, nodeId);
+  const corners = getNodeOutline(model, node);
+  for (const style of [
+    { color: onFill, strokeWidth: 3 },
+    { color: accent, strokeWidth: 1.5 },
+  ]) {
+    corners.forEach((corner, index) =>
+      drawLine(canvas, corner, corners[(index + 1) % corners.length], style),
+    );
+  }
+  drawGrip(canvas, getResizeHandle(model, node), accent);
+}
+
+function drawThirdsGrid(
+  canvas: SkCanvas,
+  { evaluatedScene, frameMatrix }: StageModel,
+): void {
+  const [topLeft, topRight, bottomRight, bottomLeft] = getRectCorners({
+    x: 0,
+    y: 0,
+    ...getSceneSize(evaluatedScene.aspect),
+  }).map(corner => transformPoint(frameMatrix, corner));
+  const style = { color: onFill, opacity: 0.7, strokeWidth: 1 };
+  for (const t of [1 / 3, 2 / 3]) {
+    drawLine(
+      canvas,
+      interpolatePoint(topLeft, topRight, t),
+      interpolatePoint(bottomLeft, bottomRight, t),
+      style,
+    );
+    drawLine(
+      canvas,
+      interpolatePoint(topLeft, bottomLeft, t),
+      interpolatePoint(topRight, bottomRight, t),
+      style,
+    );
+  }
+}
+
+/** Draws the controls that edit the track of `accessor`. */
+export function drawStageControls(
+  canvas: SkCanvas,
+  model: StageModel,
+  { targetType, nodeId }: AnyTrackAccessor,
+  activeJoint: ViewState['activeJoint'],
+): void {
+  if (nodeId === null) {
+    drawThirdsGrid(canvas, model);
+  } else if (targetType === 'pose') {
+    drawPoseHandles(
+      canvas,
+      model,
+      getCharacter(model.scene, nodeId),
+      activeJoint,
+    );
+  } else {
+    drawNodeOutline(canvas, model, nodeId);
+  }
+}

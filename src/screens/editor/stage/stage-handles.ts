@@ -1,0 +1,103 @@
+import { samplePose } from '../../../animation/sample-pose';
+import { getMatrixScale, transformPoint } from '../../../geometry/matrix';
+import { getDistance, type Point } from '../../../geometry/point';
+import { getById } from '../../../project/list-operations';
+import type { Bone } from '../../../project/schema/bone';
+import type { Character } from '../../../project/schema/character';
+import {
+  computeBoneMatrices,
+  getParentIndices,
+  getRestTip,
+} from '../../../rig/forward-kinematics';
+import {
+  areCoincident,
+  getHandlePosition,
+  isHandlePinned,
+  listPoseHandles,
+  type PoseHandle,
+} from '../../../rig/pose-handles';
+import {
+  getNodeViewMatrix,
+  type StageModel,
+  TOUCH_RADIUS,
+} from './stage-model';
+
+/** The tip of a hand or foot shorter than this, in logical pixels, appears only after zooming in. */
+const MIN_HANDLE_SPACING = 13;
+
+export interface StageHandle {
+  handle: PoseHandle;
+  /** In view space. */
+  position: Point;
+}
+
+/** A shoulder, hip or ear base: dragging it would only repeat what its parent's tip does. */
+function isDetachedJoint(
+  bones: readonly Bone[],
+  { boneIndex, end }: PoseHandle,
+): boolean {
+  const parent = bones[getParentIndices(bones)[boneIndex]];
+  return (
+    end === 'joint' &&
+    parent !== undefined &&
+    !areCoincident(getRestTip(parent), bones[boneIndex])
+  );
+}
+
+export function listDraggableHandles(bones: readonly Bone[]): PoseHandle[] {
+  return listPoseHandles(bones).filter(
+    handle => !isDetachedJoint(bones, handle) || isHandlePinned(bones, handle),
+  );
+}
+
+/** Handles follow the keyed pose, without secondary motion. */
+export function listStageHandles(
+  model: StageModel,
+  character: Character,
+): StageHandle[] {
+  const { bones } = character;
+  const viewMatrix = getNodeViewMatrix(
+    model,
+    getById(model.evaluatedScene.nodes, character.id),
+  );
+  const boneMatrices = computeBoneMatrices(
+    bones,
+    samplePose(character, model.frame),
+  );
+  const minLength = MIN_HANDLE_SPACING / getMatrixScale(viewMatrix);
+  return listDraggableHandles(bones)
+    .filter(
+      ({ boneIndex, end }) =>
+        end === 'joint' ||
+        bones[boneIndex].ikEnabled ||
+        bones[boneIndex].length >= minLength,
+    )
+    .map(handle => ({
+      handle,
+      position: transformPoint(
+        viewMatrix,
+        getHandlePosition(bones, boneMatrices, handle),
+      ),
+    }));
+}
+
+export function findHandleAt(
+  model: StageModel,
+  character: Character,
+  point: Point,
+): StageHandle | undefined {
+  return listStageHandles(model, character)
+    .filter(({ position }) => getDistance(position, point) <= TOUCH_RADIUS)
+    .sort(
+      (first, second) =>
+        getDistance(first.position, point) -
+        getDistance(second.position, point),
+    )[0];
+}
+
+export function isSameHandle(
+  first: PoseHandle,
+  second: PoseHandle | undefined,
+): boolean {
+  return first.boneIndex === second?.boneIndex && first.end === second.end;
+}

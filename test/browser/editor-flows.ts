@@ -1,0 +1,147 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { evaluateNode } from '../../src/animation/evaluate-scene';
+import { transformPoint } from '../../src/geometry/matrix';
+import type { Point } from '../../src/geometry/point';
+import { fitRect } from '../../src/geometry/rect';
+import { listCharacters } from '../../src/project/node-operations';
+import { getSceneSize } from '../../src/project/scene-size';
+import type { BoneRole } from '../../src/project/schema/bone';
+import type { Aspect } from '../../src/project/schema/project';
+import type { Scene } from '../../src/project/schema/scene';
+import { getHandlePosition } from '../../src/rig/pose-handles';
+import { listPreviewFiles, readPreviewFile, waitForFrame } from './preview';
+import { getTranslator } from './project-flows';
+import { tapPoints } from './touch';
+
+const PIXELS_PER_SECOND = 53;
+const FIRST_FRAME_X = 25;
+const RULER_HEIGHT = 44;
+/** Longer than the autosave delay. */
+const SAVE_TIMEOUT_MS = 700;
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Returns the stage once its artwork has loaded. */
+export async function getStage(page: Page): Promise<Locator> {
+  const t = await getTranslator(page);
+  const stage = page.getByRole('img', { name: t('editor.stage'), exact: true });
+  await expect(stage).toHaveAttribute('aria-busy', 'false');
+  await waitForFrame(page);
+  return stage;
+}
+
+/** Converts a point of the output frame to a page position. */
+export async function getStagePoint(
+  page: Page,
+  point: Point,
+  aspect: Aspect = '16:9',
+): Promise<Point> {
+  const box = (await (await getStage(page)).boundingBox())!;
+  const frameRect = fitRect(getSceneSize(aspect), box);
+  const scale = frameRect.width / getSceneSize(aspect).width;
+  return {
+    x: box.x + frameRect.x + point.x * scale,
+    y: box.y + frameRect.y + point.y * scale,
+  };
+}
+
+/** Returns the page position of a frame at 24 fps, `rowY` pixels under the ruler of an unscrolled timeline. */
+export async function getTimelinePoint(
+  page: Page,
+  frame: number,
+  rowY: number,
+): Promise<Point> {
+  const box = (await page.getByTestId('timeline-lanes').boundingBox())!;
+  const { width, height } = page.viewportSize()!;
+  const pixelsPerSecond =
+    PIXELS_PER_SECOND * (Math.min(width, height) >= 600 ? 2 : 1);
+  return {
+    x: box.x + FIRST_FRAME_X + (frame / 24) * pixelsPerSecond,
+    y: box.y + RULER_HEIGHT + rowY,
+  };
+}
+
+export async function expectPlayheadFrame(
+  page: Page,
+  frame: number,
+): Promise<void> {
+  const t = await getTranslator(page);
+  await expect(
+    page.getByRole('slider', { name: t('timeline.playhead') }),
+  ).toHaveAttribute('aria-valuetext', t('timeline.frame', { frame }));
+}
+
+export async function scrubToFrame(page: Page, frame: number): Promise<void> {
+  await tapPoints(page, await getTimelinePoint(page, frame, -RULER_HEIGHT / 2));
+  await expectPlayheadFrame(page, frame);
+}
+
+export async function addKeyAtFrame(page: Page, frame: number): Promise<void> {
+  const t = await getTranslator(page);
+  await scrubToFrame(page, frame);
+  await getButton(page, t('editor.key')).tap();
+}
+
+/** Opens the Add sheet and chooses the option with `label`. */
+export async function chooseAddOption(
+  page: Page,
+  label: string,
+): Promise<void> {
+  const t = await getTranslator(page);
+  await getButton(page, t('editor.action.add')).tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: label, exact: true })
+    .tap();
+  await expect(page.getByText(t('add.title'))).toBeHidden();
+}
+
+/** Waits for autosave and returns the first scene of the only project. */
+export async function readSavedScene(page: Page): Promise<Scene> {
+  await page.evaluate(
+    timeout => new Promise(resolve => setTimeout(resolve, timeout)),
+    SAVE_TIMEOUT_MS,
+  );
+  const [manifestPath] = (await listPreviewFiles(page, '/documents/projects'))
+    .filter(path => /projects\/[^/]+\/\d+\.json$/.test(path))
+    .sort((first, second) =>
+      second.localeCompare(first, 'en', { numeric: true }),
+    );
+  const { items } = JSON.parse(
+    String(await readPreviewFile(page, manifestPath)),
+  );
+  const { content } = items.find(item => item.content.kind === 'scene');
+  return JSON.parse(
+    String(
+      await readPreviewFile(
+        page,
+        `/documents/media/${content.file.mediaKey}.json`,
+      ),
+    ),
+  );
+}
+
+/** Returns the scene position of a joint of the first character. */
+export function getJointPosition(
+  scene: Scene,
+  role: BoneRole,
+  frame = 0,
+): Point {
+  const [character] = listCharacters(scene);
+  const node = evaluateNode(
+    { ...character, hasSecondaryMotion: false },
+    scene,
+    frame,
+    24,
+  );
+  const boneIndex = character.bones.findIndex(bone => bone.role === role);
+  return transformPoint(
+    node.matrix,
+    getHandlePosition(character.bones, node.state.boneMatrices, {
+      boneIndex,
+      end: 'joint',
+    }),
+  );
+}
