@@ -4,6 +4,7 @@ import { createHttpClient } from '../api/http-client';
 import { createQueryClient } from '../api/query-client';
 import type { Auth } from '../auth/auth';
 import { Workspace } from '../editor/workspace';
+import { AudioMixer } from '../export/audio/audio-mixer';
 import { type FontLibrary, loadFontLibrary } from '../render/font-library';
 import { ImageCache } from '../render/image-cache';
 import type { Services } from '../services/services';
@@ -17,6 +18,7 @@ export interface Application {
   storage: Storage;
   imageCache: ImageCache;
   fonts: FontLibrary;
+  audioMixer: AudioMixer;
   workspace: Workspace;
   auth: Auth;
   sync: SyncEngine;
@@ -47,6 +49,7 @@ export async function createApplication(
     storage,
     imageCache,
     fonts,
+    audioMixer: new AudioMixer(services, storage.blobs),
     workspace: new Workspace(storage.projects),
     auth,
     sync,
