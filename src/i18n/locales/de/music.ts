@@ -1,4 +1,14 @@
 import type { Translations } from '../../translations';
 import type { music as english } from '../en/music';
 
-export const music: Translations<typeof english> = {};
+export const music: Translations<typeof english> = {
+  'music.title': 'Musik',
+  'music.subtitle': 'Läuft im ganzen Cartoon',
+  'music.none': 'Keine Musik',
+  'music.tracks': 'Soundtrack',
+  'music.play': '{{name}} anhören',
+  'music.stop': '{{name}} stoppen',
+  'music.locked': '{{name}}, nur mit Pro',
+  'music.note':
+    'Die Musik wiederholt sich, klingt am Ende aus und wird leiser, wenn jemand spricht.',
+};

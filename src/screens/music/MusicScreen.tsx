@@ -1,0 +1,3 @@
+export function MusicScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VoiceRecordScreen(): null {
+  return null;
+}
