@@ -1,11 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -85,15 +79,14 @@ export function AppModal({
           className="flex-1 overflow-hidden"
           onAccessibilityEscape={onClose}
         >
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
+          <View
+            collapsable={false}
             className={joinClassNames(
               'absolute inset-0',
               isBackdropDimmed && 'bg-black/60',
             )}
-            onPress={() => onClose()}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose()}
           />
           <KeyboardAvoidingView behavior="padding" style={styles.content}>
             <ModalQueueContext value={nestedQueue}>

@@ -97,7 +97,8 @@ export function SliderTrack({
             <View
               key={index}
               accessible
-              role="slider"
+              // iOS gives role="slider" no adjustable trait.
+              accessibilityRole="adjustable"
               aria-label={thumbLabels[index]}
               aria-disabled={isDisabled}
               aria-valuetext={formatValue(value)}

@@ -7,7 +7,7 @@ const WAVE_ANGLES: Partial<
   Record<BoneRole, { center: number; amplitude: number }>
 > = {
   head: { center: -6, amplitude: 2 },
-  leftUpperArm: { center: -46, amplitude: 6 },
+  leftUpperArm: { center: -54, amplitude: 6 },
   leftLowerArm: { center: -48, amplitude: 22 },
   leftHand: { center: -12, amplitude: 12 },
   rightUpperArm: { center: 4, amplitude: 0 },

@@ -9,7 +9,6 @@ import { Touchable } from '../../../components/Touchable';
 import { formatRelativeDate } from '../../../i18n/format-date';
 import { formatDuration } from '../../../i18n/format-time';
 import type { ProjectSummary } from '../../../storage/project-summary';
-import { ThemeScope } from '../../../theme/ThemeScope';
 import { getProjectTitle } from './project-title';
 import { SyncBadge } from './SyncBadge';
 
@@ -47,16 +46,11 @@ export const ProjectCard = memo(function ProjectCardContent({
       }
       onLongPress={() => onShowMenu(project)}
     >
-      <View>
-        <MediaThumbnail
-          media={project.thumbnail}
-          className="aspect-[173/107] w-full"
-        />
-        {availability !== 'available' && (
-          <ThemeScope
-            theme="dark"
-            className="absolute inset-0 items-center justify-center gap-1.5 bg-overlay px-3"
-          >
+      <View className="aspect-[173/107] w-full">
+        {availability === 'available' ? (
+          <MediaThumbnail media={project.thumbnail} className="flex-1" />
+        ) : (
+          <View className="flex-1 items-center justify-center gap-1.5 bg-control px-6">
             <Icon icon={TriangleAlert} tone="warning" />
             <AppText
               variant="caption"
@@ -66,7 +60,7 @@ export const ProjectCard = memo(function ProjectCardContent({
             >
               {t(`home.project.${availability}`)}
             </AppText>
-          </ThemeScope>
+          </View>
         )}
       </View>
       <View className="px-2.5 pb-[9px] pt-[7px]">
