@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { fitViewport, type Viewport } from '../../drawing/canvas/viewport';
+import { Badge } from '../Badge';
+import { useMeasuredSize } from '../stage/useMeasuredSize';
+import { Touchable } from '../Touchable';
+import { CanvasSurface, type CanvasSurfaceProps } from './CanvasSurface';
+
+interface DrawingCanvasProps extends Omit<CanvasSurfaceProps, 'viewport'> {
+  /** False shows the zoom only while it is not 100%. */
+  isZoomAlwaysShown?: boolean;
+  /** Overlays, positioned absolutely. */
+  children?: ReactNode;
+}
+
+/** Fills its container with a drawing, fitted to it, and a button that resets the zoom. */
+export function DrawingCanvas({
+  isZoomAlwaysShown = false,
+  onEvent,
+  children,
+  ...surfaceProps
+}: DrawingCanvasProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const [viewSize, handleLayout] = useMeasuredSize();
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [zoomPercent, setZoomPercent] = useState(100);
+
+  function resetViewport(): void {
+    setViewport(
+      viewSize &&
+        fitViewport(
+          surfaceProps.drawingEditor.getDrawing().canvasSize,
+          viewSize,
+        ),
+    );
+  }
+  if (viewSize !== null && viewSize !== viewport?.viewSize) {
+    resetViewport();
+  }
+
+  return (
+    <View
+      className="flex-1 overflow-hidden rounded-canvas"
+      style={styles.surround}
+      onLayout={handleLayout}
+    >
+      {viewport && (
+        <CanvasSurface
+          {...surfaceProps}
+          viewport={viewport}
+          onEvent={event =>
+            event.type === 'zoom'
+              ? setZoomPercent(Math.round(event.zoom * 100))
+              : onEvent(event)
+          }
+        />
+      )}
+      {(isZoomAlwaysShown || zoomPercent !== 100) && (
+        <Touchable
+          aria-label={t('draw.resetZoom', { percent: zoomPercent })}
+          className="absolute bottom-0.5 left-0.5 h-11 justify-center px-2"
+          onPress={resetViewport}
+        >
+          <Badge
+            size="large"
+            label={t('draw.percent', { percent: zoomPercent })}
+          />
+        </Touchable>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A darker shade of the paper, in both themes.
+  surround: { backgroundColor: '#F0E9DA' },
+});

@@ -1,0 +1,55 @@
+import { type FillOptions, fillRaster } from '../fill/fill-raster';
+import { TimeSlicer } from '../fill/time-slicer';
+import { blendRasters, paintRaster } from '../raster/paint-raster';
+import { uniteRects } from '../raster/pixel-rect';
+import type { Raster } from '../raster/raster';
+import type { FinishedStroke } from '../stroke/live-stroke';
+import {
+  type DrawingDocument,
+  type DrawingEdit,
+  getRaster,
+  setActiveRaster,
+} from './drawing-document';
+
+/** Paints a stroke onto the active layer. */
+export function applyStroke(
+  drawing: DrawingDocument,
+  { picture, dirtyRects }: FinishedStroke,
+): DrawingEdit {
+  if (dirtyRects.length === 0) {
+    return {};
+  }
+  const raster = paintRaster(getRaster(drawing), dirtyRects, canvas =>
+    canvas.drawPicture(picture),
+  );
+  return setActiveRaster(drawing, raster, dirtyRects.reduce(uniteRects));
+}
+
+/** Fills the active layer up to the lines of all visible layers. */
+export async function applyFill(
+  drawing: DrawingDocument,
+  options: FillOptions,
+): Promise<DrawingEdit> {
+  const slicer = new TimeSlicer();
+  let lower: Raster | null = null;
+  let visible: Raster | null = null;
+  for (const layer of drawing.layers) {
+    if (layer.visible) {
+      visible = blendRasters(visible, getRaster(drawing, layer.id), layer);
+    }
+    if (layer.id === drawing.activeLayerId) {
+      lower = visible;
+    }
+    if (slicer.isSliceOver()) {
+      await slicer.yieldThread();
+    }
+  }
+  const sources = {
+    canvasSize: drawing.canvasSize,
+    active: getRaster(drawing),
+    lower,
+    visible,
+  };
+  const { raster, dirtyRect } = await fillRaster(sources, options, slicer);
+  return setActiveRaster(drawing, raster, dirtyRect);
+}

@@ -1,0 +1,96 @@
+// The soft edge of a line is a mix of the line and the colour being replaced.
+// Exchanging that share for the fill colour leaves no halo and keeps the line smooth.
+import { clampNumber } from '../../geometry/scalar';
+import { getPixelDifference } from '../raster/pixel-color';
+import type { Raster } from '../raster/raster';
+
+/**
+ * Returns a function that walks from a pixel index towards the middle of the
+ * line, for as long as the difference from `seedPixel` rises. It calls
+ * `visitPixel` once for each pixel, with the index at which the walk peaks.
+ */
+export function createEdgeTracer(
+  { pixels, bounds: { width } }: Raster,
+  seedPixel: number,
+  visitPixel: (index: number, peakIndex: number) => void,
+): (index: number) => number {
+  const peakIndexes = new Map<number, number>();
+  const differences = new Uint8Array(pixels.length);
+  const getDifference = (index: number): number =>
+    pixels[index] === seedPixel
+      ? 0
+      : (differences[index] ||= getPixelDifference(pixels[index], seedPixel));
+
+  return function traceEdge(index: number): number {
+    let peakIndex = peakIndexes.get(index);
+    if (peakIndex !== undefined) {
+      return peakIndex;
+    }
+    peakIndex = index;
+    const x = index % width;
+    const difference = getDifference(index);
+    const neighborIndexes = [
+      x > 0 ? index - 1 : index,
+      x < width - 1 ? index + 1 : index,
+      index >= width ? index - width : index,
+      index + width < pixels.length ? index + width : index,
+    ];
+    for (const neighborIndex of neighborIndexes) {
+      if (getDifference(neighborIndex) > difference) {
+        const candidateIndex = traceEdge(neighborIndex);
+        if (getDifference(candidateIndex) > getDifference(peakIndex)) {
+          peakIndex = candidateIndex;
+        }
+      }
+    }
+    peakIndexes.set(index, peakIndex);
+    visitPixel(index, peakIndex);
+    return peakIndex;
+  };
+}
+
+/** Returns the share of `seedPixel` in `pixel`, which is a mix of it and `linePixel`. */
+export function getSeedShare(
+  pixel: number,
+  seedPixel: number,
+  linePixel: number,
+): number {
+  if (seedPixel === 0) {
+    return 1 - (pixel >>> 24) / 255;
+  }
+  return pixel === seedPixel
+    ? 1
+    : Math.max(
+        0,
+        1 -
+          getPixelDifference(pixel, seedPixel) /
+            getPixelDifference(linePixel, seedPixel),
+      );
+}
+
+/** Replaces `share` of `seedPixel` in `pixel` by `fillPixel`. */
+export function replaceShare(
+  pixel: number,
+  seedPixel: number,
+  fillPixel: number,
+  share: number,
+): number {
+  const mixChannel = (shift: number, max: number): number =>
+    clampNumber(
+      Math.round(
+        ((pixel >>> shift) & 0xff) +
+          share *
+            (((fillPixel >>> shift) & 0xff) - ((seedPixel >>> shift) & 0xff)),
+      ),
+      0,
+      max,
+    );
+  const alpha = mixChannel(24, 255);
+  return (
+    ((alpha << 24) |
+      (mixChannel(16, alpha) << 16) |
+      (mixChannel(8, alpha) << 8) |
+      mixChannel(0, alpha)) >>>
+    0
+  );
+}

@@ -1,0 +1,94 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Button } from '../../../components/Button';
+import { ControlText } from '../../../components/ControlText';
+import { IconButton } from '../../../components/IconButton';
+import { getActiveLayer } from '../../../drawing/document/drawing-document';
+import { addLayer, deleteLayer } from '../../../drawing/document/layer-edits';
+import { MAX_LAYER_COUNT } from '../../../project/limits';
+import { getDefaultName } from '../default-names';
+import { useDrawContext, useDrawing } from '../draw-context';
+import { LayerMenu } from './LayerMenu';
+
+const CLOSE_DRAG_DISTANCE = 32;
+
+interface LayerPanelHeaderProps {
+  onClose?: () => void;
+}
+
+export function LayerPanelHeader({
+  onClose,
+}: LayerPanelHeaderProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { target, applyEdit } = useDrawContext();
+  // The limit is the scene's, so its other characters and props count too.
+  const usedCount = useDrawing(
+    ({ layers, maxLayerCount }) =>
+      MAX_LAYER_COUNT - maxLayerCount + layers.length,
+  );
+  const canDelete = useDrawing(
+    ({ layers, rasters }) => layers.length > 1 || rasters.size > 0,
+  );
+  const isFull = usedCount >= MAX_LAYER_COUNT;
+  const closeGesture = usePanGesture({
+    disableReanimated: true,
+    enabled: onClose !== undefined,
+    activeOffsetY: CLOSE_DRAG_DISTANCE,
+    onActivate: onClose,
+  });
+
+  function addBlankLayer(): void {
+    applyEdit(drawing =>
+      addLayer(
+        drawing,
+        target.createLayer(
+          getDefaultName(t, 'layer', drawing.layers),
+          getActiveLayer(drawing),
+        ),
+      ),
+    );
+  }
+
+  return (
+    <GestureDetector gesture={closeGesture}>
+      <View collapsable={false} className="px-4 py-1.5">
+        {onClose && (
+          <View className="h-[5px] w-9 self-center rounded-full bg-inactive" />
+        )}
+        <View className="min-h-[52px] flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+            <ControlText role="heading" variant="title">
+              {t('draw.layers')}
+            </ControlText>
+            <ControlText
+              variant="footnote"
+              tone={isFull ? 'warning' : 'secondary'}
+              isNumeric
+            >
+              {t('draw.layerCount', { used: usedCount, max: MAX_LAYER_COUNT })}
+            </ControlText>
+          </View>
+          <LayerMenu />
+          <IconButton
+            icon={Trash2}
+            label={t('draw.deleteLayer')}
+            isDisabled={!canDelete}
+            onPress={() => applyEdit(deleteLayer)}
+          />
+          <Button
+            label={t('draw.add')}
+            aria-label={t('draw.addLayer')}
+            icon={Plus}
+            variant="neutral"
+            size="compact"
+            isDisabled={isFull}
+            onPress={addBlankLayer}
+          />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
