@@ -6,7 +6,6 @@ import type { Manifest } from './manifest';
 import {
   getEditableManifest,
   type LoadedProject,
-  ProjectDamagedError,
   ProjectLoader,
   type Recovery,
 } from './project-loader';
@@ -150,10 +149,8 @@ export class ProjectRepository {
   restoreProject(id: string): Promise<string> {
     return this.context.lock.runExclusive(async () => {
       const { manifest, state } = this.records.getRecord(id);
-      if (manifest === null) {
-        throw new ProjectDamagedError(
-          `project ${id} has no manifest to restore`,
-        );
+      if (manifest === null || state.restorableUntil === null) {
+        throw new Error(`project ${id} is not restorable`);
       }
       const restoredId = createId();
       await this.records.createRecord(restoredId, manifest, {

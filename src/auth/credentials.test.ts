@@ -1,0 +1,29 @@
+import { isValidEmail, normalizeCode, normalizeEmail } from './credentials';
+
+test('trims and lowercases an email address', () => {
+  expect(normalizeEmail('  Robin@Example.COM\n')).toBe('robin@example.com');
+});
+
+test.each(['robin+tag@example.com', 'jürgen@müller.example'])(
+  'accepts %s',
+  email => {
+    expect(isValidEmail(email)).toBe(true);
+  },
+);
+
+test.each([
+  '',
+  'robin',
+  'robin@example',
+  'robin@example..com',
+  'ro bin@example.com',
+])('rejects "%s"', email => {
+  expect(isValidEmail(email)).toBe(false);
+});
+
+test.each(['482 915', '482-915', 'Code: 482915.', '4829157'])(
+  'reads the code from "%s"',
+  text => {
+    expect(normalizeCode(text)).toBe('482915');
+  },
+);
