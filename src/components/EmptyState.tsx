@@ -54,7 +54,7 @@ export function EmptyState({
             <View
               className={joinClassNames(
                 'min-w-[246px] max-w-full gap-1',
-                !isCompact && 'pt-3',
+                isCompact ? 'pt-1.5' : 'pt-3',
               )}
             >
               {children}

@@ -2,7 +2,7 @@ import { ILLUSTRATIONS } from '../catalog/illustrations';
 import { useLayout } from '../theme/useLayout';
 import { Illustration } from './Illustration';
 
-export const COMPACT_ILLUSTRATION_SCALE = 0.6;
+const COMPACT_ILLUSTRATION_SCALE = 0.6;
 
 const MOOD_IMAGES = {
   happy: ILLUSTRATIONS.mascot,

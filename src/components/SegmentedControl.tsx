@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
+import { useThemeName } from '../theme/theme-context';
 import { joinClassNames } from './class-names';
 import { ControlText } from './ControlText';
 import { Icon } from './Icon';
@@ -32,16 +33,14 @@ export function SegmentedControl<Value extends string | number>({
   className,
 }: SegmentedControlProps<Value>): React.JSX.Element {
   const controlFill = useControlFill();
+  // The light theme's selected segment has the card colour.
+  const trackFill = useThemeName() === 'light' ? 'bg-control' : controlFill;
   const isLarge = size === 'large';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={joinClassNames(
-        'flex-row rounded-full',
-        controlFill,
-        className,
-      )}
+      className={joinClassNames('flex-row rounded-full', trackFill, className)}
     >
       {options.map(option => {
         const isSelected = option.value === value;

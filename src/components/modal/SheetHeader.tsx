@@ -31,7 +31,7 @@ export function SheetHeader({
         <View className="h-[5px] w-9 self-center rounded-full bg-inactive" />
       )}
       <View className="min-h-[52px] flex-row items-center gap-2">
-        <View className="flex-1">
+        <View className="flex-1 py-1">
           <AppText role="heading" variant="title" numberOfLines={2}>
             {title}
           </AppText>

@@ -24,7 +24,7 @@ export function NewProjectScreen({
   navigation,
 }: ScreenProps<'NewProject'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { isLandscape } = useLayout();
+  const { isCompact, isLandscape } = useLayout();
   const [title, setTitle] = useState('');
   const [aspect, setAspect] = useState<Aspect>('16:9');
   const [fps, setFps] = useState<FrameRate>(24);
@@ -51,7 +51,12 @@ export function NewProjectScreen({
         )
       }
     >
-      <View className={joinClassNames(isLandscape && '-mt-4 flex-row gap-5')}>
+      <View
+        className={joinClassNames(
+          isCompact && '-mt-4',
+          isLandscape && 'flex-row gap-5',
+        )}
+      >
         <View className={columnClassName}>
           <TextField
             label={t('newProject.titleLabel')}

@@ -3,7 +3,6 @@ import type { home as english } from '../en/home';
 
 export const home: Translations<typeof english> = {
   'home.wordmark': 'Bobbin',
-  'home.status.guest': 'Gast',
   'home.settings': 'Einstellungen',
   'home.tabs': 'Mediathek',
   'home.tab.projects': 'Projekte',
@@ -21,7 +20,7 @@ export const home: Translations<typeof english> = {
     'Zeichne selbst oder wähle eine Filzpuppe und lass sie laufen und sprechen.',
   'home.empty.signIn': 'Anmelden und synchronisieren',
   'home.project.tooNew': 'Zum Öffnen Bobbin aktualisieren',
-  'home.project.damagedTitle': 'Beschädigtes Projekt',
+  'home.project.damagedTitle': 'Defektes Projekt',
   'home.project.damaged': 'Dateien nicht lesbar',
   'home.rename.title': 'Projekt umbenennen',
   'home.copySuffix': ' (Kopie)',
@@ -41,8 +40,4 @@ export const home: Translations<typeof english> = {
     'Der letzte Stand war beschädigt. Wir haben den vorherigen geöffnet.',
   'home.recovery.partial':
     'Teile dieses Projekts sind beschädigt. Wir haben geöffnet, was lesbar war.',
-  'home.sync.synced': 'Synchronisiert',
-  'home.sync.pending': 'Lädt',
-  'home.sync.conflict': 'Konflikt',
-  'home.sync.error': 'Erneut',
 };

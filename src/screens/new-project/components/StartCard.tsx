@@ -11,7 +11,7 @@ import { useLayout } from '../../../theme/useLayout';
 interface StartCardProps {
   title: string;
   detail: string;
-  /** A 5:7 image. Compact layouts show its upper part. */
+  /** A 5:7 image. A small phone shows its upper part. */
   illustration: AssetModule;
   isLoading: boolean;
   onPress: () => void;
@@ -24,7 +24,8 @@ export function StartCard({
   isLoading,
   onPress,
 }: StartCardProps): React.JSX.Element {
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscape } = useLayout();
+  const isCropped = isCompact && !isLandscape;
   return (
     <Tile
       label={`${title}, ${detail}`}
@@ -34,7 +35,7 @@ export function StartCard({
     >
       <View
         className={
-          isCompact
+          isCropped
             ? 'aspect-[9/8] w-full overflow-hidden'
             : 'aspect-[5/7] w-full'
         }
