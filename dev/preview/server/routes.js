@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { readFile } = require('node:fs/promises');
 const path = require('node:path');
 const { readSystemFont } = require('../../stand-ins/system-font');
@@ -15,6 +16,10 @@ function createFileRoute(filePath) {
   return { contentType: CONTENT_TYPES[path.extname(filePath)], loadBody: () => readFile(filePath) };
 }
 
+function createDirectoryRoutes(urlPath, directory) {
+  return Object.fromEntries(readdirSync(directory).map(name => [`${urlPath}/${name}`, createFileRoute(`${directory}/${name}`)]));
+}
+
 // Large libraries are served as their own prebuilt scripts, which keeps them out of the bundle.
 const ROUTES = {
   '/': createFileRoute('dev/preview/index.html'),
@@ -28,6 +33,7 @@ const ROUTES = {
   '/vendor/canvaskit.wasm': createFileRoute('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'),
   '/vendor/mediabunny.js': createFileRoute('node_modules/mediabunny/dist/bundles/mediabunny.min.cjs'),
   '/vendor/aac-encoder.js': createFileRoute('node_modules/@mediabunny/aac-encoder/dist/bundles/mediabunny-aac-encoder.min.js'),
+  ...createDirectoryRoutes('/vendor/litert', 'node_modules/@litertjs/core/wasm'),
 };
 
 function addPreviewRoutes(metroMiddleware) {
