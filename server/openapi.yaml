@@ -23,6 +23,7 @@ paths:
       responses:
         '204': { description: The email is queued. Known and unknown addresses get the same response. }
         '400': { $ref: '#/components/responses/BadRequest' }
+        '413': { $ref: '#/components/responses/TooLarge' }
         '429': { $ref: '#/components/responses/RateLimited' }
         default: { $ref: '#/components/responses/OtherError' }
 
@@ -43,6 +44,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Tokens' }
         '400': { $ref: '#/components/responses/BadRequest' }
+        '413': { $ref: '#/components/responses/TooLarge' }
         '429': { $ref: '#/components/responses/RateLimited' }
         default: { $ref: '#/components/responses/OtherError' }
 
@@ -67,6 +69,7 @@ paths:
               schema: { $ref: '#/components/schemas/Tokens' }
         '400': { $ref: '#/components/responses/BadRequest' }
         '401': { $ref: '#/components/responses/Unauthorized' }
+        '413': { $ref: '#/components/responses/TooLarge' }
         default: { $ref: '#/components/responses/OtherError' }
 
   /auth/sign-out:
@@ -82,6 +85,7 @@ paths:
       responses:
         '204': { description: The token has no live session any more. }
         '400': { $ref: '#/components/responses/BadRequest' }
+        '413': { $ref: '#/components/responses/TooLarge' }
         default: { $ref: '#/components/responses/OtherError' }
 
   /account:
@@ -258,6 +262,8 @@ paths:
       summary: Test whether a media object exists
       responses:
         '200': { description: The object exists. `Content-Length` is its size in bytes. }
+        '400': { description: The key is malformed. }
+        '401': { description: The token is not valid. }
         '404': { description: The account has no object with this key. }
         default: { description: 'The status that GET would return, without a body.' }
 
@@ -275,6 +281,7 @@ paths:
       security: []
       responses:
         '101': { description: The connection is upgraded. }
+        '400': { $ref: '#/components/responses/BadRequest' }
         default: { $ref: '#/components/responses/OtherError' }
 
   /healthz:
@@ -479,7 +486,7 @@ components:
         quotaBytes: { type: integer, format: int64 }
 
     Document:
-      description: Opaque JSON, which the server does not interpret.
+      description: Opaque JSON. It is returned with the same value, but not the same key order.
       x-go-type: json.RawMessage
     Timestamp:
       type: string

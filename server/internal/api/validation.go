@@ -2,6 +2,7 @@ package api
 
 import (
 	"bytes"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
@@ -25,7 +26,7 @@ func (o operationIndex) validateRequest(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	if err := checkEncoding(body); err != nil {
+	if err := checkJSONText(body); err != nil {
 		return err
 	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))
@@ -83,14 +84,18 @@ func readBody(c *gin.Context) ([]byte, error) {
 	return body, err
 }
 
-// checkEncoding rejects the text that JSON decoding would alter or PostgreSQL cannot store.
-func checkEncoding(body []byte) error {
+// checkJSONText rejects what the validator would accept: invalid UTF-8, which it replaces, a NUL
+// character, which PostgreSQL cannot store, and data after the first JSON value, which it ignores.
+func checkJSONText(body []byte) error {
 	if !utf8.Valid(body) {
 		return &requestError{"request body is not valid UTF-8"}
 	}
 	withoutEscapedBackslashes := bytes.ReplaceAll(body, []byte(`\\`), nil)
 	if bytes.IndexByte(body, 0) >= 0 || bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`)) {
 		return &requestError{"request body contains a NUL character"}
+	}
+	if len(body) > 0 && !json.Valid(body) {
+		return &requestError{"request body is not valid JSON"}
 	}
 	return nil
 }

@@ -3,9 +3,13 @@ package database
 
 import (
 	"context"
+	"database/sql/driver"
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
+	"net"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -52,8 +56,14 @@ func AcquireLock(tx *gorm.DB, name string) error {
 	return nil
 }
 
-// IsUnavailable reports whether err is a failure to connect to PostgreSQL.
+// IsUnavailable reports whether a query failed because its connection was refused or lost.
 func IsUnavailable(err error) bool {
+	const shutdownSQLStatePrefix = "57P"
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && strings.HasPrefix(postgresError.Code, shutdownSQLStatePrefix) {
+		return true
+	}
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	return isConnectError
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	isClosed := errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF)
+	return isConnectError || isNetworkError || isClosed
 }
