@@ -16,3 +16,11 @@ export function isValidEmail(email: string): boolean {
 export function normalizeCode(text: string): string {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
+
+/** Returns the code after the field's text has changed. A whole code that is pasted replaces the earlier digits. */
+export function applyCodeEdit(previousCode: string, text: string): string {
+  const appendedDigits = normalizeCode(text.replace(previousCode, ''));
+  return appendedDigits.length === CODE_LENGTH
+    ? appendedDigits
+    : normalizeCode(text);
+}

@@ -27,7 +27,12 @@ export function formatRelativeDate(date: Date, now: Date, i18n: I18n): string {
   if (dayCount < 7) {
     return date.toLocaleDateString(locale, { weekday: 'long' });
   }
-  return date.toLocaleDateString(locale, {
+  return formatCalendarDate(date, now, i18n);
+}
+
+/** Formats a date as `3 January`, with its year unless that is the current one. */
+export function formatCalendarDate(date: Date, now: Date, i18n: I18n): string {
+  return date.toLocaleDateString(DATE_LOCALES[resolveLanguage(i18n.language)], {
     day: 'numeric',
     month: 'long',
     year: isSameYear(date, now) ? undefined : 'numeric',

@@ -1,4 +1,5 @@
 import type { CollectionName } from '../api/api-types';
+import { createId } from '../project/create-id';
 import type { MediaReference } from '../project/schema/media';
 import type { StoredRecord } from '../storage/record-state';
 import type { Storage } from '../storage/storage';
@@ -57,12 +58,15 @@ export function addToAccount(
         await records.updateState(id, { ownerId: accountId });
       } else if (
         record.state.ownerId !== accountId &&
-        record.manifest !== null &&
-        !records.findRecord(copyId)
+        record.manifest !== null
       ) {
-        await records.createRecord(copyId, record.manifest, {
-          ownerId: accountId,
-        });
+        await records.createRecord(
+          records.findRecord(copyId) ? createId() : copyId,
+          record.manifest,
+          {
+            ownerId: accountId,
+          },
+        );
       }
     }
   });

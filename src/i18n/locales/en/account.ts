@@ -1,1 +1,61 @@
-export const account = {} as const;
+export const account = {
+  'signIn.title': 'Sign In',
+  'signIn.email.title': 'Take your puppets along',
+  'signIn.email.message':
+    'Get your projects and films on every device. We’ll email you a code, so there’s no password.',
+  'signIn.email.label': 'Email',
+  'signIn.email.placeholder': 'you@example.com',
+  'signIn.email.submit': 'Send Code',
+  'signIn.email.hasCode': 'I already have a code',
+  'signIn.email.newAccount': 'New here? This also creates your free account.',
+  'signIn.code.title': 'Check your email',
+  'signIn.code.message': 'Enter the {{digitCount}}-digit code we sent to',
+  'signIn.code.label': 'Verification code',
+  'signIn.code.resend': 'Send a new code',
+  'signIn.code.resendIn': 'Send a new code in {{time}}',
+  'signIn.code.resent': 'We sent you a new code.',
+  'signIn.error.invalidEmail': 'Enter an address like you@example.com.',
+  'signIn.error.invalidCode': 'That code isn’t right. Check it and try again.',
+  'signIn.error.expiredCode': 'That code has expired. Send a new one.',
+  'signIn.error.waitMinutes_one': 'Too many tries. Try again in a minute.',
+  'signIn.error.waitMinutes_other':
+    'Too many tries. Try again in {{count}} minutes.',
+  'signIn.error.waitHours': 'Too many tries. Try again in {{hourCount}} hours.',
+  'signIn.unavailable.title': 'Accounts aren’t available',
+  'signIn.unavailable.message':
+    'This version of Bobbin doesn’t sync. Your projects and films are saved on this device.',
+  'account.error.unreachable':
+    'We couldn’t reach Bobbin. Check your connection.',
+  'account.error.deviceFull': 'Not enough storage. Free up some space first.',
+  'account.error.failed': 'That didn’t work. Please try again.',
+  'account.addWork.navigationTitle': 'Add to Account',
+  'account.addWork.title': 'Bring your work along',
+  'account.addWork.message':
+    'Choose what to sync with {{email}}. The rest stays on this device.',
+  'account.addWork.guest': 'Made as a guest',
+  'account.addWork.otherAccount': 'From another account',
+  'account.addWork.copy': 'Copy to this account',
+  'account.addWork.projects': 'Project',
+  'account.addWork.films': 'Film',
+  'account.addWork.submit_one': 'Add {{count}} Item',
+  'account.addWork.submit_other': 'Add {{count}} Items',
+  'account.addWork.skip': 'Not now',
+  'account.signOut': 'Sign out',
+  'account.signOut.title': 'Sign out?',
+  'account.signOut.message':
+    'Your projects and films stay on this device, and you can keep editing them.',
+  'account.signOut.removeMessage':
+    'What’s fully synced leaves this device and comes back when you sign in again. Everything else stays.',
+  'account.signOut.remove': 'Remove synced work from this device',
+  'account.delete': 'Delete account',
+  'account.download.title': 'Download your work first?',
+  'account.download.message':
+    'Some projects or films may be only in your account. Download them to keep them on this device.',
+  'account.download.confirm': 'Download',
+  'account.download.progress': 'Downloading… {{percent}}%',
+  'account.download.skip': 'Continue without downloading',
+  'account.delete.title': 'Delete your account?',
+  'account.delete.message':
+    'This erases {{email}} and everything synced to it, and can’t be undone. What’s on this device stays. A Pro subscription isn’t cancelled.',
+  'account.delete.done': 'Your account was deleted.',
+} as const;

@@ -1,6 +1,5 @@
 export const home = {
   'home.wordmark': 'Bobbin',
-  'home.status.guest': 'Guest',
   'home.settings': 'Settings',
   'home.tabs': 'Library',
   'home.tab.projects': 'Projects',
@@ -38,8 +37,4 @@ export const home = {
     'The latest save was damaged, so we opened the one before it.',
   'home.recovery.partial':
     'Parts of this project are damaged. We opened what we could.',
-  'home.sync.synced': 'Synced',
-  'home.sync.pending': 'Syncing',
-  'home.sync.conflict': 'Conflict',
-  'home.sync.error': 'Retry',
 } as const;

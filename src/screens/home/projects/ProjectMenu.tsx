@@ -11,7 +11,8 @@ import { RESTORABLE_DAY_COUNT } from '../../../storage/record-state';
 import { getProjectTitle } from './project-title';
 import { useProjectChanges } from './useProjectChanges';
 
-export type ProjectMenuStep = 'actions' | 'rename' | 'delete' | 'closed';
+export type ProjectMenuStep =
+  'actions' | 'rename' | 'delete' | 'syncDetails' | 'closed';
 
 interface ProjectMenuProps {
   project: ProjectSummary;

@@ -5,12 +5,13 @@ import { useApplication } from '../../../app/useApplication';
 import { useHaptics } from '../../../app/useHaptics';
 import { CardList } from '../../../components/CardList';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { useCurrentMinute } from '../../../components/useCurrentMinute';
 import type { ProjectSummary } from '../../../storage/project-summary';
 import { EmptyProjects } from './EmptyProjects';
 import { ProBanner } from './ProBanner';
 import { ProjectCard } from './ProjectCard';
 import { ProjectMenu, type ProjectMenuStep } from './ProjectMenu';
-import { useCurrentMinute } from './useCurrentMinute';
+import { SyncDetailsDialog } from './SyncDetailsDialog';
 import { useOpenProject } from './useOpenProject';
 
 export function ProjectsTab(): React.JSX.Element {
@@ -34,6 +35,11 @@ export function ProjectsTab(): React.JSX.Element {
     [triggerHaptic],
   );
 
+  const showSyncDetails = useCallback((project: ProjectSummary) => {
+    setMenuProject(project);
+    setMenuStep('syncDetails');
+  }, []);
+
   return (
     <>
       {projects.length === 0 ? (
@@ -56,8 +62,18 @@ export function ProjectsTab(): React.JSX.Element {
               now={now}
               onOpen={openProject}
               onShowMenu={showMenu}
+              onShowSyncDetails={showSyncDetails}
             />
           )}
+        />
+      )}
+      {menuProject && (
+        <SyncDetailsDialog
+          project={
+            projects.find(({ id }) => id === menuProject.id) ?? menuProject
+          }
+          isVisible={menuStep === 'syncDetails'}
+          onClose={() => setMenuStep('closed')}
         />
       )}
       {menuProject && (

@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useApplication } from '../../app/useApplication';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { describeFailure } from '../../components/describe-failure';
+import { IconButton } from '../../components/IconButton';
+import { MediaThumbnail } from '../../components/MediaThumbnail';
+import { useToast } from '../../components/useToast';
+import type { ProjectSummary } from '../../storage/project-summary';
+import { DAY_MS } from '../../storage/record-state';
+
+interface DeletedProjectRowProps {
+  project: ProjectSummary;
+  onPurge: () => void;
+}
+
+export function DeletedProjectRow({
+  project: { id, title, thumbnail, restorableUntil },
+  onPurge,
+}: DeletedProjectRowProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { projects } = useApplication().storage;
+  const { showToast } = useToast();
+  const remainingMs =
+    restorableUntil === null ? 0 : Date.parse(restorableUntil) - Date.now();
+  const restoration = useMutation({
+    mutationFn: () => projects.restoreProject(id),
+    onSuccess: () => showToast({ message: t('deleted.restored', { title }) }),
+    onError: error =>
+      showToast({ message: describeFailure(error, t), kind: 'error' }),
+  });
+
+  return (
+    <View className="flex-row items-center py-2 pl-2 pr-1">
+      <MediaThumbnail
+        media={thumbnail}
+        className="h-12 w-[72px] rounded-thumbnail"
+      />
+      <View className="flex-1 px-2.5">
+        <AppText variant="label" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption">
+          {t('deleted.daysLeft', {
+            count: Math.max(0, Math.ceil(remainingMs / DAY_MS)),
+          })}
+        </AppText>
+      </View>
+      <Chip
+        label={t('deleted.restore')}
+        aria-label={t('deleted.restoreLabel', { title })}
+        isTinted
+        isDisabled={restoration.isPending}
+        onPress={() => restoration.mutate()}
+      />
+      <IconButton
+        icon={Trash}
+        label={t('deleted.purgeLabel', { title })}
+        variant="plain"
+        tone="secondary"
+        onPress={onPurge}
+      />
+    </View>
+  );
+}

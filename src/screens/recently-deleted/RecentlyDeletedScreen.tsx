@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useApplication } from '../../app/useApplication';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { describeFailure } from '../../components/describe-failure';
+import { EmptyState } from '../../components/EmptyState';
+import { NavigationBar } from '../../components/NavigationBar';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/useToast';
+import type { ProjectSummary } from '../../storage/project-summary';
+import { RESTORABLE_DAY_COUNT } from '../../storage/record-state';
+import type { ScreenProps } from '../../types/routes';
+import { DeletedProjectRow } from './DeletedProjectRow';
+
+export function RecentlyDeletedScreen({
+  navigation,
+}: ScreenProps<'RecentlyDeleted'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { storage, queryClient } = useApplication();
+  const { showToast } = useToast();
+  const projects = useStore(
+    storage.projects.store,
+    state => state.deletedSummaries,
+  );
+  const [projectToPurge, setProjectToPurge] = useState<ProjectSummary | null>(
+    null,
+  );
+  const message = t('deleted.message', { dayCount: RESTORABLE_DAY_COUNT });
+  const purge = useMutation({
+    mutationFn: async (id: string) => {
+      await storage.projects.purgeProject(id);
+      await storage.collectGarbage();
+    },
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: ['storageUsage'] }),
+    onError: error =>
+      showToast({ message: describeFailure(error, t), kind: 'error' }),
+  });
+
+  function confirmPurge(): void {
+    if (projectToPurge !== null) {
+      purge.mutate(projectToPurge.id);
+      setProjectToPurge(null);
+    }
+  }
+
+  return (
+    <>
+      <Screen
+        variant={projects.length === 0 ? 'fill' : 'form'}
+        header={
+          <NavigationBar
+            title={t('deleted.title')}
+            onBack={navigation.goBack}
+          />
+        }
+      >
+        {projects.length === 0 ? (
+          <EmptyState title={t('deleted.emptyTitle')} message={message} />
+        ) : (
+          <>
+            <AppText variant="footnote" className="px-1 pb-3 pt-1">
+              {message}
+            </AppText>
+            <Card hasSeparators>
+              {projects.map(project => (
+                <DeletedProjectRow
+                  key={project.id}
+                  project={project}
+                  onPurge={() => setProjectToPurge(project)}
+                />
+              ))}
+            </Card>
+          </>
+        )}
+      </Screen>
+      <ConfirmDialog
+        isVisible={projectToPurge !== null}
+        title={t('deleted.purgeTitle', { title: projectToPurge?.title ?? '' })}
+        message={t('deleted.purgeMessage')}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirm={confirmPurge}
+        onCancel={() => setProjectToPurge(null)}
+      />
+    </>
+  );
+}

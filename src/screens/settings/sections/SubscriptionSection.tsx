@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import Crown from 'lucide-react-native/icons/crown';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useApplication } from '../../../app/useApplication';
+import { Card } from '../../../components/Card';
+import { ProBadge } from '../../../components/ProBadge';
+import { Row } from '../../../components/Row';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { useIsPro } from '../../../components/useIsPro';
+import { useOpenLink } from '../../../components/useOpenLink';
+import { formatCalendarDate } from '../../../i18n/format-date';
+import type { Entitlement } from '../../../services/billing';
+import { ICON_BACKGROUNDS } from '../icon-backgrounds';
+
+const MANAGEMENT_URL = Platform.select({
+  ios: 'https://apps.apple.com/account/subscriptions',
+  default: 'https://play.google.com/store/account/subscriptions',
+});
+
+export function SubscriptionSection(): React.JSX.Element {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  const { billing } = useApplication().services;
+  const { data: entitlement } = useQuery({
+    queryKey: ['entitlement', useIsPro()],
+    queryFn: () => billing.getEntitlement(),
+  });
+
+  function describePlan({
+    plan,
+    expiresAt,
+    trialActive,
+  }: Entitlement): string | undefined {
+    if (plan === null || expiresAt === null) {
+      return undefined;
+    }
+    return t(trialActive ? 'settings.trialEnds' : 'settings.activeUntil', {
+      plan: t(`settings.plan.${plan}`),
+      date: formatCalendarDate(new Date(expiresAt), new Date(), i18n),
+    });
+  }
+
+  return (
+    <>
+      <SectionHeading title={t('settings.subscription')} />
+      <Card>
+        {entitlement?.isPro ? (
+          <Row
+            title={t('settings.manageSubscription')}
+            subtitle={describePlan(entitlement)}
+            icon={Crown}
+            iconBackground={ICON_BACKGROUNDS.purple}
+            trailing={<ProBadge isLocked={false} />}
+            hasChevron
+            onPress={() => openLink(MANAGEMENT_URL)}
+          />
+        ) : (
+          <Row
+            title={t('settings.getPro')}
+            subtitle={t('settings.getProDetail')}
+            icon={Crown}
+            iconBackground={ICON_BACKGROUNDS.purple}
+            hasChevron
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
