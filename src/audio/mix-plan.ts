@@ -11,6 +11,7 @@ import type { Scene } from '../project/schema/scene';
 import type { SampleRange } from './audio-signal';
 
 export const MIX_SAMPLE_RATE = 44100;
+const SOUNDTRACK_PREVIEW_SECONDS = 20;
 
 export type AudioSource =
   | { kind: 'voice'; file: MediaReference }
@@ -137,4 +138,12 @@ export function planClipMix(
       durationFrames: getClipRange(soloClip, fps).endFrame + 1,
     },
   );
+}
+
+export function planSoundtrackPreview(soundtrack: Soundtrack): MixPlan {
+  return {
+    sampleCount: SOUNDTRACK_PREVIEW_SECONDS * MIX_SAMPLE_RATE,
+    clips: [],
+    soundtrack,
+  };
 }

@@ -41,20 +41,23 @@ export function createVoiceClip(
   };
 }
 
+function ensureDuration(scene: Scene, minFrameCount: number): Scene {
+  return {
+    ...scene,
+    durationFrames: Math.max(scene.durationFrames, minFrameCount),
+  };
+}
+
 /** Extends the scene if the clip runs past its end. */
 export function addAudioClip(
   scene: Scene,
   clip: AudioClip,
   fps: number,
 ): Scene {
-  return {
-    ...scene,
-    audioClips: [...scene.audioClips, clip],
-    durationFrames: Math.max(
-      scene.durationFrames,
-      getClipRange(clip, fps).endFrame + 1,
-    ),
-  };
+  return ensureDuration(
+    { ...scene, audioClips: [...scene.audioClips, clip] },
+    getFrameAfterClip(clip, fps),
+  );
 }
 
 export function updateAudioClip(
@@ -80,5 +83,21 @@ export function getMaxClipMs(
   return Math.min(
     MAX_AUDIO_CLIP_MS,
     Math.floor((frameCount * 1000) / project.fps),
+  );
+}
+
+export function getFrameAfterClip(clip: AudioClip, fps: number): number {
+  return getClipRange(clip, fps).endFrame + 1;
+}
+
+/** Like `addAudioClip`, but the scene also contains the frame after the clip, where the next line starts. */
+export function addDialogueLine(
+  scene: Scene,
+  clip: VoiceClip,
+  fps: number,
+): Scene {
+  return ensureDuration(
+    addAudioClip(scene, clip, fps),
+    getFrameAfterClip(clip, fps) + 1,
   );
 }

@@ -8,14 +8,8 @@ import { useMixPlayer } from './useMixPlayer';
 export interface AudioPreview {
   /** The id that was passed to `startPreview`, until that preview ends. */
   playingId: string | null;
-  startPreview: (
-    id: string,
-    plan: MixPlan | null,
-    startMs?: number,
-  ) => Promise<void>;
+  startPreview: (id: string, plan: MixPlan | null) => Promise<void>;
   stopPreview: () => void;
-  /** Null while nothing is audible. */
-  getPositionMs: () => number | null;
 }
 
 /** Plays one preview at a time, and never together with the scene. */
@@ -30,22 +24,14 @@ export function useAudioPreview(): AudioPreview {
     activeRequest.current = null;
     setPlayingId(null);
   }, []);
-  const getPositionMs = useCallback(
-    () => activeRequest.current?.playback?.getPositionMs() ?? null,
-    [],
-  );
 
-  async function startPreview(
-    id: string,
-    plan: MixPlan | null,
-    startMs = 0,
-  ): Promise<void> {
+  async function startPreview(id: string, plan: MixPlan | null): Promise<void> {
     playhead.pausePlayback();
     stopPreview();
     const request: { playback: AudioPlayback | null } = { playback: null };
     activeRequest.current = request;
     setPlayingId(id);
-    request.playback = await playMix(plan, { startMs, onEnd: stopPreview });
+    request.playback = await playMix(plan, { onEnd: stopPreview });
     if (activeRequest.current !== request) {
       await request.playback?.stopPlayback();
     } else if (request.playback === null) {
@@ -65,5 +51,5 @@ export function useAudioPreview(): AudioPreview {
     [playhead, stopPreview],
   );
 
-  return { playingId, startPreview, stopPreview, getPositionMs };
+  return { playingId, startPreview, stopPreview };
 }

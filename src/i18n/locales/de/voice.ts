@@ -32,6 +32,7 @@ export const voice: Translations<typeof english> = {
   'voice.hint.start': 'Tippe zum Aufnehmen. Dein Satz beginnt bei {{time}}',
   'voice.hint.stop': 'Tippe zum Beenden',
   'voice.hint.wait': 'Einen Moment',
+  'voice.hint.retry': 'Tippe, um es noch einmal zu versuchen',
   'voice.hint.review': 'Hör es dir an und speichere es dann',
   'voice.hint.next': 'Der nächste Satz beginnt bei {{time}}',
   'voice.interrupted': 'Wir haben deine Aufnahme gespeichert',

@@ -29,6 +29,7 @@ export const voice = {
   'voice.hint.start': 'Tap to record. Your line starts at {{time}}',
   'voice.hint.stop': 'Tap to stop',
   'voice.hint.wait': 'One moment',
+  'voice.hint.retry': 'Tap to try again',
   'voice.hint.review': 'Listen back, then save',
   'voice.hint.next': 'The next line starts at {{time}}',
   'voice.interrupted': 'We saved what you recorded',

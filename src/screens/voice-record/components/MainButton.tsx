@@ -1,0 +1,64 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { RecordButton } from '../../../components/RecordButton';
+import { Spinner } from '../../../components/Spinner';
+import { Touchable } from '../../../components/Touchable';
+import type { VoiceSession } from '../hooks/useVoiceSession';
+
+interface MainButtonProps {
+  session: VoiceSession;
+}
+
+/** Records, stops, retries or plays back, as the phase requires. */
+export function MainButton({ session }: MainButtonProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { phase, playback } = session;
+  if (phase === 'processing') {
+    return (
+      <View className="h-[84px] w-[84px] items-center justify-center rounded-full bg-card">
+        <Spinner size="large" />
+      </View>
+    );
+  }
+  if (session.failure === 'decoding') {
+    return (
+      <Button
+        icon={RefreshCw}
+        label={t('common.retry')}
+        onPress={() => session.recorder.retryProcessing()}
+      />
+    );
+  }
+  if (phase === 'recorded') {
+    return (
+      <Touchable
+        aria-label={t(
+          playback.isPlaying ? 'sounds.stopListening' : 'sounds.listen',
+        )}
+        className="h-[84px] w-[84px] items-center justify-center rounded-full bg-primary"
+        onPress={playback.togglePlayback}
+      >
+        <Icon
+          icon={playback.isPlaying ? Pause : Play}
+          size={32}
+          tone="inverse"
+          isFilled
+        />
+      </Touchable>
+    );
+  }
+  const isRecording = phase === 'recording';
+  return (
+    <RecordButton
+      label={t(isRecording ? 'voice.stop' : 'voice.start')}
+      isRecording={isRecording}
+      isDisabled={phase === 'starting' || session.isCartoonFull}
+      onPress={isRecording ? session.stopRecording : session.startRecording}
+    />
+  );
+}
