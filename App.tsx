@@ -7,9 +7,10 @@ import { useOnBackground } from './src/app/useOnBackground';
 import { useStartup } from './src/app/useStartup';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { AppearanceProvider } from './src/components/startup/AppearanceProvider';
-import { StartupScreen } from './src/components/startup/StartupScreen';
+import { StartupFailure } from './src/components/startup/StartupFailure';
 import { ToastProvider } from './src/components/ToastProvider';
 import { AppNavigation } from './src/navigation/AppNavigation';
+import { HomeSkeleton } from './src/screens/home/HomeSkeleton';
 import type { Services } from './src/services/services';
 
 interface AppProps {
@@ -25,9 +26,9 @@ export function App({ services }: AppProps): React.JSX.Element {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AppearanceProvider application={application}>
-          {application === null ? (
-            <StartupScreen hasFailed={hasFailed} onRetry={startApplication} />
-          ) : (
+          {hasFailed && <StartupFailure onRetry={startApplication} />}
+          {application === null && !hasFailed && <HomeSkeleton />}
+          {application !== null && (
             <ApplicationContext value={application}>
               <QueryClientProvider client={application.queryClient}>
                 <ToastProvider>

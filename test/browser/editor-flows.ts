@@ -9,8 +9,15 @@ import type { BoneRole } from '../../src/project/schema/bone';
 import type { Aspect } from '../../src/project/schema/project';
 import type { Scene } from '../../src/project/schema/scene';
 import { getHandlePosition } from '../../src/rig/pose-handles';
-import { listPreviewFiles, readPreviewFile, waitForFrame } from './preview';
+import { buildProject } from '../builders/scenes';
+import {
+  listPreviewFiles,
+  openApp,
+  readPreviewFile,
+  waitForFrame,
+} from './preview';
 import { getTranslator } from './project-flows';
+import { seedProjects } from './seed-projects';
 import { tapPoints } from './touch';
 
 const PIXELS_PER_SECOND = 53;
@@ -30,6 +37,16 @@ export async function getStage(page: Page): Promise<Locator> {
   await expect(stage).toHaveAttribute('aria-busy', 'false');
   await waitForFrame(page);
   return stage;
+}
+
+/** Loads the app with one stored project that has `scene`, and opens it. */
+export async function openScene(page: Page, scene: Scene): Promise<void> {
+  const project = buildProject(scene);
+  await openApp(page);
+  await seedProjects(page, [project]);
+  await page.reload();
+  await page.getByText(project.title, { exact: true }).tap();
+  await getStage(page);
 }
 
 /** Converts a point of the output frame to a page position. */
@@ -109,10 +126,12 @@ export async function readSavedScene(page: Page): Promise<Scene> {
     .sort((first, second) =>
       second.localeCompare(first, 'en', { numeric: true }),
     );
-  const { items } = JSON.parse(
+  const manifest = JSON.parse(
     String(await readPreviewFile(page, manifestPath)),
   );
-  const { content } = items.find(item => item.content.kind === 'scene');
+  const { content } = manifest.content.items.find(
+    item => item.content.kind === 'scene',
+  );
   return JSON.parse(
     String(
       await readPreviewFile(

@@ -6,7 +6,7 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import { useApplication } from '../../../app/useApplication';
 import { useEditorState } from '../../../app/useEditor';
 import { SceneCanvas } from '../../../components/stage/SceneCanvas';
@@ -16,7 +16,9 @@ import { listScenes } from '../../../project/cartoon-operations';
 import { getSceneSize } from '../../../project/scene-size';
 import { useEditorContext } from '../editor-context';
 
-const MAX_THUMBNAIL_SIZE = { width: 640, height: 640 };
+/** Logical pixels. It fits every screen, so the whole view is drawn. */
+const MAX_VIEW_SIZE = { width: 280, height: 280 };
+const PIXELS_PER_POINT = 2;
 const CAPTURE_DELAY_MS = 2000;
 
 export interface ThumbnailHandle {
@@ -40,8 +42,7 @@ export function ProjectThumbnail({
   const capturedScene = useRef(
     editor.store.getState().project.thumbnail === null ? null : scene,
   );
-  const pixelSize = fitRect(getSceneSize(format.aspect), MAX_THUMBNAIL_SIZE);
-  const width = pixelSize.width / PixelRatio.get();
+  const { width, height } = fitRect(getSceneSize(format.aspect), MAX_VIEW_SIZE);
   const resources = useSceneResources(scene, format.aspect, width);
 
   async function updateThumbnail(): Promise<void> {
@@ -56,8 +57,8 @@ export function ProjectThumbnail({
     capturedScene.current = scene;
     try {
       const size = {
-        width: Math.round(pixelSize.width),
-        height: Math.round(pixelSize.height),
+        width: Math.round(width * PIXELS_PER_POINT),
+        height: Math.round(height * PIXELS_PER_POINT),
       };
       const path = await services.thumbnailCapturer.captureView(
         viewRef.current,

@@ -1,5 +1,6 @@
 import { useEditorState } from '../../../app/useEditor';
 import { listKeyframesInRange } from '../../../project/track-operations';
+import { AudioClipInspector } from '../audio/AudioClipInspector';
 import { useEditorContext, useViewState } from '../editor-context';
 import { useActiveJoint } from '../hooks/useActiveJoint';
 import { useActiveAccessor, useSelectedNode } from '../hooks/useActiveTrack';
@@ -48,6 +49,14 @@ export function useInspector({
   switch (span?.kind) {
     case 'block':
       return <BlockInspector span={span} onClose={clearSelection} />;
+    case 'clip':
+      return (
+        <AudioClipInspector
+          key={span.id}
+          clip={span.clip}
+          onClose={clearSelection}
+        />
+      );
     case 'bubble':
       return <BubbleInspector span={span} onClose={clearSelection} />;
   }

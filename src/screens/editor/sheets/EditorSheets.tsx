@@ -1,3 +1,4 @@
+import { SoundPickerSheet } from '../audio/SoundPickerSheet';
 import { useEditorContext, useViewState } from '../editor-context';
 import { AddSheet } from './AddSheet';
 import { BackgroundSheet } from './BackgroundSheet';
@@ -17,6 +18,7 @@ export function EditorSheets(): React.JSX.Element {
       />
       <PropSheet isVisible={sheet === 'props'} onClose={closeSheet} />
       <SceneSheet isVisible={sheet === 'scenes'} onClose={closeSheet} />
+      <SoundPickerSheet isVisible={sheet === 'sounds'} onClose={closeSheet} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Tile } from '../../../components/Tile';
 import { formatDuration } from '../../../i18n/format-time';
 import { listCharacters } from '../../../project/node-operations';
 import type { Scene } from '../../../project/schema/scene';
-import { NodeThumbnail } from '../components/NodeThumbnail';
+import { NodeThumbnail } from '../../../components/NodeThumbnail';
 
 const MAX_PORTRAIT_COUNT = 3;
 

@@ -48,7 +48,7 @@ export function PlayheadSlider(): React.JSX.Element {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('timeline.playhead')}
       aria-valuetext={t('timeline.frame', { frame })}
       accessibilityActions={SLIDER_ACTIONS}

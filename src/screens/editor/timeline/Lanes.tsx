@@ -9,8 +9,7 @@ import type { Size } from '../../../geometry/rect';
 import { useEditorContext } from '../editor-context';
 import { useActiveAccessor } from '../hooks/useActiveTrack';
 import { drawLanes } from './draw-lanes';
-import { drawPlayhead } from './draw-playhead';
-import { drawRuler } from './draw-ruler';
+import { drawRulerAndPlayhead } from './draw-playhead';
 import { PlayheadSlider } from './FrameControls';
 import { createTimelineModel } from './timeline-model';
 import type { TimelineRow } from './timeline-rows';
@@ -54,7 +53,6 @@ export function Lanes({ size, rows }: LanesProps): React.JSX.Element {
         canvas,
         model: createTimelineModel(context, size),
       };
-      drawRuler(painter);
       drawLanes(painter);
     },
     [context, size, style],
@@ -66,7 +64,7 @@ export function Lanes({ size, rows }: LanesProps): React.JSX.Element {
         canvas,
         model: createTimelineModel(context, size),
       };
-      drawPlayhead(
+      drawRulerAndPlayhead(
         painter,
         context.editor.playhead.getFrame(),
         keyframeScale.getState(),

@@ -12,7 +12,7 @@ import { findKeyframeIndex } from '../../../project/keyframe-search';
 import { useColors } from '../../../theme/useColors';
 import { useLayout } from '../../../theme/useLayout';
 import { getRiggedCharacter } from '../active-track';
-import { NodeThumbnail } from '../components/NodeThumbnail';
+import { NodeThumbnail } from '../../../components/NodeThumbnail';
 import { type EditorContext, useEditorContext } from '../editor-context';
 import { selectKeyframes } from './timeline-edit-tools';
 import { getRowLabel } from './timeline-labels';

@@ -108,7 +108,7 @@ function drawTrack(
   lane: Rect,
   keyframes: readonly { frame: number }[],
 ): void {
-  const { colors, t } = painter;
+  const { model, colors, t } = painter;
   const posedCharacter =
     row.isActive && row.type === 'pose' && row.node?.kind === 'character'
       ? row.node
@@ -118,7 +118,7 @@ function drawTrack(
   if (posedCharacter && hasKeyframes) {
     drawPoseThumbnails(painter, row, posedCharacter);
   } else {
-    const x = Math.max(0, lane.x) + 10;
+    const x = Math.max(0, getFrameX(model, 0)) + 8;
     drawLabel(
       painter,
       posedCharacter ? t('timeline.empty') : getRowLabel(row, t),

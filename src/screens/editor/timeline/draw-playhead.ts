@@ -1,3 +1,4 @@
+import type { Rect } from '../../../geometry/rect';
 import { clampNumber } from '../../../geometry/scalar';
 import { formatTimecode } from '../../../i18n/format-time';
 import {
@@ -6,7 +7,7 @@ import {
 } from '../../../project/track-operations';
 import { drawLine, drawRoundedRect } from '../../../render/draw-shapes';
 import { getKeyframeY, getSelectedRange } from './draw-lanes';
-import { RULER_LABEL_Y } from './draw-ruler';
+import { drawRuler, RULER_LABEL_Y } from './draw-ruler';
 import { getFrameX, RULER_HEIGHT } from './timeline-model';
 import {
   drawDiamond,
@@ -19,11 +20,12 @@ const PILL_WIDTH_PER_CHARACTER = 6.4;
 /** Keeps the pill clear of the Next frame button. */
 const PILL_RIGHT_MARGIN = 36;
 
+/** Returns the pill's bounds. */
 function drawTimePill(
   painter: TimelinePainter,
   frame: number,
   x: number,
-): void {
+): Rect {
   const { canvas, model, colors } = painter;
   const text = `${formatTimecode(frame / model.fps)} · ${painter.t('timeline.shortFrame', { frame })}`;
   const width = text.length * PILL_WIDTH_PER_CHARACTER + 6;
@@ -46,6 +48,7 @@ function drawTimePill(
     color: colors.background,
     isCentered: true,
   });
+  return rect;
 }
 
 /** Enlarges the active row's keyframe under the playhead. `scale` animates a new keyframe. */
@@ -85,7 +88,7 @@ function drawCurrentKeyframe(
   }
 }
 
-export function drawPlayhead(
+export function drawRulerAndPlayhead(
   painter: TimelinePainter,
   frame: number,
   keyframeScale: number,
@@ -93,6 +96,7 @@ export function drawPlayhead(
   const { canvas, model, colors } = painter;
   const x = getFrameX(model, frame);
   if (x < 0 || x > model.width) {
+    drawRuler(painter, null);
     return;
   }
   const [top, bottom] = [RULER_LABEL_Y, model.height].map(y => ({ x, y }));
@@ -102,6 +106,7 @@ export function drawPlayhead(
     strokeWidth: 4,
   });
   drawLine(canvas, top, bottom, { color: colors.primary, strokeWidth: 2 });
-  drawTimePill(painter, frame, x);
+  const pillRect = drawTimePill(painter, frame, x);
+  drawRuler(painter, pillRect);
   drawCurrentKeyframe(painter, frame, keyframeScale);
 }

@@ -1,3 +1,4 @@
+import { getRectCenter, type Rect } from '../../../geometry/rect';
 import { formatDuration } from '../../../i18n/format-time';
 import { drawWithPaint } from '../../../render/draw-shapes';
 import { getFrameAt, getFrameX, RULER_HEIGHT } from './timeline-model';
@@ -7,10 +8,15 @@ export const RULER_LABEL_Y = 22;
 const MIN_LABEL_SPACING = 48;
 const LABEL_INTERVALS_SECONDS = [1, 2, 5, 10, 30, 60];
 const MAX_LABEL_INTERVAL_SECONDS = 120;
+const LABEL_CLEARANCE = 10;
 const TICKS_PER_LABEL = 4;
 const MIN_FRAME_TICK_SPACING = 8;
 
-export function drawRuler(painter: TimelinePainter): void {
+/** Omits the labels that `pillRect` would partly cover. */
+export function drawRuler(
+  painter: TimelinePainter,
+  pillRect: Rect | null,
+): void {
   const { canvas, model, colors } = painter;
   const intervalSeconds =
     LABEL_INTERVALS_SECONDS.find(
@@ -41,7 +47,11 @@ export function drawRuler(painter: TimelinePainter): void {
         RULER_HEIGHT - 2,
         paint,
       );
-      if (hasLabel) {
+      const isCovered =
+        pillRect !== null &&
+        Math.abs(getRectCenter(pillRect).x - x) <
+          pillRect.width / 2 + LABEL_CLEARANCE;
+      if (hasLabel && !isCovered) {
         const seconds = frame / model.fps;
         drawLabel(
           painter,

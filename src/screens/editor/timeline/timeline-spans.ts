@@ -6,7 +6,7 @@ import { clampNumber } from '../../../geometry/scalar';
 import { getClipRange } from '../../../project/clip-range';
 import { moveRange, shiftRange } from '../../../project/keyframe-edits';
 import { updateById } from '../../../project/list-operations';
-import { replaceAudioClip } from '../../../project/audio-clip-operations';
+import { updateAudioClip } from '../../../project/audio-clip-operations';
 import { extendScene, updateTrack } from '../../../project/scene-tracks';
 import type { AudioClip } from '../../../project/schema/audio-clip';
 import type { Bubble } from '../../../project/schema/bubble';
@@ -102,7 +102,10 @@ export function moveSpan(scene: Scene, span: Span, startFrame: number): Scene {
         moveRange(track, span.range, frameOffset),
       );
     case 'clip':
-      return replaceAudioClip(extendedScene, { ...span.clip, startFrame });
+      return updateAudioClip(extendedScene, span.id, clip => ({
+        ...clip,
+        startFrame,
+      }));
     case 'bubble':
       return setBubbleRange(extendedScene, span.id, range);
   }
@@ -144,7 +147,9 @@ export function trimSpan(
     case 'block':
       return trimBlock(scene, span.accessor, span.range, range);
     case 'clip':
-      return replaceAudioClip(scene, trimClip(span.clip, range, fps));
+      return updateAudioClip(scene, span.id, clip =>
+        trimClip(clip, range, fps),
+      );
     case 'bubble':
       return setBubbleRange(scene, span.id, range);
   }
