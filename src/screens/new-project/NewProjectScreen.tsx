@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ILLUSTRATIONS } from '../../catalog/illustrations';
 import { joinClassNames } from '../../components/class-names';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { Grid } from '../../components/Grid';
 import { InlineMessage } from '../../components/InlineMessage';
 import { NavigationBar } from '../../components/NavigationBar';
@@ -15,7 +16,6 @@ import type { Aspect, FrameRate } from '../../project/schema/project';
 import { useLayout } from '../../theme/useLayout';
 import type { ScreenProps } from '../../types/routes';
 import { AspectPicker } from './components/AspectPicker';
-import { DiscardTitleDialog } from './components/DiscardTitleDialog';
 import { FrameRatePicker } from './components/FrameRatePicker';
 import { StartCard } from './components/StartCard';
 import { useStartProject } from './hooks/useStartProject';
@@ -89,8 +89,10 @@ export function NewProjectScreen({
           </Grid>
         </View>
       </View>
-      <DiscardTitleDialog
-        hasUnsavedTitle={title.trim() !== '' && pendingSource === null}
+      <DiscardGuard
+        title={t('newProject.discard.title')}
+        message={t('newProject.discard.message')}
+        hasUnsavedWork={title.trim() !== '' && pendingSource === null}
       />
     </Screen>
   );

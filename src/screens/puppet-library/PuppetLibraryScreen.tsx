@@ -5,16 +5,15 @@ import type { Puppet } from '../../catalog/artwork-types';
 import { PUPPETS } from '../../catalog/puppets';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
-import { InlineMessage } from '../../components/InlineMessage';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
+import { useEdit } from '../../components/useEdit';
 import { useIsPro } from '../../components/useIsPro';
 import {
   createPuppetCharacter,
   findSpawnPoint,
 } from '../../project/create-node';
-import { MAX_LAYER_COUNT } from '../../project/limits';
-import { addNode, countLayers } from '../../project/node-operations';
+import { addNode } from '../../project/node-operations';
 import { useLayout } from '../../theme/useLayout';
 import type { ScreenProps } from '../../types/routes';
 import { PuppetCard } from './components/PuppetCard';
@@ -29,13 +28,10 @@ export function PuppetLibraryScreen({
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
   const editor = useEditor();
+  const { editScene } = useEdit();
   const isPro = useIsPro();
   const [filter, setFilter] = useState<PuppetFilter>('all');
   const [chosenId, setChosenId] = useState<string | null>(null);
-  // Read once, so that adding the last layer shows no warning while the screen animates out.
-  const [isSceneFull] = useState(
-    () => countLayers(editor.store.getState().scene) >= MAX_LAYER_COUNT,
-  );
 
   const puppets = PUPPETS.filter(
     ({ proOnly }) => filter === 'all' || proOnly === (filter === 'pro'),
@@ -60,9 +56,10 @@ export function PuppetLibraryScreen({
         puppet,
         findSpawnPoint(scene, project.aspect),
       );
-      editor.editScene(activeScene => addNode(activeScene, character));
-      editor.selectNode(character.id);
-      navigation.goBack();
+      if (editScene(activeScene => addNode(activeScene, character))) {
+        editor.selectNode(character.id);
+        navigation.goBack();
+      }
     }
   }
 
@@ -74,7 +71,7 @@ export function PuppetLibraryScreen({
     <Button
       {...buttonProps}
       label={t('puppetLibrary.add', { name: selectedPuppet.name })}
-      isDisabled={isSceneFull}
+
       onPress={() => addPuppet(selectedPuppet)}
     />
   ) : (
@@ -108,13 +105,6 @@ export function PuppetLibraryScreen({
           />
         )}
       />
-      {isSceneFull && (
-        <InlineMessage
-          message={t('puppetLibrary.layerLimit', { max: MAX_LAYER_COUNT })}
-          tone="warning"
-          className="justify-center px-5 pt-2"
-        />
-      )}
     </Screen>
   );
 }

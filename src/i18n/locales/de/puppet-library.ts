@@ -10,6 +10,4 @@ export const puppetLibrary: Translations<typeof english> = {
   'puppetLibrary.lockedPuppet': '{{name}}, nur mit Pro',
   'puppetLibrary.add': '{{name}} hinzufügen',
   'puppetLibrary.unlock': 'Mit Pro freischalten',
-  'puppetLibrary.layerLimit':
-    'Diese Szene hat schon {{max}} Ebenen. Lösche eine, um eine Puppe hinzuzufügen.',
 };

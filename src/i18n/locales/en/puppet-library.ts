@@ -7,6 +7,4 @@ export const puppetLibrary = {
   'puppetLibrary.lockedPuppet': '{{name}}, needs Pro',
   'puppetLibrary.add': 'Add {{name}}',
   'puppetLibrary.unlock': 'Unlock with Pro',
-  'puppetLibrary.layerLimit':
-    'This scene has {{max}} layers, the most it can hold. Delete one to add a puppet.',
 } as const;
