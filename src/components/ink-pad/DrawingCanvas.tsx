@@ -75,5 +75,5 @@ export function DrawingCanvas({
 
 const styles = StyleSheet.create({
   // A darker shade of the paper, in both themes.
-  surround: { backgroundColor: '#F0E9DA' },
+  surround: { backgroundColor: '#F5EFE1' },
 });

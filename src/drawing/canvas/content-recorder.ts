@@ -1,6 +1,4 @@
 import {
-  FilterMode,
-  MipmapMode,
   type SkCanvas,
   type SkImage,
   type SkPaint,
@@ -15,6 +13,7 @@ import {
 } from '../document/drawing-document';
 import { createRasterImage } from '../raster/paint-raster';
 import type { Raster } from '../raster/raster';
+import { drawSmoothImage } from '../raster/surface';
 import { recordPicture } from '../record-picture';
 import type { CanvasContent } from './canvas-session';
 
@@ -103,14 +102,7 @@ export class ContentRecorder {
     if (raster !== null) {
       const image = this.images.get(raster) ?? createRasterImage(raster);
       this.images.set(raster, image);
-      canvas.drawImageOptions(
-        image,
-        raster.bounds.x,
-        raster.bounds.y,
-        FilterMode.Linear,
-        MipmapMode.Linear,
-        paint,
-      );
+      drawSmoothImage(canvas, image, raster.bounds, paint);
     }
   }
 }

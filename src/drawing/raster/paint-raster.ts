@@ -1,6 +1,4 @@
 import {
-  FilterMode,
-  MipmapMode,
   type SkCanvas,
   Skia,
   type SkImage,
@@ -11,7 +9,7 @@ import type { Layer } from '../../project/schema/layer';
 import { createLayerPaint } from '../../render/layer-paint';
 import { intersectRects } from './pixel-rect';
 import { copyRaster, patchRaster, type Raster } from './raster';
-import { getImageInfo, renderPixels } from './surface';
+import { drawSmoothImage, getImageInfo, renderPixels } from './surface';
 
 export type LayerStyle = Pick<Layer, 'opacity' | 'blend'>;
 
@@ -36,14 +34,7 @@ export function drawRaster(
   paint?: SkPaint,
 ): void {
   const image = createRasterImage(raster);
-  canvas.drawImageOptions(
-    image,
-    raster.bounds.x,
-    raster.bounds.y,
-    FilterMode.Linear,
-    MipmapMode.Linear,
-    paint,
-  );
+  drawSmoothImage(canvas, image, raster.bounds, paint);
   image.dispose();
 }
 

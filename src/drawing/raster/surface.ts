@@ -3,12 +3,16 @@
 import {
   AlphaType,
   ColorType,
+  FilterMode,
+  MipmapMode,
+  type SkPaint,
   type ImageInfo,
   type SkCanvas,
   Skia,
   type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';
+import type { Point } from '../../geometry/point';
 import type { Rect, Size } from '../../geometry/rect';
 
 /** Returns a transparent CPU surface whose canvas covers `bounds`. The caller disposes it. */
@@ -65,4 +69,21 @@ export function renderImage(
   const image = surface.makeImageSnapshot();
   surface.dispose();
   return image;
+}
+
+/** On a phone, Skia accepts a null `paint` but throws for an undefined one. */
+export function drawSmoothImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  { x, y }: Point,
+  paint?: SkPaint,
+): void {
+  canvas.drawImageOptions(
+    image,
+    x,
+    y,
+    FilterMode.Linear,
+    MipmapMode.Linear,
+    paint ?? null,
+  );
 }

@@ -49,12 +49,13 @@ export interface Brush {
 
 /** Intensities at equal steps from the centre of a soft stamp to its edge. */
 const GLOW_FALLOFF = [1, 0.9, 0.68, 0.44, 0.25, 0.12, 0.05, 0.015, 0];
-const PASTEL_FALLOFF = [1, 1, 1, 1, 0.85, 0];
+const PASTEL_FALLOFF = [1, 1, 1, 1, 1, 0.97, 0.8, 0.15];
 const GLOW_OPACITY = 0.8;
 const NEON_CORE_RATIO = 0.38;
 const NEON_CORE_WHITENESS = 0.94;
 const NEON_MIN_BRIGHTNESS = 0.9;
-const PASTEL_FLOW = 0.15;
+const PASTEL_COAT = 0.5;
+const PASTEL_FLOW = 0.065;
 
 function stampLine(
   canvas: SkCanvas,
@@ -106,7 +107,7 @@ const INK: Brush = {
   hasGrain: false,
   dotStampCount: 1,
   blendMode: BlendMode.SrcOver,
-  getSpacing: size => clampNumber(size * 0.25, 2, 12),
+  getSpacing: size => clampNumber(size * 0.25, 3, 12),
   getExtent: radius => radius,
   stampSegment: (canvas, paint, from, to) =>
     stampLine(canvas, paint, from, to, from.radius + to.radius, [
@@ -158,23 +159,33 @@ const NEON: Brush = {
   },
 };
 
-/** Red is the pigment, which accumulates. It shows where it exceeds the grain's depth in green; blue varies its tone. */
+/**
+ * Red is the pigment: an even first coat, and more wherever the stroke passes.
+ * It shows where it exceeds the grain's depth in green; blue varies its tone.
+ */
 const PASTEL: Brush = {
   ...INK,
   minWidthRatio: 0.55,
   taperRatio: 0,
   hasGrain: true,
   dotStampCount: 6,
-  getSpacing: size => size * 0.125,
-  stampSegment: (canvas, _paint, _from, to) =>
+  getSpacing: size => Math.max(1.5, size * 0.14),
+  stampSegment: (canvas, _paint, _from, to) => {
+    stampDisc(
+      canvas,
+      { ...to, intensity: Math.sqrt(to.intensity) * PASTEL_COAT },
+      PASTEL_FALLOFF,
+      BlendMode.Lighten,
+    );
     stampDisc(
       canvas,
       { ...to, intensity: to.intensity * PASTEL_FLOW },
       PASTEL_FALLOFF,
       BlendMode.Screen,
-    ),
+    );
+  },
   getColorMatrix: color => [
-    ...color.flatMap(channel => [0, 0, 0.16, 0, channel - 0.08]),
+    ...color.flatMap(channel => [0, 0, 0.2, 0, channel - 0.1]),
     ...[2.3, -1.5, 0, 0, 0],
   ],
 };

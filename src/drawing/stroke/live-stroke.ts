@@ -39,6 +39,8 @@ import {
 
 const TAPER_TIP_RATIO = 0.22;
 const MAX_TAPER_LENGTH = 160;
+/** Keeps repeated stamps off the line's anti-aliased edge, which they would harden. */
+const TAIL_INSET = 1;
 const MIN_PRESSURE_INTENSITY = 0.25;
 /** A stylus is fully opaque from this pressure on, so an ordinary line is solid. */
 const OPAQUE_PRESSURE = 0.6;
@@ -193,24 +195,22 @@ function stampSegment(
   }
 }
 
-/** The tapered end lies inside the line that it later becomes, so it is stamped again and never erased. */
 function stampPoints(
   stroke: LiveStroke,
-  newPoints: readonly StrokePoint[],
+  points: readonly StrokePoint[],
+  inset: number,
 ): void {
-  const points = [...stroke.tail, ...newPoints];
-  const brushPoints = points.map(point => getTaperedPoint(stroke, point));
-  let lastFinalIndex = 0;
+  const brushPoints = points.map(point => {
+    const brushPoint = getTaperedPoint(stroke, point);
+    brushPoint.radius = Math.max(
+      brushPoint.radius / 4,
+      brushPoint.radius - inset,
+    );
+    return brushPoint;
+  });
   for (let index = 1; index < points.length; index++) {
     stampSegment(stroke, brushPoints[index - 1], brushPoints[index]);
-    if (
-      points[index].distance <=
-      stroke.path.end.distance - stroke.taperLength
-    ) {
-      lastFinalIndex = index;
-    }
   }
-  stroke.tail = points.slice(lastFinalIndex);
 }
 
 /** `sample` is in canvas pixels. The stroke must be passed to `finishStroke` or `disposeStroke`. */
@@ -245,16 +245,25 @@ export function beginStroke(
     },
     stampPaint,
   };
-  const start = getTaperedPoint(stroke, path.end);
-  stampSegment(stroke, start, start);
+  stampPoints(stroke, [path.end, path.end], TAIL_INSET);
   return stroke;
 }
 
+/** The tapered tail lies inside the line that it later becomes, so it is stamped again and never erased. */
 export function extendStroke(stroke: LiveStroke, sample: PointerSample): void {
-  const points = extendStrokePath(stroke.path, sample);
-  if (points.length > 0) {
-    stampPoints(stroke, points);
+  const newPoints = extendStrokePath(stroke.path, sample);
+  if (newPoints.length === 0) {
+    return;
   }
+  const points = [...stroke.tail, ...newPoints];
+  const finalPoints = points.filter(
+    (point, index) =>
+      index === 0 ||
+      point.distance <= stroke.path.end.distance - stroke.taperLength,
+  );
+  stroke.tail = points.slice(finalPoints.length - 1);
+  stampPoints(stroke, finalPoints, 0);
+  stampPoints(stroke, stroke.tail, TAIL_INSET);
 }
 
 export function disposeStroke(stroke: LiveStroke): void {
@@ -265,7 +274,7 @@ export function disposeStroke(stroke: LiveStroke): void {
 /** A stroke that is shorter than its radius becomes a round dot. */
 export function finishStroke(stroke: LiveStroke): FinishedStroke {
   const { path, mask, style, brush } = stroke;
-  stampPoints(stroke, finishStrokePath(path));
+  stampPoints(stroke, [...stroke.tail, ...finishStrokePath(path)], 0);
   if (path.end.distance < style.size / 2) {
     const dot = getBrushPoint(stroke, path.end, 1);
     for (let index = 0; index < brush.dotStampCount; index++) {

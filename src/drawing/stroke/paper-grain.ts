@@ -5,8 +5,8 @@ import { renderImage } from '../raster/surface';
 
 const GRAIN_SIZE = 256;
 /** Cycles per pixel. The difference gives the paper a horizontal weave. */
-const FREQUENCY_X = 0.15;
-const FREQUENCY_Y = 0.23;
+const FREQUENCY_X = 0.19;
+const FREQUENCY_Y = 0.29;
 const OCTAVE_COUNT = 2;
 /** Clears red, stretches the contrast of green and makes the noise opaque. */
 const GRAIN_MATRIX = [

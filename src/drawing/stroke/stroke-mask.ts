@@ -3,8 +3,6 @@
 // The mask of one stroke, in tiles that are allocated when the stroke reaches
 // them. A new segment redraws and uploads only the tiles that it touches.
 import {
-  FilterMode,
-  MipmapMode,
   type SkCanvas,
   type SkPaint,
   type SkPicture,
@@ -16,7 +14,7 @@ import {
   intersectRects,
   uniteRects,
 } from '../raster/pixel-rect';
-import { createSurface } from '../raster/surface';
+import { createSurface, drawSmoothImage } from '../raster/surface';
 import { recordPicture } from '../record-picture';
 
 const TILE_SIZE = 256;
@@ -85,14 +83,7 @@ export function stampMask(
 function recordTile({ surface, bounds }: MaskTile, paint: SkPaint): SkPicture {
   const image = surface.makeImageSnapshot();
   const picture = recordPicture(canvas =>
-    canvas.drawImageOptions(
-      image,
-      bounds.x,
-      bounds.y,
-      FilterMode.Linear,
-      MipmapMode.Linear,
-      paint,
-    ),
+    drawSmoothImage(canvas, image, bounds, paint),
   );
   image.dispose();
   return picture;

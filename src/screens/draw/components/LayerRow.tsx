@@ -46,7 +46,10 @@ function LayerSummary({
         className="min-h-14 flex-1 flex-row items-center gap-3 pl-2"
         onPress={() => applyEdit(drawing => activateLayer(drawing, id))}
       >
-        <View className="h-11 w-11 items-center justify-center rounded-thumbnail border border-separator bg-paper">
+        <View
+          className="h-11 w-11 items-center justify-center rounded-thumbnail"
+          style={styles.tile}
+        >
           {raster && (
             <Image
               source={{ uri: renderLayerThumbnail(raster) }}
@@ -102,6 +105,8 @@ export function LayerRow({
 }
 
 const styles = StyleSheet.create({
+  // Darker than the paper, so that white paint shows.
+  tile: { backgroundColor: '#EBE4D4' },
   thumbnail: { width: 38, height: 38 },
   hidden: { opacity: 0.35 },
 });

@@ -32,12 +32,12 @@ export function SelectionActions(): React.JSX.Element {
     { label: t('common.duplicate'), icon: Copy, edit: duplicateSelection },
     {
       label: t('draw.flipHorizontal'),
-      icon: FlipHorizontal2,
+      icon: FlipVertical2,
       edit: drawing => flipSelection(drawing, 'horizontal'),
     },
     {
       label: t('draw.flipVertical'),
-      icon: FlipVertical2,
+      icon: FlipHorizontal2,
       edit: drawing => flipSelection(drawing, 'vertical'),
     },
     { label: t('common.delete'), icon: Trash2, edit: deleteSelection },
