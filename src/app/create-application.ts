@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createHttpClient } from '../api/http-client';
 import { createQueryClient } from '../api/query-client';
 import type { Auth } from '../auth/auth';
+import { type Entitlements, openEntitlements } from '../billing/entitlements';
 import { Workspace } from '../editor/workspace';
 import { AudioMixer } from '../export/audio/audio-mixer';
 import { type FontLibrary, loadFontLibrary } from '../render/font-library';
@@ -19,6 +20,7 @@ export interface Application {
   imageCache: ImageCache;
   fonts: FontLibrary;
   audioMixer: AudioMixer;
+  entitlements: Entitlements;
   workspace: Workspace;
   auth: Auth;
   sync: SyncEngine;
@@ -50,6 +52,7 @@ export async function createApplication(
     imageCache,
     fonts,
     audioMixer: new AudioMixer(services, storage.blobs),
+    entitlements: await openEntitlements(services.billing, storage),
     workspace: new Workspace(storage.projects),
     auth,
     sync,

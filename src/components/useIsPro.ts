@@ -1,19 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
 import { useApplication } from '../app/useApplication';
 
-/** Reads the entitlement each time the screen gains focus. */
+/** Follows the entitlement, and refreshes it each time the screen gains focus. */
 export function useIsPro(): boolean {
-  const { billing } = useApplication().services;
-  const [isPro, setIsPro] = useState(false);
+  const { entitlements } = useApplication();
   useFocusEffect(
     useCallback(() => {
-      billing.getEntitlement().then(
-        entitlement => setIsPro(entitlement.isPro),
-        // The store is unreachable, so the last known value holds.
-        () => {},
-      );
-    }, [billing]),
+      entitlements.refreshEntitlement();
+    }, [entitlements]),
   );
-  return isPro;
+  return useStore(entitlements.store, entitlement => entitlement.isPro);
 }
