@@ -60,7 +60,8 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View
               className={joinClassNames(
-                'grow flex-row items-center justify-center gap-1.5 rounded-full px-2.5',
+                'grow flex-row items-center justify-center gap-1.5 rounded-full',
+                option.icon ? 'px-1.5' : 'px-2.5',
                 isSelected ? 'bg-control-selected' : 'bg-transparent',
               )}
             >

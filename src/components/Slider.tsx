@@ -30,7 +30,7 @@ export function Slider({
       thumbLabels={[label]}
       leading={
         !isTextHidden && (
-          <ControlText aria-hidden variant="footnote">
+          <ControlText aria-hidden variant="footnote" className="min-w-14">
             {label}
           </ControlText>
         )

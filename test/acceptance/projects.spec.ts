@@ -89,6 +89,17 @@ test('the Free filter hides the Pro puppets', async ({ page }) => {
   await expect(getButton(page, 'Pickle')).toBeHidden();
 });
 
+test('the selected puppet is a still image under Reduce Motion', async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await openPuppetLibrary(page);
+  const card = page.getByRole('radio', { name: 'Juniper' });
+  await card.tap();
+  await expect(card.locator('canvas')).toHaveCount(0);
+});
+
 test('a locked puppet opens the paywall', async ({ page }) => {
   await openPuppetLibrary(page);
   await getButton(page, /^Pro$/).tap();

@@ -95,6 +95,7 @@ export function PuppetLibraryScreen({
     >
       <PuppetFilterBar value={filter} onChange={setFilter} />
       <CardList
+        key={filter}
         items={puppets}
         renderCard={puppet => (
           <PuppetCard
