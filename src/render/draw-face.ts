@@ -19,6 +19,8 @@ export const MOUTH_COVER_BOUNDS: Rect = {
   height: 84,
 };
 const MOUTH_COVER_BLUR = 2.5;
+/** Set units per pixel of a mouth that the user drew. */
+const DRAWN_MOUTH_SCALE = 0.25;
 
 /** Returns the matrix from a set's units to character space at rest. */
 export function getAttachmentMatrix({
@@ -59,11 +61,12 @@ export function drawMouth(
     if (mouth.coverColor !== null) {
       drawMouthCover(canvas, mouth.coverColor);
     }
-    drawArtwork(
-      canvas,
-      (mouth.drawnShapes ?? getMouthSet(mouth.setId).sprites)[shape],
-      images,
-    );
+    if (mouth.drawnShapes === null) {
+      drawArtwork(canvas, getMouthSet(mouth.setId).sprites[shape], images);
+    } else {
+      canvas.scale(DRAWN_MOUTH_SCALE, DRAWN_MOUTH_SCALE);
+      drawArtwork(canvas, mouth.drawnShapes[shape], images);
+    }
   });
 }
 

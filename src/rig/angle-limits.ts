@@ -1,5 +1,6 @@
 import { normalizeAngle } from '../geometry/angle';
 import type { Bone } from '../project/schema/bone';
+import type { Pose } from '../project/schema/track';
 
 export type AngleLimits = Pick<Bone, 'minAngle' | 'maxAngle'>;
 
@@ -15,4 +16,14 @@ export function clampToLimits(
   const distanceToMin = Math.abs(normalizeAngle(angle - minAngle));
   const distanceToMax = Math.abs(normalizeAngle(angle - maxAngle));
   return distanceToMin < distanceToMax ? minAngle : maxAngle;
+}
+
+export function countAnglesAtLimit(
+  bones: readonly Bone[],
+  { angles }: Pose,
+): number {
+  return bones.filter(
+    ({ minAngle, maxAngle }, index) =>
+      angles[index] === minAngle || angles[index] === maxAngle,
+  ).length;
 }

@@ -30,7 +30,7 @@ export function listDraggedBoneIndices(
     : listChainIndices(bones, boneIndex);
 }
 
-function moveHandle(
+function solveDrag(
   bones: readonly Bone[],
   pose: Pose,
   handle: PoseHandle,
@@ -65,7 +65,7 @@ export function dragPoseHandle(
   if (isHandlePinned(bones, handle)) {
     return pose;
   }
-  const fullMove = moveHandle(bones, pose, handle, target);
+  const fullMove = solveDrag(bones, pose, handle, target);
   if (fullMove.arePinsHeld) {
     return fullMove.pose;
   }
@@ -80,7 +80,7 @@ export function dragPoseHandle(
   let heldFraction = 0;
   for (let step = 1; step <= BISECTION_STEP_COUNT; step++) {
     const fraction = heldFraction + 0.5 ** step;
-    const move = moveHandle(
+    const move = solveDrag(
       bones,
       pose,
       handle,

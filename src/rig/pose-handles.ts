@@ -101,3 +101,12 @@ export function setHandlePinned(
       : bone.tipPinned,
   }));
 }
+
+export function findHandleAtRest(
+  bones: readonly Bone[],
+  position: Point,
+): PoseHandle | undefined {
+  return listPoseHandles(bones).find(handle =>
+    areCoincident(getHandleRestPosition(bones, handle), position),
+  );
+}

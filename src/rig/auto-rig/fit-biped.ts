@@ -132,7 +132,11 @@ export function fitBiped(shape: Mask, bounds: Rect): BipedJoints {
       : placeFusedLimb(shape, crotch, sole, side);
   };
   const legs = { left: placeLeg('left'), right: placeLeg('right') };
-  const pelvis = interpolatePoint(legs.left[0], legs.right[0], 0.5);
+  const pelvis = interpolatePoint(
+    legs.left.points[0],
+    legs.right.points[0],
+    0.5,
+  );
 
   const visibleHead = findHead(spine);
   const isOnHead = ({ path, junction }: Limb): boolean =>

@@ -1,5 +1,6 @@
 import type { Point } from '../../geometry/point';
 import type { Rect, Size } from '../../geometry/rect';
+import { dilateMask } from './distance-field';
 import {
   countSetPixels,
   createAlphaMask,
@@ -73,8 +74,11 @@ export function getGridBounds(grid: SampleGrid): Rect {
   };
 }
 
-/** Returns `ink` with the areas that it encloses. */
-export function fillEnclosedAreas(ink: Mask, gapRadius: number): Mask {
+/** Returns `ink` with the areas that it encloses. `gapRadius` is in pixels. */
+export function fillEnclosedAreas(
+  ink: Mask,
+  gapRadius = GAP_RADIUS_FRACTION * Math.max(ink.width, ink.height),
+): Mask {
   const areas = labelAreasBetweenLines(ink, gapRadius);
   const borderCounts = countBorderPixels(areas);
   return createMask(ink, index => borderCounts[areas.values[index]] === 0);
@@ -82,11 +86,18 @@ export function fillEnclosedAreas(ink: Mask, gapRadius: number): Mask {
 
 export function extractSilhouette(artwork: RgbaImage): Silhouette {
   const ink = createAlphaMask(artwork, MIN_INK_ALPHA);
-  const solid = fillEnclosedAreas(
-    ink,
-    GAP_RADIUS_FRACTION * Math.max(ink.width, ink.height),
-  );
+  const solid = fillEnclosedAreas(ink);
   const isUnfilledOutline =
     countSetPixels(ink) < (1 - MIN_OUTLINE_EMPTY_SHARE) * countSetPixels(solid);
   return { shape: isUnfilledOutline ? solid : ink, isUnfilledOutline };
+}
+
+/** Returns the empty areas that `artwork` encloses, extended by one sample under the lines around them. */
+export function findInterior(artwork: RgbaImage): Mask {
+  const ink = createAlphaMask(artwork, MIN_INK_ALPHA);
+  const solid = fillEnclosedAreas(ink);
+  return dilateMask(
+    createMask(ink, index => solid.values[index] > ink.values[index]),
+    1.5,
+  );
 }

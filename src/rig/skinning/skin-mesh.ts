@@ -195,7 +195,7 @@ export function createSkinMesh(
   artwork: SampledArtwork,
   bones: readonly Bone[],
 ): SkinMesh | null {
-  const coverage = dilateMask(createAlphaMask(artwork, 1), Math.SQRT2);
+  const coverage = dilateMask(createAlphaMask(artwork, 1), 1.5);
   if (bones.length === 0 || !coverage.values.includes(1)) {
     return null;
   }

@@ -1,0 +1,6 @@
+/** Resolves once the current render is on screen. Await it before work that blocks the JavaScript thread. */
+export function waitForPaint(): Promise<void> {
+  return new Promise(resolve =>
+    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
+  );
+}

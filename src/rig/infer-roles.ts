@@ -1,0 +1,128 @@
+import { getDirectionAngle, normalizeAngle } from '../geometry/angle';
+import type { Point } from '../geometry/point';
+import { getBoundingRect, getRectCenter } from '../geometry/rect';
+import type { Bone, BoneRole } from '../project/schema/bone';
+import { findBestItem } from './find-best';
+import { getParentIndices, getRestTip } from './forward-kinematics';
+import { getChildIndices } from './ik-chain';
+import { getArmRoles, getLegRoles, SIDES } from './limb-roles';
+
+/** A torso or head leans at most this far from the vertical, in degrees. */
+const MAX_TORSO_LEAN = 45;
+const MAX_HEAD_LEAN = 30;
+
+/** The unbranched run of bones from the trunk to a tip. */
+type Branch = Bone[];
+
+function getLean(direction: number): number {
+  return Math.abs(normalizeAngle(direction + 90));
+}
+
+function getBranchTip(branch: Branch): Point {
+  return getRestTip(branch[branch.length - 1]);
+}
+
+function listBranches(bones: readonly Bone[]): Branch[] {
+  const parentIndices = getParentIndices(bones);
+  const childIndices = getChildIndices(bones);
+  const traceBranch = (index: number): Branch => {
+    const parentIndex = parentIndices[index];
+    const includesParent =
+      parentIndex > 0 && childIndices[parentIndex].length === 1;
+    return [...(includesParent ? traceBranch(parentIndex) : []), bones[index]];
+  };
+  return bones.flatMap((bone, index) =>
+    index > 0 && bone.length > 0 && childIndices[index].length === 0
+      ? [traceBranch(index)]
+      : [],
+  );
+}
+
+/** Omits a first bone that only leads from the spine to the shoulder or hip. */
+function listLimbBones(branch: Branch): Bone[] {
+  const hasConnector =
+    branch.length > 3 ||
+    (branch.length === 3 && branch[0].length < 0.8 * branch[2].length);
+  return hasConnector ? branch.slice(1) : branch;
+}
+
+/** Returns the role of each bone that has one, judged by the skeleton's shape. Only an upright figure has roles. */
+function findRoles(bones: readonly Bone[]): Map<Bone, BoneRole> {
+  const roles = new Map<Bone, BoneRole>();
+  const branches = listBranches(bones);
+  const spine = bones.filter(
+    bone =>
+      !branches.some(branch => branch.includes(bone)) &&
+      Math.min(getLean(bone.restAngle), getLean(-bone.restAngle)) <
+        MAX_TORSO_LEAN,
+  );
+  if (spine.length === 0 || branches.length < 2) {
+    return roles;
+  }
+  const assignRoles = (
+    roleBones: readonly Bone[],
+    boneRoles: readonly BoneRole[],
+  ): void =>
+    roleBones
+      .slice(0, boneRoles.length)
+      .forEach((bone, index) => roles.set(bone, boneRoles[index]));
+
+  const center = getRectCenter(
+    getBoundingRect([...spine, ...spine.map(getRestTip)]),
+  );
+  const upperBranches = branches.filter(([first]) => first.y <= center.y);
+  const lowerBranches = branches.filter(([first]) => first.y > center.y);
+  const head = findBestItem(upperBranches, branch => {
+    const lean = getLean(getDirectionAngle(branch[0], getBranchTip(branch)));
+    return lean < MAX_HEAD_LEAN ? -lean : -Infinity;
+  });
+  assignRoles(
+    spine.filter(bone => getLean(bone.restAngle) < MAX_TORSO_LEAN),
+    ['torso'],
+  );
+  assignRoles(head ?? [], ['head']);
+  for (const side of SIDES) {
+    const isOnSide = (branch: Branch): boolean =>
+      branch !== head &&
+      side === (getBranchTip(branch).x > center.x ? 'left' : 'right');
+    const arm = findBestItem(upperBranches.filter(isOnSide), branch =>
+      branch.reduce((length, bone) => length + bone.length, 0),
+    );
+    const leg = findBestItem(
+      lowerBranches.filter(isOnSide),
+      branch => getBranchTip(branch).y,
+    );
+    assignRoles(listLimbBones(arm ?? []), getArmRoles(side));
+    assignRoles(listLimbBones(leg ?? []), getLegRoles(side));
+  }
+  return roles;
+}
+
+/** Replaces every role with the one that the skeleton's shape suggests. */
+export function inferRoles(bones: readonly Bone[]): Bone[] {
+  const roles = findRoles(bones);
+  return bones.map(bone => ({ ...bone, role: roles.get(bone) ?? null }));
+}
+
+/**
+ * Updates the roles of `bones`, an extension of `previousBones`, unless the user has chosen
+ * any. A role that can no longer be inferred stays, as a head's does once it has ears.
+ */
+export function updateInferredRoles(
+  previousBones: readonly Bone[],
+  bones: Bone[],
+): Bone[] {
+  if (
+    inferRoles(previousBones).some(
+      ({ role }, index) => role !== null && role !== previousBones[index].role,
+    )
+  ) {
+    return bones;
+  }
+  const roles = findRoles(bones);
+  const assignedRoles = new Set<BoneRole | null>(roles.values());
+  return bones.map(bone => ({
+    ...bone,
+    role: roles.get(bone) ?? (assignedRoles.has(bone.role) ? null : bone.role),
+  }));
+}
