@@ -40,7 +40,8 @@ export function drawArtwork(
       artwork.bounds,
       FilterMode.Linear,
       MipmapMode.Nearest,
-      paint,
+      // The native binding rejects undefined here.
+      paint ?? null,
     );
   }
 }

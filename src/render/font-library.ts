@@ -1,5 +1,6 @@
 import {
   type SkParagraph,
+  type SkParagraphBuilder,
   Skia,
   type SkTypefaceFontProvider,
   TextAlign,
@@ -28,6 +29,7 @@ export interface TextStyle {
 
 /** Lays out text in the bundled fonts, with system fallback for other scripts and emoji. */
 export class FontLibrary {
+  private readonly builders = new Map<string, SkParagraphBuilder>();
   private fallbackFamilies: string[] = [];
 
   constructor(
@@ -48,18 +50,8 @@ export class FontLibrary {
 
   /** Returns a paragraph laid out at `width`. The caller disposes it. */
   createParagraph(text: string, width: number, style: TextStyle): SkParagraph {
-    const {
-      fontName,
-      fontSize,
-      color,
-      textAlign = TextAlign.Left,
-      lineHeight = 1.2,
-      isSingleLine,
-    } = style;
-    const builder = Skia.ParagraphBuilder.Make(
-      { textAlign, ...(isSingleLine && { maxLines: 1, ellipsis: '…' }) },
-      this.provider,
-    );
+    const { fontName, fontSize, color, lineHeight = 1.2 } = style;
+    const builder = this.getBuilder(style);
     const paragraph = builder
       .pushStyle({
         color: Skia.Color(color),
@@ -70,9 +62,25 @@ export class FontLibrary {
       })
       .addText(text)
       .build();
-    builder.dispose();
+    builder.reset();
     paragraph.layout(width);
     return paragraph;
+  }
+
+  /** Builders are reused because the native binding cannot dispose one. */
+  private getBuilder({
+    textAlign = TextAlign.Left,
+    isSingleLine = false,
+  }: TextStyle): SkParagraphBuilder {
+    const styleKey = `${textAlign}:${isSingleLine}`;
+    const builder =
+      this.builders.get(styleKey) ??
+      Skia.ParagraphBuilder.Make(
+        { textAlign, ...(isSingleLine && { maxLines: 1, ellipsis: '…' }) },
+        this.provider,
+      );
+    this.builders.set(styleKey, builder);
+    return builder;
   }
 }
 

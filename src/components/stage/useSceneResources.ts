@@ -3,11 +3,26 @@ import { PixelRatio } from 'react-native';
 import { getSceneSize } from '../../project/scene-size';
 import type { Aspect } from '../../project/schema/project';
 import type { Scene } from '../../project/schema/scene';
-import { listSceneImages } from '../../render/list-image-requests';
+import {
+  type ImageRequest,
+  listSceneImages,
+} from '../../render/list-image-requests';
 import type { RenderResources } from '../../render/render-resources';
 import { getSceneText } from '../../render/scene-text';
 import { useImages } from './useImages';
 import { usePreparedFonts } from './usePreparedFonts';
+
+export function listCanvasImages(
+  scene: Scene,
+  aspect: Aspect,
+  width: number,
+): ImageRequest[] {
+  return listSceneImages(
+    scene,
+    aspect,
+    (width * PixelRatio.get()) / getSceneSize(aspect).width,
+  );
+}
 
 /** Loads what `drawScene` needs to show `scene` at `width` logical pixels. Null until the first load. */
 export function useSceneResources(
@@ -15,10 +30,9 @@ export function useSceneResources(
   aspect: Aspect,
   width: number,
 ): RenderResources | null {
-  const pixelsPerUnit = (width * PixelRatio.get()) / getSceneSize(aspect).width;
   const requests = useMemo(
-    () => listSceneImages(scene, aspect, pixelsPerUnit),
-    [scene, aspect, pixelsPerUnit],
+    () => listCanvasImages(scene, aspect, width),
+    [scene, aspect, width],
   );
   const images = useImages(requests);
   const preparedFonts = usePreparedFonts(getSceneText(scene));

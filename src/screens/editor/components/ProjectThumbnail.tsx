@@ -1,25 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
 import {
   type Ref,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
   useRef,
+  useState,
 } from 'react';
 import { View } from 'react-native';
 import { useApplication } from '../../../app/useApplication';
 import { useEditorState } from '../../../app/useEditor';
 import { SceneCanvas } from '../../../components/stage/SceneCanvas';
-import { useSceneResources } from '../../../components/stage/useSceneResources';
+import { listCanvasImages } from '../../../components/stage/useSceneResources';
 import { fitRect } from '../../../geometry/rect';
 import { listScenes } from '../../../project/cartoon-operations';
 import { getSceneSize } from '../../../project/scene-size';
+import type { MediaReference } from '../../../project/schema/media';
 import { useEditorContext } from '../editor-context';
 
 /** Logical pixels. It fits every screen, so the whole view is drawn. */
 const MAX_VIEW_SIZE = { width: 280, height: 280 };
 const PIXELS_PER_POINT = 2;
 const CAPTURE_DELAY_MS = 2000;
+/** One display frame each to render, publish, draw and present loaded images. */
+const PRESENTATION_FRAME_COUNT = 4;
+
+async function waitForFrames(frameCount: number): Promise<void> {
+  for (let index = 0; index < frameCount; index++) {
+    await new Promise(requestAnimationFrame);
+  }
+}
 
 export interface ThumbnailHandle {
   /** Captures the thumbnail if the first scene has changed since the last capture. */
@@ -34,49 +45,59 @@ interface ProjectThumbnailProps {
 export function ProjectThumbnail({
   ref,
 }: ProjectThumbnailProps): React.JSX.Element {
-  const { services, storage } = useApplication();
+  const { services, storage, imageCache } = useApplication();
   const { editor, format } = useEditorContext();
   const isFocused = useIsFocused();
   const scene = useEditorState(state => listScenes(state.project)[0]);
+  const [captureLock] = useState(() => new Mutex());
   const viewRef = useRef<View>(null);
   const capturedScene = useRef(
     editor.store.getState().project.thumbnail === null ? null : scene,
   );
   const { width, height } = fitRect(getSceneSize(format.aspect), MAX_VIEW_SIZE);
-  const resources = useSceneResources(scene, format.aspect, width);
 
-  async function updateThumbnail(): Promise<void> {
-    if (
-      capturedScene.current === scene ||
-      viewRef.current === null ||
-      resources === null ||
-      !isFocused
-    ) {
+  async function captureScene(): Promise<MediaReference | null> {
+    const lease = await imageCache.acquireImages(
+      listCanvasImages(scene, format.aspect, width),
+    );
+    await waitForFrames(PRESENTATION_FRAME_COUNT);
+    lease.releaseImages();
+    if (viewRef.current === null) {
+      return null;
+    }
+    const size = {
+      width: Math.round(width * PIXELS_PER_POINT),
+      height: Math.round(height * PIXELS_PER_POINT),
+    };
+    return storage.blobs.putFile(
+      await services.thumbnailCapturer.captureView(viewRef.current, size),
+      'jpg',
+    );
+  }
+
+  async function storeThumbnail(): Promise<void> {
+    if (capturedScene.current === scene || !isFocused) {
       return;
     }
-    capturedScene.current = scene;
     try {
-      const size = {
-        width: Math.round(width * PIXELS_PER_POINT),
-        height: Math.round(height * PIXELS_PER_POINT),
-      };
-      const path = await services.thumbnailCapturer.captureView(
-        viewRef.current,
-        size,
-      );
-      editor.setThumbnail(await storage.blobs.putFile(path, 'jpg'));
+      const thumbnail = await captureScene();
+      if (thumbnail !== null) {
+        editor.setThumbnail(thumbnail);
+        capturedScene.current = scene;
+      }
     } catch {
       // A full disk or a hidden window fails the capture. The previous thumbnail stays until the next one.
-      capturedScene.current = null;
     }
   }
+  const updateThumbnail = (): Promise<void> =>
+    captureLock.runExclusive(storeThumbnail);
   useImperativeHandle(ref, () => ({ updateThumbnail }));
 
   const handleTimeout = useEffectEvent(updateThumbnail);
   useEffect(() => {
     const timer = setTimeout(() => handleTimeout(), CAPTURE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [scene, resources, isFocused]);
+  }, [scene, isFocused]);
 
   return (
     <View
