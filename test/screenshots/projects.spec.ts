@@ -16,6 +16,8 @@ import { captureScreen } from './capture-screen';
 const LONGEST_TITLE =
   'The Wonderfully Long Adventure of Juniper and Mina in Winter';
 
+/** Longer than the pause after which the editor captures a thumbnail. */
+const THUMBNAIL_DELAY_MS = 2500;
 const PUPPET_PROJECTS = [
   { title: 'Bolt on the Moon', aspect: '9:16', puppetName: 'Bolt' },
   { title: 'The Big Picnic' },
@@ -56,6 +58,7 @@ test('the grid and its menu', async ({ page, t }) => {
   await page.reload();
   for (const options of PUPPET_PROJECTS) {
     await createPuppetProject(page, options);
+    await page.waitForTimeout(THUMBNAIL_DELAY_MS);
     await page
       .getByRole('button', { name: t('common.back'), exact: true })
       .tap();

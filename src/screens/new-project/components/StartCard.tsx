@@ -11,7 +11,7 @@ import { useLayout } from '../../../theme/useLayout';
 interface StartCardProps {
   title: string;
   detail: string;
-  /** A 5:7 image. A small phone shows its upper part. */
+  /** A 5:7 image. Compact layouts show its upper part. */
   illustration: AssetModule;
   isLoading: boolean;
   onPress: () => void;
@@ -25,7 +25,7 @@ export function StartCard({
   onPress,
 }: StartCardProps): React.JSX.Element {
   const { isCompact, isLandscape } = useLayout();
-  const isCropped = isCompact && !isLandscape;
+  const compactAspectRatio = isLandscape ? 6 / 7 : 9 / 8;
   return (
     <Tile
       label={`${title}, ${detail}`}
@@ -34,11 +34,8 @@ export function StartCard({
       onPress={onPress}
     >
       <View
-        className={
-          isCropped
-            ? 'aspect-[9/8] w-full overflow-hidden'
-            : 'aspect-[5/7] w-full'
-        }
+        className="w-full overflow-hidden"
+        style={{ aspectRatio: isCompact ? compactAspectRatio : 5 / 7 }}
       >
         <Illustration
           source={illustration}
