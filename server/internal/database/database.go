@@ -12,7 +12,10 @@ import (
 	"strings"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -20,10 +23,14 @@ import (
 
 // Open returns a connection pool and the function that closes it.
 func Open(url string, maxConnections int) (*gorm.DB, func() error, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	dialector := postgres.New(postgres.Config{
+		DSN:          url,
+		OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerTextFormats)},
+	})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		TranslateError:         true,
 		SkipDefaultTransaction: true,
-		Logger: logger.NewSlogLogger(slog.Default(), logger.Config{
+		Logger: logger.New(slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn), logger.Config{
 			LogLevel:                  logger.Warn,
 			SlowThreshold:             time.Second,
 			IgnoreRecordNotFoundError: true,
@@ -41,6 +48,15 @@ func Open(url string, maxConnections int) (*gorm.DB, func() error, error) {
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxLifetime(time.Hour)
 	return db, pool.Close, nil
+}
+
+// registerTextFormats exchanges uuid and text[] values as text. database/sql hands them over as
+// strings, which pgx would otherwise parse and encode again as binary.
+func registerTextFormats(_ context.Context, connection *pgx.Conn) error {
+	codec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.TextCodec{}}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: codec})
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "_text", OID: pgtype.TextArrayOID, Codec: codec})
+	return nil
 }
 
 // Ping returns an error unless PostgreSQL answers a query.
