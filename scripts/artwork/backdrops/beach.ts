@@ -32,6 +32,7 @@ import {
 } from '../toolkit';
 
 const SEA_COLORS = ['#2C8FB8', '#3FB0C4', '#7AD2D0'];
+const SAND_MOUND = buildSymmetric('0,-8 30,-8 56,8 72,26 50,32 24,32 0,32');
 const FROND =
   'M0,0C30,-52 112,-56 156,6C140,-2 130,-2 122,6C112,-6 100,-8 90,2C80,-8 66,-8 56,4C40,-4 20,0 0,0Z';
 const FROND_RIB = 'M14,-8C50,-36 104,-34 138,-8';
@@ -56,6 +57,7 @@ function drawPalm(trunkHeight: number): Markup {
     );
   return [
     drawPadded(trunk, '#C08A52', { inlay: rings }),
+    drawFlat(SAND_MOUND, '#EBC988'),
     applyTransform(
       { x: 44, y: -trunkHeight, rotation: 8 },
       drawPair(
@@ -146,7 +148,7 @@ function drawBeach(size: Size): Markup {
     drawScattered(sand, 80, () =>
       drawThread('M0,0h.4M11,6h.4M-6,9h.4', '#D8B070', 3.6),
     ),
-    applyTransform({ x: 62, y: shoreY + 70 }, drawPalm(height * 0.3 + 190)),
+    applyTransform({ x: 62, y: shoreY + 54 }, drawPalm(height * 0.3 + 190)),
     applyTransform({ x: width - 98, y: height * 0.9 }, drawSandcastle()),
     applyTransform(
       { x: 64, y: height - 46, rotation: 18 },

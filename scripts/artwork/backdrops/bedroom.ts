@@ -179,7 +179,7 @@ function drawBedroom(size: Size): Markup {
     buildRect(index * 90 + 20, -10, 44, height, 0),
   );
   const rugRadius = width * 0.34;
-  const rug = [FELT.denim, FELT.cream, FELT.sky].map((color, index) =>
+  const rug = [FELT.plum, FELT.cream, FELT.lilac].map((color, index) =>
     drawScenery(
       buildEllipse(
         width / 2,

@@ -24,12 +24,13 @@ import {
   drawStitches,
   drawThread,
   FELT,
+  formatPoint,
   type BackdropSource,
   type Markup,
 } from '../toolkit';
 
 const STONE = '#F3E6DA';
-const DARK_STONE = '#DCCBCB';
+const DARK_STONE = '#CDB6C2';
 const MORTAR_THREAD = '#B39AA6';
 const ARCH = buildSymmetric(
   '0,-40 12,-40 15,-28 15,-18 15,-12 15,-6 15,0 10,0 5,0 0,0',
@@ -90,21 +91,27 @@ function drawRoseBush(): Markup {
   ];
 }
 
+/** The road widens from the gate, at the origin, to `halfWidth` at `length` below it. */
+function drawRoad(halfWidth: number, length: number): Markup {
+  const gateEdge = '0,0 20,0 40,0 56,2';
+  const sideEdge = [
+    { x: 70, y: length * 0.3 },
+    { x: halfWidth * 0.9, y: length * 0.36 },
+    { x: halfWidth, y: length },
+  ].map(formatPoint);
+  const frontEdge = `80,${length} 40,${length} 0,${length}`;
+  return drawScenery(
+    buildSymmetric([gateEdge, ...sideEdge, frontEdge].join(' ')),
+    FELT.oat,
+    { thread: FELT.toffee },
+  );
+}
+
 function drawCastle(size: Size): Markup {
   const { width, height } = size;
   const groundY = height * 0.7;
   const centerX = width / 2;
   const castleScale = Math.min(width / 540, groundY / 440);
-  const road = applyTransform(
-    { x: centerX },
-    drawScenery(
-      buildSymmetric(
-        `0,${groundY - 4} 20,${groundY - 4} 40,${groundY - 4} 56,${groundY - 2} 70,${height * 0.8} ${width * 0.34},${height * 0.82} ${width * 0.38},${height + 30} 80,${height + 30} 40,${height + 30} 0,${height + 30}`,
-      ),
-      FELT.oat,
-      { thread: FELT.toffee },
-    ),
-  );
   const border = [
     applyTransform(
       { x: width * 0.06, y: groundY + 60, scale: 1.4 },
@@ -124,9 +131,9 @@ function drawCastle(size: Size): Markup {
     drawScenery(buildHill(size, groundY * 0.56, [-16, 18, -20, 12]), '#FBCFA4'),
     drawCopies(drawCloud(), [
       { x: width * 0.15, y: groundY * 0.2, scale: 0.8 },
-      { x: width * 0.85, y: groundY * 0.27, scale: 0.62 },
+      { x: width * 0.85, y: groundY * 0.22, scale: 0.62 },
     ]),
-    drawCopies(drawStar(14, FELT.cream), [
+    drawCopies(drawStar(17), [
       { x: width * 0.33, y: 40 },
       { x: width * 0.7, y: 54, rotation: 20 },
       { x: width * 0.93, y: 34, scale: 0.8 },
@@ -142,7 +149,10 @@ function drawCastle(size: Size): Markup {
       85,
       () => drawGrassTuft(FELT.pine),
     ),
-    road,
+    applyTransform(
+      { x: centerX, y: groundY - 4 },
+      drawRoad(width * 0.38, height - groundY + 34),
+    ),
     border,
     applyMirror(border, centerX),
   ];

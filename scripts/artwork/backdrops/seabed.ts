@@ -31,7 +31,6 @@ import {
   type Markup,
 } from '../toolkit';
 
-const WATER_COLORS = ['#4FBBD0', '#369FC4', '#2A82B4'];
 const CORAL_BRANCHES = [
   'M0,-30C-30,-40 -50,-60 -50,-104',
   'M0,-50C30,-58 46,-80 46,-122',
@@ -96,25 +95,17 @@ function drawSeabed(size: Size): Markup {
   const coral = CORAL_BRANCHES.map(branch =>
     drawPadded(buildTube(branch, 13, 11), FELT.coral),
   );
+  const clownfishX = 120 + width * 0.1;
   const shoalY = height * 0.17;
   return [
     drawSheet(size, '#9BE0E4'),
-    WATER_COLORS.map((color, index) =>
-      drawScenery(
-        index === 0
-          ? buildWaves(size, 30, 110, 0)
-          : buildHill(
-              size,
-              height * 0.25 * index,
-              index === 1 ? [20, -20, 30, -10] : [-20, 24, -16, 20],
-            ),
-        color,
-      ),
-    ),
+    drawScenery(buildWaves(size, 30, 110, 0), '#4FBBD0'),
+    drawScenery(buildHill(size, height * 0.25, [20, -20, 30, -10]), '#369FC4'),
+    drawScenery(buildHill(size, height * 0.5, [-20, 24, -16, 20]), '#2A82B4'),
     drawScattered({ x: 0, y: 70, width, height: sandY - 140 }, 150, drawBubble),
     drawScenery(
       buildHill(size, sandY, [-120, -60, -24, -50, -30, -130]),
-      '#2A639E',
+      '#27538F',
     ),
     applyTransform(
       { x: 38, y: sandY + 20 },
@@ -139,10 +130,10 @@ function drawSeabed(size: Size): Markup {
     ),
     applyMirror(
       applyTransform(
-        { x: 120 + width * 0.1, y: height * 0.2, rotation: 6 },
+        { x: clownfishX, y: height * 0.2, rotation: 6 },
         drawFish(FELT.orange, FELT.mustard),
       ),
-      120 + width * 0.1,
+      clownfishX,
     ),
     drawCopies(drawFish(FELT.lemon, FELT.plum), [
       { x: width * 0.56, y: shoalY, scale: 0.55 },

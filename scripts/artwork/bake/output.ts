@@ -51,6 +51,7 @@ export async function writeItem(item: Item, bakedItem: object): Promise<void> {
     }
     return value;
   });
+  // The assertions let the compiler check the module against the catalog types.
   const expression = json
     .replace(/"([\w-]+\.webp)"/g, "require('./$1') as number")
     .replace(/"(kind|role)":"\w+"/g, '$& as const');

@@ -1,9 +1,9 @@
 import {
-  buildEllipse,
   buildRect,
   buildRoundedPolygon,
   drawButton,
   drawCopies,
+  drawDots,
   drawPadded,
   drawPair,
   drawSewn,
@@ -33,7 +33,7 @@ export function drawCrown(): Markup {
     '-64,0 -84,-100 -36,-58 0,-122 36,-58 84,-100 64,0',
     8,
   );
-  const pearls = drawCopies(drawPadded(buildEllipse(0, 0, 12), FELT.cream), [
+  const pearls = drawCopies(drawDots(FELT.white, [0, 0, 12]), [
     { x: -82, y: -100 },
     { y: -122 },
     { x: 82, y: -100 },

@@ -1,7 +1,7 @@
 import {
   buildEllipse,
   drawButton,
-  drawFlat,
+  drawFill,
   drawSewn,
   FELT,
   type Markup,
@@ -24,7 +24,7 @@ const PANELS = [
 ];
 
 function drawBall(): Markup {
-  const inlay = PANELS.map(({ path, color }) => drawFlat(path, color));
+  const inlay = PANELS.map(({ path, color }) => drawFill(path, color));
   return [
     drawSewn(buildEllipse(0, 0, 78), FELT.white, { inlay, thread: FELT.oat }),
     drawButton(-20, -34, 13, FELT.denim),

@@ -25,8 +25,8 @@ import {
   type PuppetSource,
 } from '../toolkit';
 
-const SKIN = '#9BCB4E';
-const DARK_SKIN = '#6FA83E';
+const SKIN = '#1FA590';
+const SPOT_COLOR = '#5CC7AE';
 const LIGHT_SKIN = '#E3F0A8';
 
 const PROPORTIONS: Proportions = {
@@ -81,12 +81,12 @@ function drawFrogHand(): Markup {
 function drawHead(): Markup {
   return [
     drawSewn(HEAD, SKIN, {
-      thread: FELT.pine,
+      thread: LIGHT_SKIN,
       inlay: drawFill(CHIN, LIGHT_SKIN),
     }),
-    drawDots(DARK_SKIN, [0, -108, 5], [-16, -112, 3.5], [16, -112, 3.5]),
+    drawDots(SPOT_COLOR, [0, -108, 5], [-16, -112, 3.5], [16, -112, 3.5]),
     drawCheeks(118, -62, 19),
-    drawPair(drawTrimmed(NOSTRIL, '#3E6B2C')),
+    drawPair(drawTrimmed(NOSTRIL, '#0F5550')),
   ];
 }
 
@@ -95,19 +95,19 @@ export default {
   name: 'Figaro',
   species: { en: 'Frog prince', de: 'Froschkönig' },
   proOnly: false,
-  cardColor: CARD.lilac,
+  cardColor: CARD.butter,
   thumbnailPose: 'dance',
   proportions: PROPORTIONS,
   drawParts: () => ({
     ...drawArms(PROPORTIONS, {
       color: SKIN,
       thickness: 0.72,
-      thread: FELT.pine,
+      thread: LIGHT_SKIN,
     }),
     ...drawLegs(PROPORTIONS, {
-      color: '#8ABD48',
+      color: '#178F82',
       thickness: 0.78,
-      thread: FELT.pine,
+      thread: LIGHT_SKIN,
     }),
     hand: drawFrogHand(),
     foot: [
@@ -121,7 +121,7 @@ export default {
       }),
     ],
     head: drawHead(),
-    eyes: drawWideEyes(77, -134, 30, DARK_SKIN),
+    eyes: drawWideEyes(77, -134, 30, SPOT_COLOR),
     mouths: {
       closed: drawThread(SMILE, THREAD.dark, 4.4),
       mid: drawMouthCavity(MID_MOUTH, buildEllipse(0, -22, 34, 16)),
