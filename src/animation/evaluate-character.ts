@@ -5,6 +5,9 @@ import type { Pose } from '../project/schema/track';
 import { computeBoneMatrices } from '../rig/forward-kinematics';
 import { sampleMouthShape } from './sample-mouth-shape';
 import { samplePose } from './sample-pose';
+import { isBlinkingAt } from './secondary-motion/blinking';
+import { applyBreathing } from './secondary-motion/breathing';
+import { applyFollowThrough } from './secondary-motion/follow-through';
 
 /** Everything needed to draw a character in its own space. */
 export interface CharacterState {
@@ -33,8 +36,24 @@ export function evaluateCharacter(
   frame: number,
   fps: number,
 ): CharacterState {
+  const pose = samplePose(character, frame);
+  const mouthShape = sampleMouthShape(
+    scene.audioClips,
+    character.id,
+    frame,
+    fps,
+  );
+  if (!character.hasSecondaryMotion) {
+    return { ...createCharacterState(character, pose), mouthShape };
+  }
+  const boneMatrices = computeBoneMatrices(
+    character.bones,
+    applyFollowThrough(character, pose, frame, fps),
+  );
   return {
-    ...createCharacterState(character, samplePose(character, frame)),
-    mouthShape: sampleMouthShape(scene.audioClips, character.id, frame, fps),
+    character,
+    boneMatrices: applyBreathing(character, boneMatrices, frame / fps),
+    mouthShape,
+    isBlinking: isBlinkingAt(character.id, frame / fps),
   };
 }
