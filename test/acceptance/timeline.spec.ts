@@ -56,6 +56,7 @@ async function readKeyedFrames(page) {
 
 test('a dragged key snaps to a whole second', async ({ page }) => {
   await openScene(page, buildCameraScene([0, 30]));
+  await tapRow(page, 30);
   await dragRow(page, 30, 73);
   expect(await readKeyedFrames(page)).toEqual([0, 72]);
 });
