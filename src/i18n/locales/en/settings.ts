@@ -2,7 +2,7 @@ export const settings = {
   'settings.title': 'Settings',
   'settings.account': 'Account',
   'settings.signIn': 'Sign in',
-  'settings.signInDetail': 'Sync your projects and films across devices',
+  'settings.signInDetail': 'Sync your work across devices',
   'settings.signedIn': 'Signed in',
   'settings.expired': 'Sign-in expired',
   'settings.signInAgain': 'Sign in again',

@@ -29,7 +29,7 @@ function getPhase(
   if (!status.isOnline) {
     return 'offline';
   }
-  if (status.failure !== null) {
+  if (status.failure !== null && !status.isSyncing) {
     return 'failed';
   }
   return status.isSyncing || pendingCount > 0 || status.syncedAt === null
@@ -61,7 +61,7 @@ export function SyncStatusRow({
   const phase = getPhase(status, pendingCount);
 
   function describeStatus(): string {
-    if (status.failure !== null) {
+    if (phase === 'failed' && status.failure !== null) {
       return t(`sync.failure.${status.failure}`);
     }
     if (pendingCount > 0) {

@@ -19,7 +19,7 @@ export function StepHeading({
   const { isCompact } = useLayout();
   return (
     <View className="items-center gap-1.5">
-      {!isCompact && <Mascot mood={mood} size={128} />}
+      {!isCompact && <Mascot mood={mood} size={136} />}
       <AppText
         role="heading"
         variant={isCompact ? 'wordmark' : 'display'}
