@@ -11,7 +11,7 @@ import {
   trimRaster,
 } from '../../src/drawing/raster/raster';
 import { RasterStore } from '../../src/drawing/raster/raster-store';
-import { renderPixels } from '../../src/drawing/raster/surface';
+import { renderPixels } from '../../src/render/surface';
 import type { StrokeStyle } from '../../src/drawing/stroke/live-stroke';
 import { interpolatePoint, type Point } from '../../src/geometry/point';
 import type { Rect } from '../../src/geometry/rect';

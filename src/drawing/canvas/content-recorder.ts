@@ -13,7 +13,7 @@ import {
 } from '../document/drawing-document';
 import { createRasterImage } from '../raster/paint-raster';
 import type { Raster } from '../raster/raster';
-import { drawSmoothImage } from '../raster/surface';
+import { drawSmoothImage } from '../../render/surface';
 import { recordPicture } from '../record-picture';
 import type { CanvasContent } from './canvas-session';
 

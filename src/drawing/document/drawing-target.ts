@@ -11,6 +11,7 @@ import {
   addNode,
   countLayers,
   getCharacter,
+  removeNode,
   updateCharacter,
 } from '../../project/node-operations';
 import {
@@ -90,19 +91,18 @@ export function createCharacterTarget(
     }),
     applyLayers: (scene, drawingLayers) => {
       const layers = drawingLayers.filter(isCharacterLayer);
-      if (characterId !== undefined) {
-        return updateCharacter(scene, characterId, current => ({
-          ...current,
-          layers,
-        }));
+      if (
+        characterId === undefined &&
+        layers.every(layer => layer.bitmap === null)
+      ) {
+        return removeNode(scene, character.id);
       }
-      const otherScene = {
-        ...scene,
-        nodes: removeById(scene.nodes, character.id),
-      };
-      return layers.some(layer => layer.bitmap !== null)
-        ? addNode(otherScene, { ...character, layers })
-        : otherScene;
+      return scene.nodes.some(node => node.id === character.id)
+        ? updateCharacter(scene, character.id, current => ({
+            ...current,
+            layers,
+          }))
+        : addNode(scene, { ...character, layers });
     },
   };
 }

@@ -1,5 +1,5 @@
 import { type FillOptions, fillRaster } from '../fill/fill-raster';
-import { TimeSlicer } from '../fill/time-slicer';
+import { TimeSlicer } from '../../render/time-slicer';
 import { blendRasters, paintRaster } from '../raster/paint-raster';
 import { uniteRects } from '../raster/pixel-rect';
 import type { Raster } from '../raster/raster';

@@ -15,7 +15,7 @@ import {
   type Raster,
   trimRaster,
 } from '../raster/raster';
-import { renderPixels } from '../raster/surface';
+import { renderPixels } from '../../render/surface';
 import {
   createSelectionFrame,
   getFrameCorners,

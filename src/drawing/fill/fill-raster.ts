@@ -5,7 +5,7 @@ import { getCanvasRect, uniteRects } from '../raster/pixel-rect';
 import { copyRaster, type Raster, trimRaster } from '../raster/raster';
 import { findFillArea } from './find-fill-area';
 import { createEdgeTracer, getSeedShare, replaceShare } from './line-edge';
-import { TimeSlicer } from './time-slicer';
+import { TimeSlicer } from '../../render/time-slicer';
 
 export const MAX_TOLERANCE = 100;
 

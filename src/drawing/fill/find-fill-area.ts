@@ -12,7 +12,7 @@ import {
   subtractRegion,
   uniteSpans,
 } from './region';
-import type { TimeSlicer } from './time-slicer';
+import type { TimeSlicer } from '../../render/time-slicer';
 
 /** Lines are thickened by this on each side, which closes gaps of up to twice as many pixels. */
 const GAP_RADIUS = 2;

@@ -4,6 +4,8 @@ import { clampNumber } from '../../geometry/scalar';
 import { getPixelDifference } from '../raster/pixel-color';
 import type { Raster } from '../raster/raster';
 
+const UNVISITED = -1;
+
 /**
  * Returns a function that walks from a pixel index towards the middle of the
  * line, for as long as the difference from `seedPixel` rises. It calls
@@ -14,7 +16,7 @@ export function createEdgeTracer(
   seedPixel: number,
   visitPixel: (index: number, peakIndex: number) => void,
 ): (index: number) => number {
-  const peakIndexes = new Map<number, number>();
+  const peakIndexes = new Int32Array(pixels.length).fill(UNVISITED);
   const differences = new Uint8Array(pixels.length);
   const getDifference = (index: number): number =>
     pixels[index] === seedPixel
@@ -22,11 +24,10 @@ export function createEdgeTracer(
       : (differences[index] ||= getPixelDifference(pixels[index], seedPixel));
 
   return function traceEdge(index: number): number {
-    let peakIndex = peakIndexes.get(index);
-    if (peakIndex !== undefined) {
-      return peakIndex;
+    if (peakIndexes[index] !== UNVISITED) {
+      return peakIndexes[index];
     }
-    peakIndex = index;
+    let peakIndex = index;
     const x = index % width;
     const difference = getDifference(index);
     const neighborIndexes = [
@@ -43,7 +44,7 @@ export function createEdgeTracer(
         }
       }
     }
-    peakIndexes.set(index, peakIndex);
+    peakIndexes[index] = peakIndex;
     visitPixel(index, peakIndex);
     return peakIndex;
   };

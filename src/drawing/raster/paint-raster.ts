@@ -9,7 +9,11 @@ import type { Layer } from '../../project/schema/layer';
 import { createLayerPaint } from '../../render/layer-paint';
 import { intersectRects } from './pixel-rect';
 import { copyRaster, patchRaster, type Raster } from './raster';
-import { drawSmoothImage, getImageInfo, renderPixels } from './surface';
+import {
+  drawSmoothImage,
+  getImageInfo,
+  renderPixels,
+} from '../../render/surface';
 
 export type LayerStyle = Pick<Layer, 'opacity' | 'blend'>;
 

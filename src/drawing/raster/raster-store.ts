@@ -5,7 +5,7 @@ import type { BlobStore } from '../../storage/blob-store';
 import { createRasterImage } from './paint-raster';
 import { expandToPixels } from './pixel-rect';
 import type { Raster } from './raster';
-import { readPixels } from './surface';
+import { readPixels } from '../../render/surface';
 
 /** Converts between rasters and stored PNGs, without loss. */
 export class RasterStore {

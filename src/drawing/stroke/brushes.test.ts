@@ -166,7 +166,7 @@ describe('neon', () => {
     const [inner, middle, outer] = [164, 174, 184].map(y =>
       getAlpha(raster, 200, y),
     );
-    expect([255 > inner, inner > middle, middle > outer, outer > 0]).toEqual([
+    expect([inner < 255, inner > middle, middle > outer, outer > 0]).toEqual([
       true,
       true,
       true,

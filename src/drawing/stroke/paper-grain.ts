@@ -1,7 +1,7 @@
 'worklet';
 
 import { Skia, type SkImage } from '@shopify/react-native-skia';
-import { renderImage } from '../raster/surface';
+import { renderImage } from '../../render/surface';
 
 const GRAIN_SIZE = 256;
 /** Cycles per pixel. The difference gives the paper a horizontal weave. */

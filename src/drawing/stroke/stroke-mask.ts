@@ -14,7 +14,7 @@ import {
   intersectRects,
   uniteRects,
 } from '../raster/pixel-rect';
-import { createSurface, drawSmoothImage } from '../raster/surface';
+import { createSurface, drawSmoothImage } from '../../render/surface';
 import { recordPicture } from '../record-picture';
 
 const TILE_SIZE = 256;

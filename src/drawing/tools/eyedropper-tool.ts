@@ -6,7 +6,7 @@ import type { CanvasSession } from '../canvas/canvas-session';
 import { drawLayers } from '../canvas/draw-layers';
 import { convertToView } from '../canvas/viewport';
 import { convertToHexColor } from '../raster/pixel-color';
-import { renderPixels } from '../raster/surface';
+import { renderPixels } from '../../render/surface';
 import { drawDisc } from './draw-overlay';
 import type { ToolGesture } from './tool';
 

@@ -3,7 +3,7 @@ import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
 import { drawRaster } from '../../drawing/raster/paint-raster';
 import { getCanvasRect } from '../../drawing/raster/pixel-rect';
 import type { Raster } from '../../drawing/raster/raster';
-import { renderImage } from '../../drawing/raster/surface';
+import { renderImage } from '../../render/surface';
 import {
   beginStroke,
   extendStroke,

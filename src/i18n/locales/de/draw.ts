@@ -40,8 +40,6 @@ export const draw: Translations<typeof english> = {
   'draw.layerMenu': 'Weitere Ebenenaktionen',
   'draw.layerName': 'Name der Ebene',
   'draw.layers': 'Ebenen',
-  'draw.leave.cancel': 'Bleiben',
-  'draw.leave.confirm': 'Verlassen',
   'draw.leave.message':
     'Deine letzten Änderungen konnten nicht gespeichert werden. Wenn du jetzt gehst, sind sie weg.',
   'draw.leave.title': 'Ohne Speichern verlassen?',
@@ -58,6 +56,7 @@ export const draw: Translations<typeof english> = {
   'draw.resetZoom': 'Zoom {{percent}} %, einpassen',
   'draw.save.failed': 'Deine Zeichnung konnte nicht gespeichert werden.',
   'draw.save.storageFull': 'Nicht genug Speicherplatz für deine Zeichnung.',
+  'draw.saving': 'Speichert …',
   'draw.sceneFull': 'Diese Szene ist voll',
   'draw.sceneHint': 'Male eine Kulisse oder ein Requisit für diese Szene',
   'draw.show': 'Einblenden',

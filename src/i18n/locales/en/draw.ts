@@ -37,8 +37,6 @@ export const draw = {
   'draw.layerMenu': 'More layer actions',
   'draw.layerName': 'Layer name',
   'draw.layers': 'Layers',
-  'draw.leave.cancel': 'Stay',
-  'draw.leave.confirm': 'Leave',
   'draw.leave.message':
     'Your latest changes couldn’t be saved. If you leave now, they are lost.',
   'draw.leave.title': 'Leave without saving?',
@@ -55,6 +53,7 @@ export const draw = {
   'draw.resetZoom': 'Zoom {{percent}}%, fit to screen',
   'draw.save.failed': 'We couldn’t save your drawing.',
   'draw.save.storageFull': 'Not enough storage to save your drawing.',
+  'draw.saving': 'Saving…',
   'draw.sceneFull': 'This scene is full',
   'draw.sceneHint': 'Draw a backdrop or a prop for this scene',
   'draw.show': 'Show',

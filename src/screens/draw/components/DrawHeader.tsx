@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -28,9 +29,13 @@ export function DrawHeader({
   const { target, drawingEditor } = useDrawContext();
   const layerName = useDrawing(drawing => getActiveLayer(drawing).name);
   const hasPixels = useDrawing(drawing => drawing.rasters.size > 0);
+  const [isSaving, setIsSaving] = useState(false);
 
   async function finishDrawing(): Promise<void> {
-    if (!(await flushChanges()) || !navigation.isFocused()) {
+    setIsSaving(true);
+    const isSaved = await flushChanges();
+    setIsSaving(false);
+    if (!isSaved || !navigation.isFocused()) {
       return;
     }
     // An undo during the save can remove a new character from the scene.
@@ -48,7 +53,7 @@ export function DrawHeader({
   return (
     <NavigationBar
       title={t('draw.title')}
-      subtitle={layerName}
+      subtitle={isSaving ? t('draw.saving') : layerName}
       titleAlignment="leading"
       onBack={navigation.goBack}
       trailing={

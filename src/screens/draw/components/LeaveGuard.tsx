@@ -41,8 +41,7 @@ export function LeaveGuard({
       isVisible={blockedAction !== null}
       title={t('draw.leave.title')}
       message={t('draw.leave.message')}
-      confirmLabel={t('draw.leave.confirm')}
-      cancelLabel={t('draw.leave.cancel')}
+      confirmLabel={t('common.discard')}
       isDestructive
       onConfirm={() => blockedAction && leaveScreen(blockedAction)}
       onCancel={() => setBlockedAction(null)}
