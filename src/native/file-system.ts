@@ -1,5 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { strFromU8, strToU8 } from 'fflate';
+import { DecodeUTF8, strToU8 } from 'fflate';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { type FileSystem, StorageFullError } from '../services/file-system';
 import { convertPathToUrl } from './file-url';
@@ -36,6 +36,13 @@ async function readBytes(path: string): Promise<Uint8Array> {
   return toByteArray(await fs.readFile(path, 'base64'));
 }
 
+/** Drops a truncated last character. `strFromU8` throws on it where there is no `TextDecoder`. */
+function decodeText(bytes: Uint8Array): string {
+  let text = '';
+  new DecodeUTF8(chunk => (text += chunk)).push(bytes);
+  return text;
+}
+
 function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
   return fs
     .writeFile(path, fromByteArray(bytes), 'base64')
@@ -65,7 +72,7 @@ export const fileSystem: FileSystem = {
     }),
 
   // The library's own text mode converts to and from base64 in JavaScript.
-  readText: async path => strFromU8(await readBytes(path)),
+  readText: async path => decodeText(await readBytes(path)),
   writeText: (path, text) => writeBytes(path, strToU8(text)),
   readBytes,
   writeBytes,
