@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { unitIntervalSchema } from '../project/schema/primitives';
 import { type FileSystem, StorageFullError } from '../services/file-system';
 import { openJsonStore } from './json-store';
 
@@ -10,6 +11,15 @@ const preferencesSchema = z.object({
   hasHaptics: z.boolean().catch(true),
   dismissedHintIds: z.array(z.string()).catch([]),
   recentColors: z.array(z.string()).catch([]),
+  brushPreferences: z
+    .object({
+      sizes: z.record(z.string(), z.number().positive()),
+      opacities: z.record(z.string(), unitIntervalSchema),
+      stabilization: unitIntervalSchema,
+      isStylusOnly: z.boolean(),
+    })
+    .nullable()
+    .catch(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

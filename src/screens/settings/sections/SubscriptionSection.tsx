@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
 import { useApplication } from '../../../app/useApplication';
 import { Card } from '../../../components/Card';
 import { ProBadge } from '../../../components/ProBadge';
@@ -11,7 +11,6 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { useIsPro } from '../../../components/useIsPro';
 import { useOpenLink } from '../../../components/useOpenLink';
 import { formatCalendarDate } from '../../../i18n/format-date';
-import type { Entitlement } from '../../../services/billing';
 import { ICON_BACKGROUNDS } from '../icon-backgrounds';
 
 const MANAGEMENT_URL = Platform.select({
@@ -23,17 +22,12 @@ export function SubscriptionSection(): React.JSX.Element {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const openLink = useOpenLink();
-  const { billing } = useApplication().services;
-  const { data: entitlement } = useQuery({
-    queryKey: ['entitlement', useIsPro()],
-    queryFn: () => billing.getEntitlement(),
-  });
+  const isPro = useIsPro();
+  const { plan, expiresAt, trialActive } = useStore(
+    useApplication().entitlements.store,
+  );
 
-  function describePlan({
-    plan,
-    expiresAt,
-    trialActive,
-  }: Entitlement): string | undefined {
+  function describePlan(): string | undefined {
     if (plan === null || expiresAt === null) {
       return undefined;
     }
@@ -47,10 +41,10 @@ export function SubscriptionSection(): React.JSX.Element {
     <>
       <SectionHeading title={t('settings.subscription')} />
       <Card>
-        {entitlement?.isPro ? (
+        {isPro ? (
           <Row
             title={t('settings.manageSubscription')}
-            subtitle={describePlan(entitlement)}
+            subtitle={describePlan()}
             icon={Crown}
             iconBackground={ICON_BACKGROUNDS.purple}
             trailing={<ProBadge isLocked={false} />}
