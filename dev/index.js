@@ -1,10 +1,11 @@
 // The entry of debug builds on phones: the real adapters, fake billing and the development server.
 import 'react-native-get-random-values';
 import '../global.css';
-import { AppRegistry, TurboModuleRegistry } from 'react-native';
-import { App } from '../App';
+import { AppRegistry, DevSettings, TurboModuleRegistry } from 'react-native';
 import appConfig from '../app.json';
 import { createNativeServices } from '../src/native/create-native-services';
+import { toggleBillingPanel } from './BillingPanel';
+import { DevApp } from './DevApp';
 import { FakeBilling } from './fake-billing';
 import { getDevServerUrl } from './server-url';
 
@@ -20,8 +21,9 @@ const services = {
   ),
 };
 
-function DevApp() {
-  return <App services={services} />;
+function PhoneDevApp() {
+  return <DevApp services={services} />;
 }
 
-AppRegistry.registerComponent(appConfig.name, () => DevApp);
+DevSettings.addMenuItem('Fake billing', toggleBillingPanel);
+AppRegistry.registerComponent(appConfig.name, () => PhoneDevApp);

@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
-import { App } from '../../App';
 import { name as appName } from '../../app.json';
+import { toggleBillingPanel } from '../BillingPanel';
+import { DevApp } from '../DevApp';
 import {
   createPreviewServices,
   type PreviewServices,
@@ -19,7 +20,12 @@ export async function startPreview(): Promise<void> {
   const services = await createPreviewServices();
   await window.configureBobbinPreview?.(services);
   window.bobbinPreview = services;
-  AppRegistry.registerComponent(appName, () => App);
+  window.addEventListener('keydown', ({ altKey, code }) => {
+    if (altKey && code === 'KeyB') {
+      toggleBillingPanel();
+    }
+  });
+  AppRegistry.registerComponent(appName, () => DevApp);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),
     initialProps: { services },

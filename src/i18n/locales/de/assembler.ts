@@ -1,4 +1,35 @@
 import type { Translations } from '../../translations';
 import type { assembler as english } from '../en/assembler';
 
-export const assembler: Translations<typeof english> = {};
+export const assembler: Translations<typeof english> = {
+  'assembler.title': 'Trickfilm',
+  'assembler.play': 'Trickfilm abspielen',
+  'assembler.preview': 'Vorschau des Trickfilms',
+  'assembler.closePreview': 'Vorschau schließen',
+  'assembler.position': 'Position',
+  'assembler.filmStrip': 'Filmstreifen',
+  'assembler.seconds': '{{seconds}} s',
+  'assembler.titleCard': 'Titelkarte',
+  'assembler.sceneButton': 'Szene',
+  'assembler.titleCardButton': 'Titelkarte',
+  'assembler.addScene': 'Szene hinzufügen',
+  'assembler.addTitleCard': 'Titelkarte hinzufügen',
+  'assembler.edit': 'Bearbeiten',
+  'assembler.onlyScene': 'Ein Trickfilm braucht mindestens eine Szene.',
+  'assembler.deleteTitle': '„{{name}}“ löschen?',
+  'assembler.deleteMessage': 'Mit Rückgängig im Editor holst du alles zurück.',
+  'assembler.transition': 'Übergang nach {{name}}',
+  'assembler.transition.cut': 'Schnitt',
+  'assembler.transition.fade': 'Blende',
+  'assembler.transition.slide': 'Schieben',
+  'assembler.transition.wipe': 'Wischen',
+  'assembler.length': 'Länge',
+  'assembler.text': 'Text',
+  'assembler.textPlaceholder': 'Ende',
+  'assembler.discardTitle': 'Deinen Text verwerfen?',
+  'assembler.soundtrack': 'Filmmusik',
+  'assembler.addMusic': 'Musik hinzufügen',
+  'assembler.addMusicDetail': 'Läuft im ganzen Trickfilm',
+  'assembler.loopsToFit': 'Läuft in Schleife',
+  'assembler.export': 'Trickfilm exportieren',
+};

@@ -30,9 +30,6 @@ export const home: Translations<typeof english> = {
   'home.openFailed': 'Das Projekt konnte nicht geöffnet werden.',
   'home.changeFailed': 'Die Änderung konnte nicht gespeichert werden.',
   'home.storageFull': 'Nicht genug Speicher. Schaffe zuerst etwas Platz.',
-  'home.films.emptyTitle': 'Hier erscheinen deine Filme',
-  'home.films.emptyMessage':
-    'Öffne ein Projekt und exportiere es als deinen ersten Film.',
   'home.project.unknownDate': 'Datum unbekannt',
   'home.delete.damagedMessage':
     'Ein beschädigtes Projekt lässt sich nicht wiederherstellen. Seine Filme bleiben.',

@@ -27,9 +27,6 @@ export const home = {
   'home.openFailed': 'We couldn’t open this project.',
   'home.changeFailed': 'We couldn’t save that change.',
   'home.storageFull': 'Not enough storage. Free up some space first.',
-  'home.films.emptyTitle': 'Your films will appear here',
-  'home.films.emptyMessage':
-    'Open a project and export it to make your first film.',
   'home.project.unknownDate': 'Date unknown',
   'home.delete.damagedMessage':
     'A damaged project can’t be restored. Its films stay.',

@@ -14,7 +14,7 @@ export type BadgeKind =
 export function useBadgeKind({
   ownerId,
   syncState,
-}: ProjectSummary): BadgeKind | null {
+}: Pick<ProjectSummary, 'ownerId' | 'syncState'>): BadgeKind | null {
   const { session } = useAuthState();
   const isOnline = useSyncStatus(status => status.isOnline);
   if (syncState === 'local') {

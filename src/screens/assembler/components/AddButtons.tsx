@@ -1,0 +1,65 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useEditorState } from '../../../app/useEditor';
+import { Button } from '../../../components/Button';
+import { InlineMessage } from '../../../components/InlineMessage';
+import {
+  createTitleCard,
+  hasOpeningTitle,
+} from '../../../project/cartoon-items';
+import { createScene } from '../../../project/create-project';
+import type { Project, TitleCard } from '../../../project/schema/project';
+import type { Scene } from '../../../project/schema/scene';
+import { findLimit } from '../find-limit';
+
+interface AddButtonsProps {
+  project: Project;
+  onAddScene: (scene: Scene) => void;
+  onAddTitleCard: (card: TitleCard) => void;
+}
+
+export function AddButtons({
+  project,
+  onAddScene,
+  onAddTitleCard,
+}: AddButtonsProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const background = useEditorState(state => state.scene.background);
+  const scene = createScene(project.fps, background);
+  const card = createTitleCard(hasOpeningTitle(project) ? '' : project.title);
+  const sceneLimit = findLimit(project, scene);
+  return (
+    <View className="gap-2 pt-3">
+      <View className="flex-row gap-2">
+        <Button
+          label={t('assembler.sceneButton')}
+          aria-label={t('assembler.addScene')}
+          icon={Plus}
+          variant="neutral"
+          size="compact"
+          isDisabled={sceneLimit !== null}
+          className="flex-1"
+          onPress={() => onAddScene(scene)}
+        />
+        <Button
+          label={t('assembler.titleCardButton')}
+          aria-label={t('assembler.addTitleCard')}
+          icon={Plus}
+          variant="neutral"
+          size="compact"
+          isDisabled={findLimit(project, card) !== null}
+          className="flex-1"
+          onPress={() => onAddTitleCard(card)}
+        />
+      </View>
+      {sceneLimit !== null && (
+        <InlineMessage
+          message={t(`limit.${sceneLimit}`)}
+          tone="warning"
+          className="justify-center"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Slider } from '../../../components/Slider';
+import { MAX_TRANSITION_SECONDS } from '../../../project/limits';
+import {
+  type Transition,
+  TRANSITION_TYPES,
+} from '../../../project/schema/project';
+import { useSecondsFormatter } from '../hooks/useSecondsFormatter';
+
+interface TransitionEditorProps {
+  label: string;
+  transition: Transition;
+  onChange: (transition: Transition) => void;
+}
+
+export function TransitionEditor({
+  label,
+  transition,
+  onChange,
+}: TransitionEditorProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const formatSeconds = useSecondsFormatter();
+  const isCut = transition.type === 'cut';
+  return (
+    <Card isTinted className="my-1.5 flex-1 px-2 pt-1">
+      <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
+        {TRANSITION_TYPES.map(type => (
+          <Chip
+            key={type}
+            role="radio"
+            aria-checked={type === transition.type}
+            label={t(`assembler.transition.${type}`)}
+            size="dense"
+            isSelected={type === transition.type}
+            className="flex-auto"
+            onPress={() => onChange({ ...transition, type })}
+          />
+        ))}
+      </View>
+      <Slider
+        label={t('assembler.length')}
+        min={0}
+        max={MAX_TRANSITION_SECONDS}
+        step={0.1}
+        value={isCut ? 0 : transition.durationSec}
+        formatValue={formatSeconds}
+        isDisabled={isCut}
+        className="px-1.5"
+        onCommit={durationSec => onChange({ ...transition, durationSec })}
+      />
+    </Card>
+  );
+}

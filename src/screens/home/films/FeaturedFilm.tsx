@@ -1,0 +1,85 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { joinClassNames } from '../../../components/class-names';
+import { describeOutput } from '../../../components/film/describe-film';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { formatDuration } from '../../../i18n/format-time';
+import { useColors } from '../../../theme/useColors';
+import { useLayout } from '../../../theme/useLayout';
+import type { FilmItemProps } from './film-item-props';
+import { FilmStatus } from './FilmStatus';
+import { FilmThumbnail } from './FilmThumbnail';
+
+export function FeaturedFilm({
+  film,
+  download,
+  dateText,
+  onPlay,
+  onShare,
+  onOpenMenu,
+}: FilmItemProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { isLandscape } = useLayout();
+  const { title } = film;
+  return (
+    <Card className={isLandscape ? 'flex-row' : undefined}>
+      <Pressable
+        role="button"
+        aria-label={t('films.play', { title })}
+        className={joinClassNames('active:opacity-80', isLandscape && 'w-2/5')}
+        onPress={onPlay}
+      >
+        <FilmThumbnail film={film} download={download}>
+          {film.isDownloaded && (
+            <View className="absolute bottom-2.5 left-2.5 h-12 w-12 items-center justify-center rounded-full bg-white">
+              <Icon icon={Play} size={20} color={colors.onTrack} isFilled />
+            </View>
+          )}
+          <Badge
+            label={formatDuration(film.durationMs / 1000)}
+            className="absolute bottom-2 right-2"
+          />
+        </FilmThumbnail>
+      </Pressable>
+      <View
+        className={joinClassNames(
+          'flex-row items-center gap-2 py-3.5 pl-4 pr-3',
+          isLandscape && 'flex-1',
+        )}
+      >
+        <View className="flex-1">
+          <AppText variant="headline" numberOfLines={2}>
+            {title}
+          </AppText>
+          <FilmStatus
+            film={film}
+            download={download}
+            caption={`${describeOutput(film)} · ${dateText}`}
+          />
+        </View>
+        <Button
+          label={t('common.share')}
+          aria-label={t('films.share', { title })}
+          icon={Share}
+          variant="neutral"
+          size="compact"
+          onPress={onShare}
+        />
+        <IconButton
+          icon={Ellipsis}
+          label={t('films.menu', { title })}
+          onPress={onOpenMenu}
+        />
+      </View>
+    </Card>
+  );
+}
