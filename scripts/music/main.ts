@@ -54,6 +54,19 @@ function appendRepeat(
   };
 }
 
+/** Music varies little in level, so the contrast is raised to show its beat. */
+async function computeOpeningWaveform(buffer: PcmBuffer): Promise<number[]> {
+  const allLevels = await measureLevels(
+    createSignal(buffer),
+    WAVEFORM_LEVELS_PER_SECOND,
+  );
+  const levels = allLevels.slice(0, WAVEFORM_LEVEL_COUNT);
+  const floorRms = 0.95 * Math.min(...levels.map(level => level.rms));
+  return computeWaveform(
+    levels.map(level => ({ ...level, rms: level.rms - floorRms })),
+  );
+}
+
 async function bakeTrack(
   source: MusicSource,
 ): Promise<BakedAudio<Omit<MusicTrack, 'asset'>>> {
@@ -71,9 +84,7 @@ async function bakeTrack(
     appendRepeat(renderScore(source, TAIL_SECONDS), periodLength, sampleCount),
     TARGET_LUFS,
   );
-  const waveform = computeWaveform(
-    await measureLevels(createSignal(buffer), WAVEFORM_LEVELS_PER_SECOND),
-  ).slice(0, WAVEFORM_LEVEL_COUNT);
+  const waveform = await computeOpeningWaveform(buffer);
   const durationMs = Math.round(periodSeconds * 1000);
   return {
     buffer,

@@ -1,21 +1,15 @@
-import { buildVoiceClip } from '../../test/builders/audio-signals';
 import {
-  createCartoonItem,
-  createProject,
-  createScene,
-} from '../project/create-project';
+  buildProject,
+  buildScene,
+  buildVoiceClip,
+} from '../../test/builders/scenes';
+import { createCartoonItem } from '../project/create-project';
 import { planCartoonMix, planSceneMix } from './mix-plan';
 
-const background = { kind: 'color', color: '#FFFFFF' } as const;
-const project = createProject({
-  title: 'Mix',
-  aspect: '16:9',
-  fps: 24,
-  background,
-});
+const project = buildProject(buildScene());
 
-function buildScene(...audioClips) {
-  return { ...createScene(24, background), durationFrames: 72, audioClips };
+function buildAudioScene(...audioClips) {
+  return buildScene({ durationFrames: 72, audioClips });
 }
 
 test.each([
@@ -23,12 +17,12 @@ test.each([
   ['a muted clip', [buildVoiceClip({ volume: 0 })]],
   ['a clip past its end', [buildVoiceClip({ startFrame: 72 })]],
 ])('a scene with %s has no plan', (_name, clips) => {
-  expect(planSceneMix(project, buildScene(...clips))).toBeNull();
+  expect(planSceneMix(project, buildAudioScene(...clips))).toBeNull();
 });
 
 test('a scene plays over the soundtrack', () => {
   const soundtrack = { musicId: 'music', volume: 1 };
-  expect(planSceneMix({ ...project, soundtrack }, buildScene())).toEqual({
+  expect(planSceneMix({ ...project, soundtrack }, buildAudioScene())).toEqual({
     sampleCount: 3 * 44100,
     clips: [],
     soundtrack,
@@ -37,7 +31,7 @@ test('a scene plays over the soundtrack', () => {
 
 test('a clip is cut at the end of its scene', () => {
   expect(
-    planSceneMix(project, buildScene(buildVoiceClip({ startFrame: 60 })))
+    planSceneMix(project, buildAudioScene(buildVoiceClip({ startFrame: 60 })))
       ?.clips[0].endSample,
   ).toBe(3 * 44100);
 });
@@ -46,9 +40,9 @@ test('changing the speaker leaves the plan unchanged', () => {
   expect(
     planSceneMix(
       project,
-      buildScene(buildVoiceClip({ speakerCharacterId: 'fox' })),
+      buildAudioScene(buildVoiceClip({ speakerCharacterId: 'fox' })),
     ),
-  ).toEqual(planSceneMix(project, buildScene(buildVoiceClip())));
+  ).toEqual(planSceneMix(project, buildAudioScene(buildVoiceClip())));
 });
 
 test('a clip of a later scene starts after the title card, scene and transition before it', () => {
@@ -61,10 +55,10 @@ test('a clip of a later scene starts after the title card, scene and transition 
       durationSec: 2,
     }),
     {
-      content: buildScene(),
+      content: buildAudioScene(),
       transition: { type: 'fade' as const, durationSec: 1 },
     },
-    createCartoonItem(buildScene(buildVoiceClip())),
+    createCartoonItem(buildAudioScene(buildVoiceClip())),
   ];
   expect(planCartoonMix({ ...project, items })).toMatchObject({
     sampleCount: 9 * 44100,

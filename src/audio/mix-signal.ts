@@ -1,13 +1,20 @@
 import { memoizeByReference } from '../project/memoize-by-reference';
 import type { AudioSignal, SampleRange, Samples } from './audio-signal';
 import { limitPeaks } from './limiter';
-import { type AudioSource, MIX_SAMPLE_RATE, type MixPlan } from './mix-plan';
+import {
+  type AudioSource,
+  MIX_SAMPLE_RATE,
+  type MixClip,
+  type MixPlan,
+} from './mix-plan';
 import { createSoundtrackEnvelope } from './soundtrack-gain';
 import { applyVoiceEffect } from './voice-effects';
 
 export const MIX_CHANNEL_COUNT = 2;
 /** 20 ms. An envelope is evaluated at this interval and is linear in between. */
 const RAMP_LENGTH = 882;
+/** 5 ms. */
+const EDGE_FADE_LENGTH = 220;
 
 /** Resolves to a signal at `MIX_SAMPLE_RATE`, which for music repeats without end. */
 export type OpenSource = (source: AudioSource) => Promise<AudioSignal>;
@@ -25,12 +32,20 @@ interface InputBlock extends SampleRange {
   channelCount: number;
 }
 
+/** Fades the end and a trimmed start, where a cut through the waveform would click. */
+function getClipGain(clip: MixClip, sample: number): number {
+  const startDistance =
+    clip.trimSampleCount > 0 ? sample - clip.startSample : Infinity;
+  const edgeDistance = Math.min(startDistance, clip.endSample - sample);
+  return clip.gain * Math.min(1, edgeDistance / EDGE_FADE_LENGTH);
+}
+
 function listInputs(plan: MixPlan, openSource: OpenSource): MixInput[] {
   const inputs = plan.clips.map<MixInput>(clip => ({
     ...clip,
     openSignal: async () =>
       applyVoiceEffect(await openSource(clip.source), clip.voiceEffect),
-    createEnvelope: () => () => clip.gain,
+    createEnvelope: () => sample => getClipGain(clip, sample),
   }));
   if (plan.soundtrack !== null) {
     const { musicId, volume } = plan.soundtrack;

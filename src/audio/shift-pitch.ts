@@ -1,13 +1,13 @@
 import type { AudioSignal, Samples } from './audio-signal';
 
 // Lengths are samples, chosen for 44.1 kHz.
-/** 20 ms. */
-const HOP_LENGTH = 882;
+/** 20 ms. A multiple of 4, so that the drift per hop is whole at the ratios in use. */
+const HOP_LENGTH = 880;
 /** Half the period of a 70 Hz voice. */
 const MAX_GRAIN_OFFSET = 320;
 const CORRELATION_LENGTH = 600;
 const CORRELATION_STRIDE = 10;
-const COARSE_SEARCH_STEP = 8;
+const COARSE_SEARCH_STEP = 16;
 
 function findBestOffset(
   getScore: (offset: number) => number,
@@ -67,11 +67,6 @@ function alignGrain(
   );
 }
 
-function interpolateSample(input: Samples, position: number): number {
-  const index = position | 0;
-  return input[index] + (input[index + 1] - input[index]) * (position - index);
-}
-
 /** Fades from the grain at `fromIndex` to the grain at `toIndex`, reading both at `ratio` times their speed. */
 function crossfadeGrains(
   input: Samples,
@@ -80,11 +75,15 @@ function crossfadeGrains(
   ratio: number,
 ): Float32Array {
   const output = new Float32Array(HOP_LENGTH);
+  const grainDistance = toIndex - fromIndex;
   for (let index = 0; index < HOP_LENGTH; index++) {
-    const distance = (index - HOP_LENGTH / 2) * ratio;
-    const from = interpolateSample(input, fromIndex + distance);
-    const to = interpolateSample(input, toIndex + distance);
-    output[index] = from + ((to - from) * index) / HOP_LENGTH;
+    const position = fromIndex + (index - HOP_LENGTH / 2) * ratio;
+    const from = position | 0;
+    const to = from + grainDistance;
+    const fade = index / HOP_LENGTH;
+    const sample = input[from] * (1 - fade) + input[to] * fade;
+    const nextSample = input[from + 1] * (1 - fade) + input[to + 1] * fade;
+    output[index] = sample + (nextSample - sample) * (position - from);
   }
   return output;
 }
@@ -96,7 +95,7 @@ function crossfadeGrains(
  */
 export function shiftPitch(signal: AudioSignal, ratio: number): AudioSignal {
   const margin = 3 * HOP_LENGTH;
-  const driftPerHop = HOP_LENGTH * (ratio - 1);
+  const driftPerHop = Math.round(HOP_LENGTH * (ratio - 1));
   /** By hop index. Kept so that consecutive blocks join. */
   const grainOffsets = new Map<number, number>();
   return {
@@ -116,7 +115,7 @@ export function shiftPitch(signal: AudioSignal, ratio: number): AudioSignal {
           centerIndex +
           driftPerHop +
           (grainOffsets.get(firstHop + hop - 1) ?? 0);
-        const offset = alignGrain(input, Math.round(fromIndex), centerIndex);
+        const offset = alignGrain(input, fromIndex, centerIndex);
         grainOffsets.set(firstHop + hop, offset);
         output.set(
           crossfadeGrains(input, fromIndex, centerIndex + offset, ratio),

@@ -1,19 +1,15 @@
-import { buildVoiceClip } from '../../test/builders/audio-signals';
+import {
+  buildProject,
+  buildScene,
+  buildVoiceClip,
+} from '../../test/builders/scenes';
 import {
   addAudioClip,
   addDialogueLine,
   getMaxClipMs,
 } from './audio-clip-operations';
-import { listScenes, replaceContent } from './cartoon-operations';
-import { createProject } from './create-project';
 
-const project = createProject({
-  title: 'Clips',
-  aspect: '16:9',
-  fps: 24,
-  background: { kind: 'color', color: '#FFFFFF' },
-});
-const [scene] = listScenes(project);
+const scene = buildScene();
 
 test('a clip that fits leaves the scene length unchanged', () => {
   expect(addAudioClip(scene, buildVoiceClip(), 24).durationFrames).toBe(120);
@@ -33,12 +29,10 @@ test('a dialogue line leaves a frame for the next line to start on', () => {
 });
 
 test('a clip can last 120 s', () => {
-  expect(getMaxClipMs(project, scene, 0)).toBe(120_000);
+  expect(getMaxClipMs(buildProject(scene), scene, 0)).toBe(120_000);
 });
 
 test('a clip cannot extend the cartoon past 10 minutes', () => {
   const longScene = { ...scene, durationFrames: 598 * 24 };
-  expect(
-    getMaxClipMs(replaceContent(project, longScene), longScene, 595 * 24),
-  ).toBe(5000);
+  expect(getMaxClipMs(buildProject(longScene), longScene, 595 * 24)).toBe(5000);
 });

@@ -1,7 +1,9 @@
 import { resolve } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import { buildCharacter, buildScene } from '../builders/scenes';
 import { createLaunchOptions } from './chromium';
 import { getButton } from './editor-flows';
+import type { DecodedFrame } from './ffmpeg';
 import { getTranslator } from './project-flows';
 
 /** Each recording hears the WAV file at `wavPath` from its start, repeated. */
@@ -67,4 +69,49 @@ export async function selectNextAudioClip(page: Page): Promise<void> {
   await getButton(page, t('timeline.track', { name: t('timeline.row.audio') }))
     .first()
     .tap();
+}
+
+/** A white scene whose only artwork is one large mouth. */
+export function buildMouthScene() {
+  const mouth = {
+    setId: 'smile',
+    x: 960,
+    y: 400,
+    scale: 8,
+    rotation: 0,
+    boneId: null,
+    drawnShapes: null,
+    coverColor: null,
+  };
+  return buildScene({
+    durationFrames: 24,
+    nodes: [buildCharacter([], { name: 'Mouth', mouth })],
+  });
+}
+
+/** Classifies a frame of `buildMouthScene`: a closed mouth is a thin line. */
+export function isMouthOpen({ rgba, width, height }: DecodedFrame): boolean {
+  const coveredCount = rgba.filter(
+    (value, index) => index % 4 === 1 && value < 180,
+  ).length;
+  return coveredCount / (width * height) > 0.03;
+}
+
+/** Returns the first file that the app plays after `action` starts. */
+export async function waitForPlayedFile(
+  page: Page,
+  action: () => Promise<unknown>,
+) {
+  const pending = await page.evaluateHandle(() => ({
+    request: new Promise<{ path: string; startMs?: number }>(resolveRequest => {
+      const { audioPlayer } = window.bobbinPreview;
+      const { playFile } = audioPlayer;
+      audioPlayer.playFile = (path, options) => {
+        resolveRequest({ path, startMs: options?.startMs });
+        return playFile(path, options);
+      };
+    }),
+  }));
+  await action();
+  return pending.evaluate(({ request }) => request);
 }

@@ -2,7 +2,8 @@ import { planSceneMix } from '../../src/audio/mix-plan';
 import { AudioMixer } from '../../src/export/audio/audio-mixer';
 import { openStorage } from '../../src/storage/storage';
 import { createFakeServices } from '../fakes/create-fake-services';
-import { buildVoiceClip, buildWav } from './audio-signals';
+import { buildWav } from './audio-signals';
+import { buildVoiceClip } from './scenes';
 
 /** `planVoice` plans a scene that starts with one second of a constant 16 kHz signal. */
 export async function createMixerFixture() {

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { type AudioSignal, FULL_SCALE } from '../../src/audio/audio-signal';
 import { encodePcm, encodeWavHeader, openWav } from '../../src/audio/wav';
-import type { VoiceClip } from '../../src/project/schema/audio-clip';
 
 /** 16 kHz mono, from espeak-ng: 0.4 s of silence, a phrase, 0.7 s of silence, a phrase, 0.6 s of silence. */
 export const SPEECH_PATH = 'test/fixtures/synthesized-speech.wav';
@@ -73,23 +72,4 @@ export function getPeak(samples: Float32Array) {
 
 export function getMaxDifference(first: Float32Array, second: Float32Array) {
   return getPeak(first.map((sample, index) => sample - second[index]));
-}
-
-export function buildVoiceClip(overrides: Partial<VoiceClip> = {}): VoiceClip {
-  return {
-    kind: 'voice',
-    id: 'voice',
-    file: { mediaKey: '0'.repeat(64), type: 'wav', byteLength: 0 },
-    startFrame: 0,
-    durationMs: 1000,
-    trimStartFrames: 0,
-    trimEndFrames: 0,
-    volume: 1,
-    normalizationGain: 1,
-    speakerCharacterId: null,
-    voiceEffect: 'none',
-    mouthKeyframes: [],
-    waveform: [],
-    ...overrides,
-  };
 }

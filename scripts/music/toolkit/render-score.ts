@@ -17,6 +17,7 @@ const SOUNDFONT_PATH =
   process.env.SOUNDFONT_PATH ?? '/usr/share/sounds/sf2/FluidR3_GM.sf2';
 const WORK_DIRECTORY = 'build/audio';
 const CHANNEL_COUNT = 2;
+const DC_FILTER_COEFFICIENT = (2 * Math.PI * 20) / MIX_SAMPLE_RATE;
 const STEM_REFERENCE_LUFS = -23;
 const SYNTHESIZER_SETTINGS = [
   'synth.dynamic-sample-loading=1',
@@ -29,6 +30,17 @@ const SYNTHESIZER_SETTINGS = [
   'audio.file.type=raw',
   'audio.file.format=float',
 ];
+
+/** A one-pole high-pass filter at about 20 Hz: some of the soundfont's samples have a DC offset. */
+function removeDcOffset(samples: Float32Array): Float32Array {
+  const channelOffsets = new Float64Array(CHANNEL_COUNT);
+  return samples.map((sample, index) => {
+    const channel = index % CHANNEL_COUNT;
+    channelOffsets[channel] +=
+      DC_FILTER_COEFFICIENT * (sample - channelOffsets[channel]);
+    return sample - channelOffsets[channel];
+  });
+}
 
 function renderMidi(midi: Uint8Array): PcmBuffer {
   const midiPath = `${WORK_DIRECTORY}/stem.mid`;
@@ -45,7 +57,9 @@ function renderMidi(midi: Uint8Array): PcmBuffer {
     midiPath,
   ]);
   return {
-    samples: new Float32Array(new Uint8Array(readFileSync(outputPath)).buffer),
+    samples: removeDcOffset(
+      new Float32Array(new Uint8Array(readFileSync(outputPath)).buffer),
+    ),
     channelCount: CHANNEL_COUNT,
   };
 }

@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { format, resolveConfig } from 'prettier';
 import { type PcmBuffer, writeM4aFile } from './audio-buffer';
 
@@ -7,14 +7,12 @@ export interface BakedAudio<Entry> {
   buffer: PcmBuffer;
 }
 
-/** Replaces `assets/<catalogName>` with one M4A file per item and a module that lists the entries. */
+/** Writes one M4A file per item, and a module that lists the entries, to `assets/<catalogName>`. */
 export async function writeCatalog(
   catalogName: 'music' | 'sounds',
   items: readonly BakedAudio<{ id: string }>[],
 ): Promise<void> {
   const outputDirectory = `assets/${catalogName}`;
-  await rm(outputDirectory, { recursive: true, force: true });
-  await mkdir(outputDirectory);
   items.forEach(({ entry, buffer }) =>
     writeM4aFile(buffer, `${outputDirectory}/${entry.id}.m4a`),
   );

@@ -9,8 +9,9 @@ import {
   SegmentedPlayback,
 } from './segmented-playback';
 
-/** The most audio that playback waits for. */
-const MAX_INITIAL_SAMPLE_COUNT = 20 * MIX_SAMPLE_RATE;
+/** Playback waits for a mix up to this length. A longer one starts from an excerpt. */
+const MAX_AWAITED_SAMPLE_COUNT = 20 * MIX_SAMPLE_RATE;
+const EXCERPT_SAMPLE_COUNT = 10 * MIX_SAMPLE_RATE;
 const SAMPLES_PER_MS = MIX_SAMPLE_RATE / 1000;
 
 interface MixJob extends MixSegment {
@@ -56,30 +57,24 @@ export class MixPlayer {
   }
 
   private prepareSegments(plan: MixPlan, startMs: number): MixSegment[] {
-    const completeJob = this.ensureCompleteJob(plan);
-    if (
-      completeJob.status === 'done' ||
-      plan.sampleCount <= MAX_INITIAL_SAMPLE_COUNT
-    ) {
-      return [completeJob];
-    }
-    const excerptJob = this.startExcerptJob(plan, startMs);
-    return excerptJob.endMs < completeJob.endMs
-      ? [excerptJob, completeJob]
-      : [excerptJob];
-  }
-
-  private ensureCompleteJob(plan: MixPlan): MixJob {
     const planKey = JSON.stringify(plan);
     if (planKey !== this.planKey || this.completeJob?.status === 'failed') {
       this.releaseFiles();
       this.planKey = planKey;
     }
-    this.completeJob ??= this.startJob(plan, {
-      startSample: 0,
-      endSample: plan.sampleCount,
-    });
-    return this.completeJob;
+    const completeRange = { startSample: 0, endSample: plan.sampleCount };
+    if (
+      this.completeJob?.status === 'done' ||
+      plan.sampleCount <= MAX_AWAITED_SAMPLE_COUNT
+    ) {
+      this.completeJob ??= this.startJob(plan, completeRange);
+      return [this.completeJob];
+    }
+    const excerptJob = this.startExcerptJob(plan, startMs);
+    this.completeJob ??= this.startJob(plan, completeRange, excerptJob);
+    return excerptJob.endMs < this.completeJob.endMs
+      ? [excerptJob, this.completeJob]
+      : [excerptJob];
   }
 
   private startExcerptJob(plan: MixPlan, startMs: number): MixJob {
@@ -93,12 +88,18 @@ export class MixPlayer {
     return this.excerptJob;
   }
 
-  private startJob(plan: MixPlan, range: SampleRange): MixJob {
+  private startJob(
+    plan: MixPlan,
+    range: SampleRange,
+    precedingJob?: MixJob,
+  ): MixJob {
     const controller = new AbortController();
     const job: MixJob = {
       startMs: Math.round(range.startSample / SAMPLES_PER_MS),
       endMs: Math.round(range.endSample / SAMPLES_PER_MS),
-      path: this.mixer.writeMix(plan, { range, signal: controller.signal }),
+      path: Promise.allSettled([precedingJob?.path]).then(() =>
+        this.mixer.writeMix(plan, { range, signal: controller.signal }),
+      ),
       status: 'running',
       controller,
     };

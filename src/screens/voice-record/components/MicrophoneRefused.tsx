@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useApplication } from '../../../app/useApplication';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PermissionDenied } from '../../../components/PermissionDenied';
@@ -14,6 +15,7 @@ export function MicrophoneRefused({
   onRequest,
 }: MicrophoneRefusedProps): React.JSX.Element {
   const { t } = useTranslation();
+  const { permissions } = useApplication().services;
   const title = t('voice.permission.title');
   const message = t(`voice.permission.${refusal}`);
   if (refusal === 'blocked') {
@@ -22,7 +24,14 @@ export function MicrophoneRefused({
   return (
     <EmptyState mood="concerned" title={title} message={message}>
       {refusal === 'denied' && (
-        <Button label={t('voice.permission.allow')} onPress={onRequest} />
+        <>
+          <Button label={t('voice.permission.allow')} onPress={onRequest} />
+          <Button
+            variant="link"
+            label={t('common.openSettings')}
+            onPress={() => permissions.openSettings()}
+          />
+        </>
       )}
     </EmptyState>
   );
