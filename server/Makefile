@@ -16,8 +16,9 @@ check-generated:
 	$(GENERATOR) openapi.yaml | diff -u $(GENERATED) -
 
 # The tests depend on external services, so their results must not be cached.
+# Without inlining and DWARF, the race build of the dependencies compiles faster.
 test:
-	go test $(TAGS) -race -vet=off -count=1 -parallel=4 ./...
+	go test $(TAGS) -gcflags='all=-l -dwarf=false' -race -vet=off -count=1 -parallel=4 ./...
 
 generate:
 	$(GENERATOR) -o $(GENERATED) openapi.yaml

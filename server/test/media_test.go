@@ -53,6 +53,15 @@ func TestDownloadServesRange(t *testing.T) {
 	}
 }
 
+func TestDownloadOfLostObjectIsNotFound(t *testing.T) {
+	server := startServer(t)
+	client := server.CreateAccount()
+	mediaKey := client.CreateMedia(generateBytes(10))
+	server.ExecuteSQL("UPDATE media SET object_name = 'missing'")
+
+	client.DownloadMedia(mediaKey).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
 func TestInvalidRangeIsRejected(t *testing.T) {
 	client := startServer(t).CreateAccount()
 	mediaKey := client.CreateMedia([]byte("0123456789"))

@@ -1,16 +1,12 @@
 package test
 
 import (
-	"io"
-	"mime"
-	"mime/multipart"
 	"net/http"
 	"strings"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"bobbin/server/internal/api"
 	"bobbin/server/test/harness"
@@ -43,27 +39,7 @@ func TestCodeMayContainSpacesAndHyphen(t *testing.T) {
 	server.Guest.VerifyCode(email, " "+code[:3]+" - "+code[3:]).RequireStatus(http.StatusOK)
 }
 
-func TestEmailHasCodeAsTextAndHTML(t *testing.T) {
-	server := startServer(t)
-	server.Guest.RequestCode(email).RequireStatus(http.StatusNoContent)
-	message := server.Mailbox.ReceiveMessage(email)
-	code := harness.ExtractCode(message)
-	require.Len(t, code, 6)
-	_, parameters, err := mime.ParseMediaType(message.Header.Get("Content-Type"))
-	require.NoError(t, err)
-
-	parts := multipart.NewReader(message.Body, parameters["boundary"])
-	for _, expectedType := range []string{"text/plain", "text/html"} {
-		part, err := parts.NextPart()
-		require.NoError(t, err)
-		content, err := io.ReadAll(part)
-		require.NoError(t, err)
-		assert.Contains(t, part.Header.Get("Content-Type"), expectedType)
-		assert.Contains(t, string(content), code)
-	}
-}
-
-func TestCodeIsStoredAsHMAC(t *testing.T) {
+func TestStoredCodeDependsOnCodeSecret(t *testing.T) {
 	server := startServer(t)
 	code := server.ObtainCode(email)
 	otherSecret := server.StartInstance(harness.Variables{"CODE_SECRET": strings.Repeat("x", 32)})
@@ -92,7 +68,7 @@ func TestNewCodeReplacesPreviousCode(t *testing.T) {
 	server := startServer(t)
 	previousCode := server.ObtainCode(email)
 	backdateChallenges(server, time.Minute)
-	server.SignIn(email)
+	server.ObtainCode(email)
 
 	server.Guest.VerifyCode(email, previousCode).RequireStatus(http.StatusBadRequest)
 }

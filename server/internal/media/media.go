@@ -9,6 +9,8 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"io/fs"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -23,6 +25,7 @@ type ObjectStore interface {
 	// PutObject streams exactly sizeBytes from content.
 	PutObject(ctx context.Context, name string, content io.Reader, sizeBytes int64) error
 	// OpenObject fails at once, not on the first read, if the object is unreadable.
+	// The error is fs.ErrNotExist if the store has no such object.
 	OpenObject(ctx context.Context, name string) (io.ReadSeekCloser, error)
 	// RemoveObject succeeds if the object does not exist.
 	RemoveObject(ctx context.Context, name string) error
@@ -68,6 +71,10 @@ func (s *Service) OpenContent(ctx context.Context, ownerID uuid.UUID, mediaKey s
 		return nil, err
 	}
 	content, err := s.Objects.OpenObject(ctx, item.ObjectName)
+	if errors.Is(err, fs.ErrNotExist) {
+		slog.Error("media row has no object", "accountId", ownerID, "object", item.ObjectName)
+		return nil, ErrNotFound
+	}
 	if err != nil {
 		return nil, fmt.Errorf("open object %s: %w: %w", item.ObjectName, ErrStoreUnavailable, err)
 	}

@@ -2,10 +2,12 @@
 package s3
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
 	"io"
+	"io/fs"
 	"net/url"
 
 	"github.com/minio/minio-go/v7"
@@ -45,8 +47,16 @@ func NewStore(settings config.S3) (*Store, error) {
 	return &Store{Client: client, Bucket: settings.Bucket}, nil
 }
 
-// PutObject streams sizeBytes from content.
+// PutObject streams sizeBytes from content. minio-go buffers each part of a large object; a small
+// one is buffered here, or a pause on the phone's network would time the S3 request out.
 func (s *Store) PutObject(ctx context.Context, name string, content io.Reader, sizeBytes int64) error {
+	if sizeBytes <= partSizeBytes {
+		buffer := make([]byte, sizeBytes)
+		if _, err := io.ReadFull(content, buffer); err != nil {
+			return err
+		}
+		content = bytes.NewReader(buffer)
+	}
 	_, err := s.Client.PutObject(ctx, s.Bucket, name, content, sizeBytes, minio.PutObjectOptions{PartSize: partSizeBytes})
 	return err
 }
@@ -59,6 +69,9 @@ func (s *Store) OpenObject(ctx context.Context, name string) (io.ReadSeekCloser,
 	}
 	// GetObject sends no request; Stat detects a failure before the response headers are written.
 	if _, err := object.Stat(); err != nil {
+		if minio.ToErrorResponse(err).Code == minio.NoSuchKey {
+			err = fs.ErrNotExist
+		}
 		return nil, errors.Join(err, object.Close())
 	}
 	return object, nil

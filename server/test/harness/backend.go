@@ -82,11 +82,19 @@ func (b realBackend) countObjects() int {
 		require.NoError(b.t, object.Err)
 		objectCount++
 	}
-	for upload := range b.store.Client.ListIncompleteUploads(b.t.Context(), b.store.Bucket, "", true) {
-		require.NoError(b.t, upload.Err)
-		objectCount++
+	// Without a prefix, MinIO lists the unfinished uploads of every bucket.
+	for _, objectName := range b.listUnfinishedUploads("") {
+		objectCount += len(b.listUnfinishedUploads(objectName))
 	}
 	return objectCount
+}
+
+func (b realBackend) listUnfinishedUploads(prefix string) (objectNames []string) {
+	for upload := range b.store.Client.ListIncompleteUploads(b.t.Context(), b.store.Bucket, prefix, true) {
+		require.NoError(b.t, upload.Err)
+		objectNames = append(objectNames, upload.Key)
+	}
+	return objectNames
 }
 
 func createBucket(t testing.TB, settings config.S3) *s3.Store {
