@@ -9,6 +9,7 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { useEdit } from '../../components/useEdit';
 import { useIsPro } from '../../components/useIsPro';
+import { usePaywall } from '../../components/usePaywall';
 import {
   createPuppetCharacter,
   findSpawnPoint,
@@ -30,6 +31,7 @@ export function PuppetLibraryScreen({
   const editor = useEditor();
   const { editScene } = useEdit();
   const isPro = useIsPro();
+  const openPaywall = usePaywall();
   const [filter, setFilter] = useState<PuppetFilter>('all');
   const [chosenId, setChosenId] = useState<string | null>(null);
 
@@ -44,7 +46,7 @@ export function PuppetLibraryScreen({
     if (unlockedPuppets.includes(puppet)) {
       setChosenId(puppet.id);
     } else {
-      navigation.navigate('Paywall');
+      openPaywall(() => setChosenId(puppet.id));
     }
   }
 
