@@ -81,7 +81,7 @@ export class MixPlayer {
     const startSample = Math.round(startMs * SAMPLES_PER_MS);
     const endSample = Math.min(
       plan.sampleCount,
-      startSample + MAX_INITIAL_SAMPLE_COUNT,
+      startSample + EXCERPT_SAMPLE_COUNT,
     );
     this.discardJob(this.excerptJob);
     this.excerptJob = this.startJob(plan, { startSample, endSample });
