@@ -1,5 +1,5 @@
+import { buildVoiceClip } from '../../test/builders/scenes';
 import {
-  buildNarration,
   listLayerNames,
   storeEdit,
   storeFilm,
@@ -122,7 +122,7 @@ describe('on a full disk', () => {
 test('S3: bitmaps, clips and films resolve after the documents directory has moved', async () => {
   const film = await storeFilm(storage);
   const audioClips = [
-    buildNarration(await storage.blobs.putText('voice', 'm4a')),
+    buildVoiceClip({ file: await storage.blobs.putText('voice', 'm4a') }),
   ];
   await storage.projects.openProject(project.id);
   await storage.projects.saveProject(

@@ -42,6 +42,30 @@ test('a wrong code is reported, and a pasted code then signs in', async ({
   expect(await listAccessibilityFaults(page)).toEqual([]);
 });
 
+test('an expired code is replaced once the countdown has ended', async ({
+  page,
+  memoryServer,
+  t,
+}) => {
+  await openAppOnServer(page, memoryServer.url);
+  await openSignIn(page);
+  await submitEmail(page, EMAIL);
+  await expect(
+    page.getByText(t('signIn.code.resendIn', { time: '' })),
+  ).toBeVisible();
+  memoryServer.backend.authenticator.challengesByEmail.get(EMAIL)!.sentAtMs = 0;
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await enterCode(page, await fetchVerificationCode(memoryServer.url, EMAIL));
+  await expect(page.getByRole('alert')).toHaveText(
+    t('signIn.error.expiredCode'),
+  );
+
+  await tapButton(page, t('signIn.code.resend'));
+  await expect(page.getByRole('textbox')).toHaveValue('');
+  await enterCode(page, await fetchVerificationCode(memoryServer.url, EMAIL));
+  await expect(page.getByText(t('settings.signedIn'))).toBeVisible();
+});
+
 test('a request that times out leaves a guest who can retry', async ({
   page,
   memoryServer,

@@ -1,33 +1,17 @@
 import { listScenes, updateScene } from '../../src/project/cartoon-operations';
 import { createId } from '../../src/project/create-id';
 import { createSceneLayer } from '../../src/project/create-node';
-import {
-  createCartoonItem,
-  createProject,
-  createScene,
-} from '../../src/project/create-project';
-import type { VoiceClip } from '../../src/project/schema/audio-clip';
 import type { Film } from '../../src/project/schema/film';
 import type { SceneLayer } from '../../src/project/schema/layer';
 import type { MediaReference } from '../../src/project/schema/media';
 import type { Project } from '../../src/project/schema/project';
 import { getNextTimestamp } from '../../src/project/timestamp';
 import type { Storage } from '../../src/storage/storage';
-
-const BACKGROUND = { kind: 'color', color: '#FFFFFF' } as const;
+import { buildProject, buildScene } from './scenes';
 
 export function buildEmptyProject(title = 'Picnic', sceneCount = 1): Project {
-  return {
-    ...createProject({
-      title,
-      aspect: '16:9',
-      fps: 24,
-      background: BACKGROUND,
-    }),
-    items: Array.from({ length: sceneCount }, () =>
-      createCartoonItem(createScene(24, BACKGROUND)),
-    ),
-  };
+  const scenes = Array.from({ length: sceneCount }, () => buildScene());
+  return { ...buildProject(...scenes), title };
 }
 
 export function buildBitmapLayer(
@@ -37,24 +21,6 @@ export function buildBitmapLayer(
   return {
     ...createSceneLayer(name, '16:9'),
     bitmap: { file, bounds: { x: 0, y: 0, width: 8, height: 8 } },
-  };
-}
-
-export function buildNarration(file: MediaReference): VoiceClip {
-  return {
-    kind: 'voice',
-    id: createId(),
-    file,
-    startFrame: 0,
-    durationMs: 3000,
-    trimStartFrames: 0,
-    trimEndFrames: 0,
-    volume: 1,
-    normalizationGain: 1,
-    speakerCharacterId: null,
-    voiceEffect: 'none',
-    mouthKeyframes: [],
-    waveform: [],
   };
 }
 

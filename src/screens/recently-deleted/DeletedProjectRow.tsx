@@ -34,12 +34,12 @@ export function DeletedProjectRow({
   });
 
   return (
-    <View className="flex-row items-center py-2 pl-2 pr-1">
+    <View className="flex-row items-center gap-3 pl-2.5 pr-1">
       <MediaThumbnail
         media={thumbnail}
-        className="h-12 w-[72px] rounded-thumbnail"
+        className="my-2.5 h-[76px] w-[120px] rounded-thumbnail"
       />
-      <View className="flex-1 px-2.5">
+      <View className="flex-1 pb-1.5 pt-2">
         <AppText variant="label" numberOfLines={2}>
           {title}
         </AppText>
@@ -48,21 +48,23 @@ export function DeletedProjectRow({
             count: Math.max(0, Math.ceil(remainingMs / DAY_MS)),
           })}
         </AppText>
+        <View className="flex-row items-center justify-between pt-0.5">
+          <Chip
+            label={t('deleted.restore')}
+            aria-label={t('deleted.restoreLabel', { title })}
+            isTinted
+            isDisabled={restoration.isPending}
+            onPress={() => restoration.mutate()}
+          />
+          <IconButton
+            icon={Trash}
+            label={t('deleted.purgeLabel', { title })}
+            variant="plain"
+            tone="secondary"
+            onPress={onPurge}
+          />
+        </View>
       </View>
-      <Chip
-        label={t('deleted.restore')}
-        aria-label={t('deleted.restoreLabel', { title })}
-        isTinted
-        isDisabled={restoration.isPending}
-        onPress={() => restoration.mutate()}
-      />
-      <IconButton
-        icon={Trash}
-        label={t('deleted.purgeLabel', { title })}
-        variant="plain"
-        tone="secondary"
-        onPress={onPurge}
-      />
     </View>
   );
 }
