@@ -20,6 +20,7 @@ export function drawImageInRect(
     bounds,
     FilterMode.Linear,
     MipmapMode.Nearest,
-    paint,
+    // The native binding accepts null but throws on undefined.
+    paint ?? null,
   );
 }

@@ -1,7 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { getCanvasRect, uniteRects } from '../drawing/raster/pixel-rect';
-import { renderPixels } from '../drawing/raster/surface';
-import type { Rect } from '../geometry/rect';
+import { getBoundingRect, getRectCorners, type Rect } from '../geometry/rect';
 import type { Bitmap } from '../project/schema/layer';
 import {
   getGridBounds,
@@ -9,7 +7,9 @@ import {
   type SampleGrid,
 } from '../rig/mask/silhouette';
 import { drawArtwork } from './draw-artwork';
+import { createLayerPaint } from './layer-paint';
 import type { LoadedImages } from './render-resources';
+import { renderPixels } from './surface';
 
 /** Reduces what `draw` paints in character space to one pixel per sample of `grid`. */
 export function sampleDrawing(
@@ -17,7 +17,7 @@ export function sampleDrawing(
   draw: (canvas: SkCanvas) => void,
 ): SampledArtwork {
   const { x, y } = getGridBounds(grid);
-  const pixels = renderPixels(getCanvasRect(grid), canvas => {
+  const pixels = renderPixels({ ...grid, x: 0, y: 0 }, canvas => {
     canvas.scale(1 / grid.sampleSize, 1 / grid.sampleSize);
     canvas.translate(-x, -y);
     draw(canvas);
@@ -31,8 +31,14 @@ export function sampleBitmaps(
   images: LoadedImages,
   createGrid: (bounds: Rect) => SampleGrid,
 ): SampledArtwork {
-  const bounds = bitmaps.map(bitmap => bitmap.bounds).reduce(uniteRects);
-  return sampleDrawing(createGrid(bounds), canvas =>
-    bitmaps.forEach(bitmap => drawArtwork(canvas, bitmap, images)),
+  const bounds = getBoundingRect(
+    bitmaps.flatMap(bitmap => getRectCorners(bitmap.bounds)),
   );
+  // The paint's antialiasing keeps the samples that the edge of a bitmap covers only in part.
+  const paint = createLayerPaint(1);
+  const artwork = sampleDrawing(createGrid(bounds), canvas =>
+    bitmaps.forEach(bitmap => drawArtwork(canvas, bitmap, images, paint)),
+  );
+  paint.dispose();
+  return artwork;
 }

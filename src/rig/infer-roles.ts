@@ -1,8 +1,8 @@
-import { getDirectionAngle, normalizeAngle } from '../geometry/angle';
+import { normalizeAngle } from '../geometry/angle';
 import type { Point } from '../geometry/point';
 import { getBoundingRect, getRectCenter } from '../geometry/rect';
 import type { Bone, BoneRole } from '../project/schema/bone';
-import { findBestItem } from './find-best';
+import { findBestIndex, findBestItem } from './find-best';
 import { getParentIndices, getRestTip } from './forward-kinematics';
 import { getChildIndices } from './ik-chain';
 import { getArmRoles, getLegRoles, SIDES } from './limb-roles';
@@ -46,11 +46,45 @@ function listLimbBones(branch: Branch): Bone[] {
   return hasConnector ? branch.slice(1) : branch;
 }
 
+/** Returns the index of the most upright bone at a fork on top of its parent, or -1. */
+function findHeadIndex(bones: readonly Bone[]): number {
+  const parentIndices = getParentIndices(bones);
+  const childIndices = getChildIndices(bones);
+  return findBestIndex(bones, (bone, index) => {
+    const parent = bones[parentIndices[index]];
+    const isAboveParent =
+      parent !== undefined && bone.y < (parent.y + getRestTip(parent).y) / 2;
+    const lean = getLean(bone.restAngle);
+    return isAboveParent &&
+      lean < MAX_HEAD_LEAN &&
+      childIndices[parentIndices[index]].length > 1
+      ? -lean
+      : -Infinity;
+  });
+}
+
+/** Returns `bones` without the descendants of `ancestor`. */
+function removeDescendants(
+  bones: readonly Bone[],
+  ancestor: Bone | undefined,
+): Bone[] {
+  const parentIds = new Set<string | null | undefined>([ancestor?.id]);
+  return bones.filter(({ id, parentId }) => {
+    if (parentIds.has(parentId)) {
+      parentIds.add(id);
+    }
+    return !parentIds.has(parentId);
+  });
+}
+
 /** Returns the role of each bone that has one, judged by the skeleton's shape. Only an upright figure has roles. */
 function findRoles(bones: readonly Bone[]): Map<Bone, BoneRole> {
   const roles = new Map<Bone, BoneRole>();
-  const branches = listBranches(bones);
-  const spine = bones.filter(
+  const head: Bone | undefined = bones[findHeadIndex(bones)];
+  // Ears and hair would pass for arms.
+  const bodyBones = removeDescendants(bones, head);
+  const branches = listBranches(bodyBones);
+  const spine = bodyBones.filter(
     bone =>
       !branches.some(branch => branch.includes(bone)) &&
       Math.min(getLean(bone.restAngle), getLean(-bone.restAngle)) <
@@ -67,29 +101,26 @@ function findRoles(bones: readonly Bone[]): Map<Bone, BoneRole> {
       .slice(0, boneRoles.length)
       .forEach((bone, index) => roles.set(bone, boneRoles[index]));
 
-  const center = getRectCenter(
-    getBoundingRect([...spine, ...spine.map(getRestTip)]),
-  );
-  const upperBranches = branches.filter(([first]) => first.y <= center.y);
-  const lowerBranches = branches.filter(([first]) => first.y > center.y);
-  const head = findBestItem(upperBranches, branch => {
-    const lean = getLean(getDirectionAngle(branch[0], getBranchTip(branch)));
-    return lean < MAX_HEAD_LEAN ? -lean : -Infinity;
-  });
   assignRoles(
     spine.filter(bone => getLean(bone.restAngle) < MAX_TORSO_LEAN),
     ['torso'],
   );
-  assignRoles(head ?? [], ['head']);
+  assignRoles(head ? [head] : [], ['head']);
+  const center = getRectCenter(
+    getBoundingRect([...spine, ...spine.map(getRestTip)]),
+  );
   for (const side of SIDES) {
-    const isOnSide = (branch: Branch): boolean =>
-      branch !== head &&
-      side === (getBranchTip(branch).x > center.x ? 'left' : 'right');
-    const arm = findBestItem(upperBranches.filter(isOnSide), branch =>
-      branch.reduce((length, bone) => length + bone.length, 0),
+    const limbs = branches.filter(
+      branch =>
+        branch[0] !== head &&
+        side === (getBranchTip(branch).x > center.x ? 'left' : 'right'),
+    );
+    const arm = findBestItem(
+      limbs.filter(([first]) => first.y <= center.y),
+      branch => branch.reduce((length, bone) => length + bone.length, 0),
     );
     const leg = findBestItem(
-      lowerBranches.filter(isOnSide),
+      limbs.filter(([first]) => first.y > center.y),
       branch => getBranchTip(branch).y,
     );
     assignRoles(listLimbBones(arm ?? []), getArmRoles(side));
@@ -104,25 +135,13 @@ export function inferRoles(bones: readonly Bone[]): Bone[] {
   return bones.map(bone => ({ ...bone, role: roles.get(bone) ?? null }));
 }
 
-/**
- * Updates the roles of `bones`, an extension of `previousBones`, unless the user has chosen
- * any. A role that can no longer be inferred stays, as a head's does once it has ears.
- */
+/** Infers the roles of `bones`, an extension of `previousBones`, unless the previous roles were not inferred ones. */
 export function updateInferredRoles(
   previousBones: readonly Bone[],
   bones: Bone[],
 ): Bone[] {
-  if (
-    inferRoles(previousBones).some(
-      ({ role }, index) => role !== null && role !== previousBones[index].role,
-    )
-  ) {
-    return bones;
-  }
-  const roles = findRoles(bones);
-  const assignedRoles = new Set<BoneRole | null>(roles.values());
-  return bones.map(bone => ({
-    ...bone,
-    role: roles.get(bone) ?? (assignedRoles.has(bone.role) ? null : bone.role),
-  }));
+  const wereInferred = inferRoles(previousBones).every(
+    ({ role }, index) => role === previousBones[index].role,
+  );
+  return wereInferred ? inferRoles(bones) : bones;
 }

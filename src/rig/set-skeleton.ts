@@ -1,8 +1,8 @@
+import { clampNumber } from '../geometry/scalar';
 import { type Bone, skeletonSchema } from '../project/schema/bone';
 import type { Character } from '../project/schema/character';
 import type { CharacterLayer } from '../project/schema/layer';
 import { mapTrackValues } from '../project/track-operations';
-import { clampToLimits } from './angle-limits';
 import { bindAttachment } from './face-placement';
 import {
   getDefaultBinding,
@@ -56,8 +56,12 @@ export function setSkeleton(character: Character, bones: Bone[]): Character {
     eyes: eyes && bindAttachment(eyes, bones),
     poseTrack: mapTrackValues(poseTrack, pose => ({
       ...pose,
-      angles: bones.map((bone, index) =>
-        clampToLimits(pose.angles[previousIndices[index]] ?? 0, bone),
+      angles: bones.map(({ minAngle, maxAngle }, index) =>
+        clampNumber(
+          pose.angles[previousIndices[index]] ?? 0,
+          minAngle,
+          maxAngle,
+        ),
       ),
     })),
   };

@@ -7,7 +7,7 @@ import {
 } from '../../src/drawing/raster/paint-raster';
 import { getCanvasRect } from '../../src/drawing/raster/pixel-rect';
 import type { Raster } from '../../src/drawing/raster/raster';
-import { renderPixels } from '../../src/drawing/raster/surface';
+import { renderPixels } from '../../src/render/surface';
 import type { Rect } from '../../src/geometry/rect';
 import {
   createCharacterLayer,

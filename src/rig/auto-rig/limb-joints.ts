@@ -81,9 +81,17 @@ function placeJoints(
   };
 }
 
-/** `path` runs from the shoulder to the fingertips. */
+/** `path` runs from the trunk to the fingertips. A hanging arm leaves the trunk at the armpit, below its shoulder. */
 export function placeArmJoints(path: readonly AxisPoint[]): LimbJoints {
-  return placeJoints(path, END_RADIUS_FACTOR * getEndRadius(path));
+  const [base, ...otherPoints] = path;
+  const tip = getPathPoint(path, 1);
+  const steepness =
+    Math.max(0, tip.y - base.y) / Math.max(1, getDistance(base, tip));
+  const shoulder = { ...base, y: base.y - steepness * base.radius };
+  return placeJoints(
+    [shoulder, ...otherPoints],
+    END_RADIUS_FACTOR * getEndRadius(path),
+  );
 }
 
 /** `path` runs from the hip to the toes. The part along the ground is the foot. */

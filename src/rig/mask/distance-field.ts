@@ -1,6 +1,8 @@
 import { createMask, invertMask, listBorderIndices, type Mask } from './mask';
 
-/** One chamfer pass, from the top left. */
+const DIAGONAL_STEP = Math.SQRT2;
+
+/** One chamfer pass, from the top left. It avoids calls, which dominate the cost of an interpreted pixel loop. */
 function propagateDistances(distances: Float32Array, width: number): void {
   for (let index = 1; index < distances.length; index++) {
     let distance = distances[index];
@@ -8,17 +10,20 @@ function propagateDistances(distances: Float32Array, width: number): void {
       continue;
     }
     const x = index % width;
+    const above = index - width;
     if (x > 0 && distances[index - 1] + 1 < distance) {
       distance = distances[index - 1] + 1;
     }
-    if (index >= width) {
-      const above = index - width;
-      distance = Math.min(
-        distance,
-        distances[above] + 1,
-        distances[x > 0 ? above - 1 : above] + Math.SQRT2,
-        distances[x < width - 1 ? above + 1 : above] + Math.SQRT2,
-      );
+    if (above >= 0) {
+      if (distances[above] + 1 < distance) {
+        distance = distances[above] + 1;
+      }
+      if (x > 0 && distances[above - 1] + DIAGONAL_STEP < distance) {
+        distance = distances[above - 1] + DIAGONAL_STEP;
+      }
+      if (x < width - 1 && distances[above + 1] + DIAGONAL_STEP < distance) {
+        distance = distances[above + 1] + DIAGONAL_STEP;
+      }
     }
     distances[index] = distance;
   }
@@ -26,9 +31,11 @@ function propagateDistances(distances: Float32Array, width: number): void {
 
 /** Returns each pixel's approximate distance to the closest set pixel, or Infinity if none is set. */
 export function computeDistanceField({ width, values }: Mask): Float32Array {
-  const distances = new Float32Array(values.length);
+  const distances = new Float32Array(values.length).fill(Infinity);
   for (let index = 0; index < values.length; index++) {
-    distances[index] = values[index] === 1 ? 0 : Infinity;
+    if (values[index] === 1) {
+      distances[index] = 0;
+    }
   }
   propagateDistances(distances, width);
   propagateDistances(distances.reverse(), width);

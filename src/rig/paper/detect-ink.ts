@@ -12,6 +12,9 @@ const GRAIN_FACTOR = 2.6;
 const MIN_EDGE_CONTRAST = 0.42;
 const MIN_EDGE_HUE_CONTRAST = 0.14;
 
+/** A prime, so that the samples do not line up in columns. */
+const MEDIAN_STRIDE = 97;
+
 /** Replaces each value with the maximum of itself and its neighbours `offset` pixels away, along x and then y. */
 function spreadMaximum(
   values: Uint8Array,
@@ -70,9 +73,10 @@ function applyMinimumFilter(
   );
 }
 
-/** Estimates the median from every 97th value. */
 function estimateMedian(values: Float32Array): number {
-  const samples = values.filter((_, index) => index % 97 === 0).sort();
+  const samples = new Float32Array(Math.ceil(values.length / MEDIAN_STRIDE))
+    .map((_, index) => values[index * MEDIAN_STRIDE])
+    .sort();
   return samples[samples.length >> 1];
 }
 
@@ -103,9 +107,15 @@ export function detectInk(photo: RgbaImage): Mask {
         (paperValues[index] - values[index]) / (paperValues[index] + 1);
       const edgeContrast =
         (nearbyMaxima[index] - values[index]) / (nearbyMaxima[index] + 1);
-      lineContrasts[index] = Math.max(lineContrasts[index], lineContrast);
-      maxEdgeContrasts[index] = Math.max(maxEdgeContrasts[index], edgeContrast);
-      minEdgeContrasts[index] = Math.min(minEdgeContrasts[index], edgeContrast);
+      if (lineContrast > lineContrasts[index]) {
+        lineContrasts[index] = lineContrast;
+      }
+      if (edgeContrast > maxEdgeContrasts[index]) {
+        maxEdgeContrasts[index] = edgeContrast;
+      }
+      if (edgeContrast < minEdgeContrasts[index]) {
+        minEdgeContrasts[index] = edgeContrast;
+      }
     }
   }
 

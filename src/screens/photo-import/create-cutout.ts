@@ -6,11 +6,11 @@ import {
 } from '@shopify/react-native-skia';
 import { createRasterImage } from '../../drawing/raster/paint-raster';
 import { expandToPixels, getCanvasRect } from '../../drawing/raster/pixel-rect';
-import { renderImage, renderPixels } from '../../drawing/raster/surface';
+import { renderImage, renderPixels } from '../../render/surface';
 import { fitRect, type Rect } from '../../geometry/rect';
 import { CHARACTER_CANVAS_SIZE } from '../../project/scene-size';
 import { drawImageInRect } from '../../render/draw-image';
-import { drawMask } from '../../render/draw-mask';
+import { drawMask } from '../../drawing/draw-mask';
 import {
   countSetPixels,
   createAlphaMask,

@@ -1,13 +1,13 @@
 import { BlendMode, type SkImage } from '@shopify/react-native-skia';
 import { expandToPixels } from '../../drawing/raster/pixel-rect';
-import { renderImage } from '../../drawing/raster/surface';
+import { renderImage } from '../../render/surface';
 import {
   getBoundingRect,
   getRectCorners,
   type Rect,
 } from '../../geometry/rect';
 import type { Bitmap } from '../../project/schema/layer';
-import { drawMask } from '../../render/draw-mask';
+import { drawMask } from '../../drawing/draw-mask';
 import type { LoadedImages } from '../../render/render-resources';
 import { sampleBitmaps } from '../../render/sample-artwork';
 import { findMaskBounds } from '../../rig/mask/mask';

@@ -1,5 +1,5 @@
 import { convertToHexColor } from '../../drawing/raster/pixel-color';
-import { renderPixels } from '../../drawing/raster/surface';
+import { renderPixels } from '../../render/surface';
 import { createCharacterState } from '../../animation/evaluate-character';
 import { invertMatrix } from '../../geometry/matrix';
 import { createRestPose } from '../../project/create-track';

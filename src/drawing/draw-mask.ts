@@ -1,18 +1,16 @@
 import {
   type BlendMode,
-  FilterMode,
-  MipmapMode,
   type SkCanvas,
   Skia,
   type SkImage,
   TileMode,
 } from '@shopify/react-native-skia';
-import { createRasterImage } from '../drawing/raster/paint-raster';
-import { getCanvasRect } from '../drawing/raster/pixel-rect';
-import { renderImage } from '../drawing/raster/surface';
+import { createRasterImage } from './raster/paint-raster';
+import { getCanvasRect } from './raster/pixel-rect';
+import { renderImage } from '../render/surface';
 import type { Rect } from '../geometry/rect';
 import type { Mask } from '../rig/mask/mask';
-import { drawImageInRect } from './draw-image';
+import { drawImageInRect } from '../render/draw-image';
 
 const OPAQUE_WHITE = 0xffffffff;
 /** The mask is blurred at this multiple of its size, which rounds its steps. */
