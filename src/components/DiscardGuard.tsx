@@ -11,6 +11,8 @@ interface DiscardGuardProps {
   hasUnsavedWork: boolean;
   title: string;
   message: string;
+  /** Runs first. The screen closes without a question if it resolves to true. */
+  saveWork?: () => Promise<boolean>;
 }
 
 /** Asks before the screen is left, by any route, with unsaved work. */
@@ -18,13 +20,21 @@ export function DiscardGuard({
   hasUnsavedWork,
   title,
   message,
+  saveWork,
 }: DiscardGuardProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(hasUnsavedWork, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedWork, async ({ data }) => {
+    if (saveWork === undefined || !(await saveWork())) {
+      setBlockedAction(data.action);
+    } else if (navigation.isFocused()) {
+      // A second press of Back during the save must not close the next screen too.
+      navigation.dispatch(data.action);
+    }
+  });
   return (
     <ConfirmDialog
       isVisible={blockedAction !== null}

@@ -1,11 +1,15 @@
 import type { Page } from '@playwright/test';
+import { createScene } from '../../src/project/create-project';
 import { getSceneCanvasSize } from '../../src/project/scene-size';
 import {
   drawArm,
   drawStroke,
+  finishDrawing,
   getPagePoints,
   selectTool,
+  tapCanvas,
 } from '../browser/draw-flows';
+import { chooseAddOption, openScene } from '../browser/editor-flows';
 import { expect, test } from '../browser/fixtures';
 import { openApp } from '../browser/preview';
 import { createDrawingProject } from '../browser/project-flows';
@@ -17,12 +21,13 @@ function tapButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().tap();
 }
 
-test.beforeEach(async ({ page }) => {
+async function openCanvas(page: Page) {
   await openApp(page);
   await createDrawingProject(page);
-});
+}
 
 test('draw: a character', async ({ page, t }) => {
+  await openCanvas(page);
   test.slow();
   await captureScreen(page, 'draw-empty');
   const outlineSwitch = page.getByRole('switch', {
@@ -75,6 +80,7 @@ test('draw: a character', async ({ page, t }) => {
 });
 
 test('draw: a failed save', async ({ page, t }) => {
+  await openCanvas(page);
   await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(0));
   await drawArm(page);
   await expect(page.getByText(t('draw.save.storageFull'))).toBeVisible();
@@ -85,9 +91,54 @@ test('draw: a failed save', async ({ page, t }) => {
 });
 
 test('draw: the layer limit', async ({ page, t }) => {
+  await openCanvas(page);
   await tapButton(page, t('draw.layers'));
   for (let layerCount = 1; layerCount < 30; layerCount++) {
     await tapButton(page, t('draw.addLayer'));
   }
   await captureScreen(page, 'draw-layer-limit');
+});
+
+test('draw: a scene layer', async ({ page, t }) => {
+  await openScene(
+    page,
+    createScene(24, { kind: 'backdrop', backdropId: 'space' }),
+  );
+  await chooseAddOption(page, t('add.scenery'));
+  await captureScreen(page, 'draw-scene-empty');
+  await selectTool(page, 'neon');
+  await page.getByRole('radio', { name: t('color.pink') }).tap();
+  const heart = samplePath(
+    'M1280,900C800,560 1060,200 1280,480C1500,200 1760,560 1280,900',
+    100,
+  );
+  await drawStroke(page, heart, getSceneCanvasSize('16:9'));
+  await captureScreen(page, 'draw-scene');
+});
+
+test('draw: an unreadable drawing', async ({ page, t }) => {
+  await openCanvas(page);
+  await drawArm(page);
+  await finishDrawing(page);
+  await page.evaluate(() => {
+    window.bobbinPreview.fileSystem.readBytes = () =>
+      Promise.reject(new Error('read failed'));
+  });
+  await tapButton(page, t('rig.editDrawing'));
+  await expect(page.getByText(t('draw.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'draw-load-failed');
+});
+
+test('draw: a slow fill', async ({ page, t }) => {
+  await openCanvas(page);
+  await drawArm(page);
+  await selectTool(page, 'fill');
+  // A clock that races makes the fill yield after every row.
+  await page.evaluate(() => {
+    let timeMs = Date.now();
+    Date.now = () => (timeMs += 50);
+  });
+  await tapCanvas(page, { x: 768, y: 500 });
+  await expect(page.getByText(t('draw.filling'))).toBeVisible();
+  await captureScreen(page, 'draw-filling');
 });

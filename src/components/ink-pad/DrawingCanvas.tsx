@@ -41,8 +41,10 @@ export function DrawingCanvas({
 
   return (
     <View
-      className="flex-1 overflow-hidden rounded-canvas"
-      style={styles.surround}
+      className="flex-1 overflow-hidden rounded-canvas bg-control"
+      style={
+        !surfaceProps.decoration.blendsWithBackground && styles.paperSurround
+      }
       onLayout={handleLayout}
     >
       {viewport && (
@@ -75,5 +77,5 @@ export function DrawingCanvas({
 
 const styles = StyleSheet.create({
   // A darker shade of the paper, in both themes.
-  surround: { backgroundColor: '#F5EFE1' },
+  paperSurround: { backgroundColor: '#F5EFE1' },
 });

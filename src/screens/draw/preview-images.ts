@@ -16,7 +16,7 @@ import { interpolateNumber } from '../../geometry/scalar';
 import { memoizeByReference } from '../../project/memoize-by-reference';
 
 const THUMBNAIL_SIZE: Size = { width: 114, height: 114 };
-const SAMPLE_SIZE: Size = { width: 204, height: 96 };
+const SAMPLE_SIZE: Size = { width: 192, height: 96 };
 const SAMPLE_MARGIN = 34;
 const SAMPLE_AMPLITUDE = 14;
 const SAMPLE_POINT_COUNT = 12;

@@ -6,6 +6,7 @@ import {
 import type { BrushName } from '../../drawing/stroke/brushes';
 import type { StrokeStyle } from '../../drawing/stroke/live-stroke';
 import type { Tool } from '../../drawing/tools/tool';
+import type { Preferences } from '../../storage/preferences';
 
 export type ToolName = BrushName | 'lasso' | 'fill' | 'eyedropper';
 type PaintToolName = 'ink' | 'neon' | 'pastel' | 'fill';
@@ -25,7 +26,7 @@ export interface ToolSettings {
   hasBodyOutline: boolean;
 }
 
-export const DEFAULT_TOOL_SETTINGS: ToolSettings = {
+const DEFAULT_TOOL_SETTINGS: ToolSettings = {
   toolName: 'ink',
   paintToolName: 'ink',
   color: DEFAULT_SWATCHES[0],
@@ -37,6 +38,29 @@ export const DEFAULT_TOOL_SETTINGS: ToolSettings = {
   isStylusOnly: false,
   hasBodyOutline: false,
 };
+
+export function getBrushPreferences({
+  sizes,
+  opacities,
+  stabilization,
+  isStylusOnly,
+}: ToolSettings): Preferences['brushPreferences'] {
+  return { sizes, opacities, stabilization, isStylusOnly };
+}
+
+export function restoreToolSettings(
+  brushPreferences: Preferences['brushPreferences'],
+): ToolSettings {
+  return {
+    ...DEFAULT_TOOL_SETTINGS,
+    ...brushPreferences,
+    sizes: { ...DEFAULT_TOOL_SETTINGS.sizes, ...brushPreferences?.sizes },
+    opacities: {
+      ...DEFAULT_TOOL_SETTINGS.opacities,
+      ...brushPreferences?.opacities,
+    },
+  };
+}
 
 export function selectTool(toolName: ToolName): Partial<ToolSettings> {
   return toolName === 'eraser' ||

@@ -58,7 +58,7 @@ export const draw: Translations<typeof english> = {
   'draw.save.storageFull': 'Nicht genug Speicherplatz für deine Zeichnung.',
   'draw.saving': 'Speichert …',
   'draw.sceneFull': 'Diese Szene ist voll',
-  'draw.sceneHint': 'Male eine Kulisse oder ein Requisit für diese Szene',
+  'draw.sceneHint': 'Male eine Kulisse oder ein Requisit',
   'draw.show': 'Einblenden',
   'draw.showLayer': '{{name}} einblenden',
   'draw.size': 'Größe',

@@ -32,7 +32,7 @@ export function BrushOptions({ style }: BrushOptionsProps): React.JSX.Element {
   const settings = <BrushSettings style={style} />;
   return (
     <>
-      <View className="flex-row items-center gap-2.5 pl-2 pr-1">
+      <View className="flex-row items-center gap-2 pl-2 pr-1.5">
         <Slider
           className="flex-1"
           label={t('draw.size')}
@@ -54,7 +54,7 @@ export function BrushOptions({ style }: BrushOptionsProps): React.JSX.Element {
             className="h-11 justify-center"
             onPress={() => setIsSheetVisible(true)}
           >
-            <View className="flex-row items-center gap-1.5 rounded-full bg-control pr-2.5">
+            <View className="flex-row items-center gap-1 rounded-full bg-control pr-2">
               {preview}
               <Icon icon={SlidersHorizontal} size={15} />
             </View>

@@ -35,4 +35,4 @@ export function BrushPreview({
   );
 }
 
-const styles = StyleSheet.create({ sample: { width: 68, height: 32 } });
+const styles = StyleSheet.create({ sample: { width: 60, height: 30 } });

@@ -1,8 +1,7 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { createStore } from 'zustand';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useDrawingActions } from '../../../components/ink-pad/useDrawingActions';
 import { DrawContext, type DrawContextValue } from '../draw-context';
-import { DEFAULT_TOOL_SETTINGS } from '../tool-settings';
+import { useToolStore } from '../hooks/useToolStore';
 
 interface DrawProviderProps extends Pick<
   DrawContextValue,
@@ -16,7 +15,7 @@ export function DrawProvider({
   drawingEditor,
   children,
 }: DrawProviderProps): React.JSX.Element {
-  const [toolStore] = useState(() => createStore(() => DEFAULT_TOOL_SETTINGS));
+  const toolStore = useToolStore();
   const actions = useDrawingActions(drawingEditor);
 
   // Only the lasso acts on a selection.

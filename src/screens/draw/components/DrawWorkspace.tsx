@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinClassNames } from '../../../components/class-names';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Screen } from '../../../components/Screen';
 import { useBackHandler } from '../../../components/useBackHandler';
 import { useScreenInsets } from '../../../components/useScreenInsets';
@@ -9,11 +11,11 @@ import { useDrawingAutosave } from '../hooks/useDrawingAutosave';
 import { CanvasArea } from './CanvasArea';
 import { DrawHeader } from './DrawHeader';
 import { LayerPanel } from './LayerPanel';
-import { LeaveGuard } from './LeaveGuard';
 import { ToolPanel } from './ToolPanel';
 
 /** The canvas keeps its position in the tree in every layout, so rotating the device does not remount it. */
 export function DrawWorkspace(): React.JSX.Element {
+  const { t } = useTranslation();
   const { isLandscape, isTablet } = useLayout();
   const insets = useScreenInsets();
   const flushChanges = useDrawingAutosave();
@@ -61,7 +63,12 @@ export function DrawWorkspace(): React.JSX.Element {
           )}
         </View>
       </View>
-      <LeaveGuard flushChanges={flushChanges} />
+      <DiscardGuard
+        hasUnsavedWork
+        saveWork={flushChanges}
+        title={t('draw.leave.title')}
+        message={t('draw.leave.message')}
+      />
     </Screen>
   );
 }

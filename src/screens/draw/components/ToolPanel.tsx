@@ -12,7 +12,7 @@ const MIN_SINGLE_ROW_WIDTH = 760;
 
 /** Every tool's options have the same height, so changing the tool does not resize the canvas. */
 export function ToolPanel(): React.JSX.Element {
-  const { isLandscape, isTablet, width } = useLayout();
+  const { isCompact, isLandscape, isTablet, width } = useLayout();
   const [isColorSheetVisible, setIsColorSheetVisible] = useState(false);
   const isSingleRow = isTablet && width >= MIN_SINGLE_ROW_WIDTH;
   return (
@@ -33,7 +33,10 @@ export function ToolPanel(): React.JSX.Element {
               ? 'flex-1'
               : joinClassNames('h-[100px]', isSingleRow ? 'flex-1' : 'grow-0')
           }
-          contentContainerClassName="grow justify-center px-3 py-1.5"
+          contentContainerClassName={joinClassNames(
+            'grow justify-center py-1.5',
+            isCompact ? 'px-1' : 'px-3',
+          )}
         >
           <ToolOptions />
         </ScrollView>

@@ -29,11 +29,11 @@ export function Toolbar({
   const toolName = useToolSettings(settings => settings.toolName);
   const color = useToolSettings(settings => settings.color);
   return (
-    <View className={joinClassNames('flex-row gap-1 px-3 pt-2', className)}>
+    <View className={joinClassNames('flex-row gap-0.5 px-3 pt-2', className)}>
       {TOOL_NAMES.map(name => (
         <ToolButton
           key={name}
-          className="flex-1"
+          className="grow"
           icon={TOOL_ICONS[name]}
           label={t(`draw.tool.${name}`)}
           isSelected={name === toolName}
@@ -41,7 +41,7 @@ export function Toolbar({
         />
       ))}
       <ToolButton
-        className="flex-1"
+        className="grow"
         label={t('draw.color')}
         isSelected={toolName === 'eyedropper'}
         onPress={onColorPress}
