@@ -14,6 +14,7 @@ export function interpolateTransform(
     scale: interpolateNumber(from.scale, to.scale, t),
     rotation: interpolateAngle(from.rotation, to.rotation, t),
     opacity: interpolateNumber(from.opacity, to.opacity, t),
+    isTurned: from.isTurned,
   };
 }
 

@@ -5,13 +5,18 @@ import type { Aspect } from '../project/schema/project';
 import type { SceneNode } from '../project/schema/scene';
 import type { Transform } from '../project/schema/track';
 
+/** Returns 1 if the node is drawn as its artwork is, and -1 if it is reflected. */
+export function getFacing(node: SceneNode, transform: Transform): 1 | -1 {
+  return node.isMirrored === (transform.isTurned ?? false) ? 1 : -1;
+}
+
 /** Returns the matrix from the node's own space to scene space. */
 export function getNodeMatrix(node: SceneNode, transform: Transform): Matrix {
   return composeMatrix({
     pivot: node.pivot,
     position: transform,
     rotation: transform.rotation,
-    scaleX: node.isMirrored ? -transform.scale : transform.scale,
+    scaleX: getFacing(node, transform) * transform.scale,
     scaleY: transform.scale,
   });
 }

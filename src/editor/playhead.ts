@@ -14,7 +14,7 @@ export interface PlayOptions {
   startAudio?: (startMs: number) => Promise<AudioPlayback | null>;
 }
 
-function startSilentClock(startMs: number): AudioPlayback {
+export function startSilentClock(startMs: number): AudioPlayback {
   const originMs = performance.now() - startMs;
   return {
     getPositionMs: () => performance.now() - originMs,

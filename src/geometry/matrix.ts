@@ -81,6 +81,11 @@ export function transformPoint(matrix: Matrix, { x, y }: Point): Point {
   };
 }
 
+/** Transforms a displacement, which the translation does not affect. */
+export function transformVector(matrix: Matrix, { x, y }: Point): Point {
+  return { x: matrix.a * x + matrix.c * y, y: matrix.b * x + matrix.d * y };
+}
+
 /** Returns the scale factor of a matrix that scales both axes equally. */
 export function getMatrixScale(matrix: Matrix): number {
   return Math.hypot(matrix.a, matrix.b);

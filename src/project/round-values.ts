@@ -17,6 +17,7 @@ export function roundTransform({
   scale,
   rotation,
   opacity,
+  isTurned,
 }: Transform): Transform {
   return {
     x: roundNumber(x, 2),
@@ -24,5 +25,6 @@ export function roundTransform({
     scale: roundNumber(scale, 4),
     rotation: roundNumber(rotation, 2),
     opacity: roundNumber(opacity, 3),
+    ...(isTurned && { isTurned }),
   };
 }

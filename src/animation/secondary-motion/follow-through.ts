@@ -12,7 +12,8 @@ import { clampToLimits } from '../../rig/angle-limits';
 import { computeBoneMatrices, getRestTip } from '../../rig/forward-kinematics';
 import { samplePose } from '../sample-pose';
 import { sampleTransform } from '../sample-transform';
-import { getNodeMatrix } from '../scene-matrices';
+import { getFacing, getNodeMatrix } from '../scene-matrices';
+import { turnCharacter } from '../turn-character';
 import { findPinnedSubtrees } from './pinned-subtrees';
 
 const SAMPLE_INTERVAL_SECONDS = 1 / 16;
@@ -70,17 +71,23 @@ export function applyFollowThrough(
   if (swayingIndices.length === 0) {
     return pose;
   }
+  const facing = getFacing(
+    character,
+    sampleTransform(character.transformTrack, frame),
+  );
   const samples = SPRING_WEIGHTS.map((_, index): MotionSample => {
     const sampleFrame = frame - index * SAMPLE_INTERVAL_SECONDS * fps;
+    const transform = sampleTransform(character.transformTrack, sampleFrame);
+    const sampledPose = samplePose(character, sampleFrame);
     return {
+      // A turn is instant, so it does not count as movement.
       nodeMatrix: getNodeMatrix(
         character,
-        sampleTransform(character.transformTrack, sampleFrame),
+        getFacing(character, transform) === facing
+          ? transform
+          : turnCharacter(character, transform, sampledPose),
       ),
-      boneMatrices: computeBoneMatrices(
-        character.bones,
-        samplePose(character, sampleFrame),
-      ),
+      boneMatrices: computeBoneMatrices(character.bones, sampledPose),
     };
   });
   const angles = [...pose.angles];

@@ -19,6 +19,8 @@ const transformSchema = pointSchema.extend({
   /** Degrees clockwise. */
   rotation: z.number(),
   opacity: unitIntervalSchema,
+  /** Whether the node faces opposite to its `isMirrored`. It holds until the next keyframe. */
+  isTurned: z.boolean().optional(),
 });
 export type Transform = z.infer<typeof transformSchema>;
 

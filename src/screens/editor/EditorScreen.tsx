@@ -16,6 +16,10 @@ import { EditorContextProvider, useViewState } from './editor-context';
 import { createEditorView } from './editor-view';
 import { useEditorLifecycle } from './hooks/useEditorLifecycle';
 import { useSaveFailureToast } from './hooks/useSaveFailureToast';
+import {
+  PuppetryProvider,
+  useCreatePuppetry,
+} from './puppetry/puppetry-context';
 import { EditorSheets } from './sheets/EditorSheets';
 
 const PHONE_PIXELS_PER_SECOND = 53;
@@ -24,8 +28,15 @@ const TABLET_PIXELS_PER_SECOND = 106;
 function EditorContent(): React.JSX.Element {
   const isFullScreen = useViewState(state => state.isFullScreen);
   const thumbnail = useRef<ThumbnailHandle>(null);
+  const puppetry = useCreatePuppetry();
   useEditorLifecycle();
   useSaveFailureToast();
+
+  async function prepareToClose(): Promise<void> {
+    await puppetry.session.finishTake('user');
+    await thumbnail.current?.updateThumbnail();
+  }
+
   return (
     <Screen
       variant="editor"
@@ -34,10 +45,12 @@ function EditorContent(): React.JSX.Element {
     >
       <ProjectThumbnail ref={thumbnail} />
       <View className="flex-1 bg-background">
-        <EditorLayout />
+        <PuppetryProvider value={puppetry}>
+          <EditorLayout />
+        </PuppetryProvider>
       </View>
       <EditorSheets />
-      <CloseGuard onBeforeClose={() => thumbnail.current?.updateThumbnail()} />
+      <CloseGuard onBeforeClose={prepareToClose} />
     </Screen>
   );
 }

@@ -1,1 +1,22 @@
-export const motions = {} as const;
+export const motions = {
+  'motions.title': 'Motions',
+  'motions.subtitle': 'Adds keys to {{name}} that you can edit',
+  'motions.preview': 'Preview',
+  'motions.seconds': '{{seconds}} s',
+  'motions.speed': 'Speed',
+  'motions.speed.slow': 'Slow',
+  'motions.speed.normal': 'Normal',
+  'motions.speed.fast': 'Fast',
+  'motions.mirror': 'Mirror',
+  'motions.repeat': 'Repeat: {{cycleCount}}×',
+  'motions.add': 'Add {{title}} at {{time}}',
+  'motions.noCharacter.title': 'Add a character first',
+  'motions.noCharacter.message': 'Then it can wave, walk and dance.',
+  'motions.noCharacter.action': 'Choose a Puppet',
+  'motions.noBones.title': '{{name}} needs bones',
+  'motions.noBones.message': 'Add them in Rig. Auto-rig does it in one tap.',
+  'motions.noRoles.title': 'Where are the arms and legs?',
+  'motions.noRoles.message':
+    'In Rig, tell Bobbin which body part each bone of {{name}} is.',
+  'motions.openRig': 'Open Rig',
+} as const;

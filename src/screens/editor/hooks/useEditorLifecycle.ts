@@ -11,6 +11,7 @@ export function useEditorLifecycle(): void {
   const { editor, view } = useEditorContext();
   const sceneId = useEditorState(state => state.scene.id);
   const sheet = useViewState(state => state.sheet);
+  const panel = useViewState(state => state.panel);
   const canDismiss = useViewState(
     state =>
       state.isFullScreen || state.panel !== null || state.selection !== null,
@@ -20,7 +21,7 @@ export function useEditorLifecycle(): void {
     view.store.setState({ isFullScreen: false, panel: null, selection: null }),
   );
   useOnBackground(() => editor.playhead.pausePlayback());
-  useEffect(() => editor.playhead.pausePlayback(), [editor, sheet]);
+  useEffect(() => editor.playhead.pausePlayback(), [editor, sheet, panel]);
 
   useFocusEffect(
     useCallback(() => {
@@ -36,5 +37,5 @@ export function useEditorLifecycle(): void {
   useEffect(() => {
     view.store.setState({ selection: null, activeJoint: null });
     view.stageZoom.setState(NO_ZOOM);
-  }, [view, sceneId]);
+  }, [view, sceneId, panel]);
 }

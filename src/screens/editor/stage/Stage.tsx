@@ -13,7 +13,10 @@ import { useTouchGesture } from '../../../components/stage/useTouchGesture';
 import { fitRect, type Size } from '../../../geometry/rect';
 import { getSceneSize } from '../../../project/scene-size';
 import { useEditorContext, useViewState } from '../editor-context';
+import { usePuppetry } from '../puppetry/puppetry-context';
 import { drawStage } from './draw-stage';
+import { createPanelTouchHandlers } from './panel-touch-handlers';
+import { PanelBadge } from './PanelBadge';
 import { selectAdjacentJoint } from './pose-tool';
 import { createStageModel } from './stage-model';
 import { createStageTouchHandlers } from './stage-touch-handlers';
@@ -29,6 +32,7 @@ function StageCanvas({ size }: StageCanvasProps): React.JSX.Element {
   const { editor, view, format } = context;
   const scene = useEditorState(state => state.scene);
   const panel = useViewState(state => state.panel);
+  const { session } = usePuppetry();
   // A power of two, so that a pinch reloads the images only a few times.
   const magnification = useStore(
     view.stageZoom,
@@ -41,7 +45,9 @@ function StageCanvas({ size }: StageCanvasProps): React.JSX.Element {
     frameWidth * magnification,
   );
   const gesture = useTouchGesture(
-    panel === null ? createStageTouchHandlers(context, size) : {},
+    panel === null
+      ? createStageTouchHandlers(context, size)
+      : createPanelTouchHandlers(context, size, session),
   );
 
   const stores = useMemo(
@@ -83,7 +89,7 @@ function StageCanvas({ size }: StageCanvasProps): React.JSX.Element {
           <Spinner />
         </View>
       )}
-      {panel === null && <StageBadges />}
+      {panel === null ? <StageBadges /> : <PanelBadge />}
     </View>
   );
 }

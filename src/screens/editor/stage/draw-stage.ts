@@ -17,6 +17,7 @@ import type {
 } from '../../../render/render-resources';
 import { getActiveAccessor } from '../active-track';
 import type { EditorContext } from '../editor-context';
+import { drawHandRings } from '../puppetry/puppetry-tool';
 import { drawStageControls } from './draw-stage-controls';
 import type { StageModel } from './stage-model';
 
@@ -107,5 +108,7 @@ export function drawStage(
   });
   if (accessor !== null) {
     drawStageControls(canvas, model, accessor, viewState.activeJoint);
+  } else if (viewState.panel === 'puppetry') {
+    drawHandRings(canvas, model);
   }
 }
