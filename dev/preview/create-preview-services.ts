@@ -10,6 +10,7 @@ import { createVideoPlayer } from './services/VideoPlayer';
 import { createAudioDecoder } from './services/audio-decoder';
 import { createAudioPlayer } from './services/audio-player';
 import { createBundledAssets } from './services/bundled-assets';
+import { createCamera } from './services/camera';
 import { createConnectivity } from './services/connectivity';
 import { Downloads } from './services/downloads';
 import { fallbackFonts } from './services/fallback-fonts';
@@ -17,6 +18,7 @@ import { BrowserFileSystem } from './services/file-system';
 import { createImagePicker } from './services/image-picker';
 import { createMicrophone } from './services/microphone';
 import { BrowserPermissions } from './services/permissions';
+import { createPoseDetector } from './services/pose-detector';
 import { createSurfaceFactory } from './services/surface-factory';
 import { createThumbnailCapturer } from './services/thumbnail-capturer';
 import { tokenStorage } from './services/token-storage';
@@ -43,6 +45,7 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     audioPlayer: createAudioPlayer(fileSystem),
     billing: new FakeBilling(fileSystem, connectivity),
     bundledAssets: createBundledAssets(fileSystem),
+    camera: createCamera(),
     connectivity,
     fallbackFonts,
     fileSystem,
@@ -54,6 +57,7 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     keepAwake: new KeepAwakeFlag(),
     microphone: createMicrophone(fileSystem),
     permissions: new BrowserPermissions(),
+    poseDetector: createPoseDetector(),
     shareSheet: downloads,
     surfaceFactory: createSurfaceFactory(),
     thumbnailCapturer: createThumbnailCapturer(fileSystem),

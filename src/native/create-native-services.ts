@@ -3,6 +3,7 @@ import { audioDecoder } from './audio-decoder';
 import { audioPlayer } from './audio-player';
 import { unavailableBilling } from './billing';
 import { bundledAssets } from './bundled-assets';
+import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { fallbackFonts } from './fallback-fonts';
 import { fileSystem } from './file-system';
@@ -15,6 +16,7 @@ import { keepAwake } from './keep-awake';
 import { microphone } from './microphone';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { permissions } from './permissions';
+import { poseDetector } from './pose-detector';
 import { parseServerUrl } from './server-url';
 import { shareSheet } from './share-sheet';
 import { surfaceFactory } from './surface-factory';
@@ -30,6 +32,7 @@ export function createNativeServices(serverUrl?: string | null): Services {
     audioPlayer,
     billing: unavailableBilling,
     bundledAssets,
+    camera,
     connectivity,
     fallbackFonts,
     fileSystem,
@@ -41,6 +44,7 @@ export function createNativeServices(serverUrl?: string | null): Services {
     keepAwake,
     microphone,
     permissions,
+    poseDetector,
     shareSheet,
     surfaceFactory,
     thumbnailCapturer,

@@ -12,9 +12,11 @@ import type { Services } from '../../src/services/services';
 import { createFakeAudioDecoder } from './fake-audio-decoder';
 import { FakeAudioPlayer } from './fake-audio-player';
 import { createFakeBundledAssets } from './fake-bundled-assets';
+import { createFakeCamera } from './fake-camera';
 import { FakeGallery } from './fake-gallery';
 import { FakeImagePicker } from './fake-image-picker';
 import { FakeMicrophone } from './fake-microphone';
+import { createFakePoseDetector } from './fake-pose-detector';
 import { FakeShareSheet } from './fake-share-sheet';
 import { createFakeSurfaceFactory } from './fake-surface-factory';
 import { createFakeThumbnailCapturer } from './fake-thumbnail-capturer';
@@ -33,6 +35,7 @@ export function createServicesOnFileSystem<Files extends FileSystem>(
     audioPlayer: new FakeAudioPlayer(),
     billing: new FakeBilling(fileSystem, connectivity),
     bundledAssets: createFakeBundledAssets(fileSystem),
+    camera: createFakeCamera(),
     connectivity,
     fallbackFonts: createNotoFallbackFonts(readSystemFont),
     fileSystem,
@@ -44,6 +47,7 @@ export function createServicesOnFileSystem<Files extends FileSystem>(
     keepAwake: new KeepAwakeFlag(),
     microphone: new FakeMicrophone(fileSystem),
     permissions: new SwitchablePermissions(),
+    poseDetector: createFakePoseDetector(),
     shareSheet: new FakeShareSheet(fileSystem),
     surfaceFactory: createFakeSurfaceFactory(),
     thumbnailCapturer: createFakeThumbnailCapturer(fileSystem),

@@ -13,6 +13,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
+jest.mock('react-native-fast-tflite', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
@@ -28,6 +29,7 @@ jest.mock('react-native-quick-base64', () => require('./quick-base64-mock'));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-video', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
+jest.mock('react-native-vision-camera', () => ({}));
 
 /** Gives each asset a URI that CanvasKit can fetch. */
 function resolveAssetsToDataUris() {

@@ -1,0 +1,51 @@
+import { getRemainingFrameCount } from '../project/cartoon-duration';
+import { MAX_MOTION_TAKE_MS } from '../project/limits';
+import { addMotionBlock, createPoseAccessor } from '../project/scene-tracks';
+import type { Project } from '../project/schema/project';
+import type { Scene } from '../project/schema/scene';
+import type { FrameRange, Keyframe, Pose } from '../project/schema/track';
+
+export interface Take {
+  characterId: string;
+  /** The scene frame of the first pose. */
+  startFrame: number;
+  /** One per frame. */
+  poses: Pose[];
+  /** The scene frames to keep. Trimming does not shift them, so they stay in time with the audio. */
+  keptRange: FrameRange;
+}
+
+export function getMaxTakeFrameCount(
+  project: Project,
+  scene: Scene,
+  startFrame: number,
+): number {
+  return Math.min(
+    (MAX_MOTION_TAKE_MS * project.fps) / 1000,
+    scene.durationFrames - startFrame + getRemainingFrameCount(project),
+  );
+}
+
+/** Replaces the character's keyframes in the kept range with a motion block called `name`. */
+export function addTake(
+  scene: Scene,
+  { characterId, startFrame, poses, keptRange }: Take,
+  name: string,
+): Scene {
+  const keyframes = poses
+    .slice(
+      keptRange.startFrame - startFrame,
+      keptRange.endFrame - startFrame + 1,
+    )
+    .map((value, index): Keyframe<Pose> => ({
+      frame: keptRange.startFrame + index,
+      value,
+      easing: 'linear',
+    }));
+  return addMotionBlock(
+    scene,
+    createPoseAccessor(characterId),
+    name,
+    keyframes,
+  );
+}
