@@ -33,6 +33,8 @@ export interface ExportContext extends FilmContext {
 export interface ExportControls {
   signal: AbortSignal;
   onProgress: (progress: ExportProgress) => void;
+  /** Awaited before each frame, because iOS discards GPU work that an app submits from the background. */
+  waitForForeground: () => Promise<void>;
 }
 
 interface ExportJob extends ExportControls {
@@ -63,7 +65,14 @@ async function assertDeviceCanExport(
 async function writeFilmFile(
   context: ExportContext,
   plan: ExportPlan,
-  { outputPath, audioPath, hasWatermark, signal, onProgress }: ExportJob,
+  {
+    outputPath,
+    audioPath,
+    hasWatermark,
+    signal,
+    onProgress,
+    waitForForeground,
+  }: ExportJob,
 ): Promise<void> {
   const { cartoon, size, isTransparent, frameCount } = plan;
   const timeSlicer = new TimeSlicer();
@@ -78,6 +87,7 @@ async function writeFilmFile(
     if (timeSlicer.isSliceOver()) {
       await timeSlicer.yieldThread();
     }
+    await waitForForeground();
     assertNotAborted(signal);
     return renderer.renderFrame(getCartoonFrame(plan, frameIndex));
   }
@@ -100,8 +110,9 @@ async function writeFilmFile(
 export async function exportFilm(
   context: ExportContext,
   plan: ExportPlan,
-  { signal, onProgress }: ExportControls,
+  controls: ExportControls,
 ): Promise<Film> {
+  const { signal, onProgress } = controls;
   const { services, storage, audioMixer, entitlements } = context;
   const { isPro } = await entitlements.refreshEntitlement();
   const { isAllowed, hasWatermark, lockedItemNames } = getExportPermission(
@@ -128,7 +139,7 @@ export async function exportFilm(
         onProgress: fraction => onProgress({ stage: 'mixing', fraction }),
       });
     }
-    const job = { outputPath, audioPath, hasWatermark, signal, onProgress };
+    const job = { ...controls, outputPath, audioPath, hasWatermark };
     onProgress({ stage: 'drawing', fraction: 0 });
     await writeFilmFile(context, plan, job);
     onProgress({ stage: 'saving', fraction: 0 });

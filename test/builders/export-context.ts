@@ -50,6 +50,7 @@ export function runExport(
   return exportFilm(context, plan, {
     signal: new AbortController().signal,
     onProgress: () => {},
+    waitForForeground: async () => {},
     ...controls,
   });
 }

@@ -5,6 +5,12 @@ import {
   buildDanceScene,
   buildTitleCard,
 } from '../builders/cartoons';
+import {
+  goBack,
+  openAppOnServer,
+  signIn,
+  tapButton,
+} from '../browser/account-flows';
 import { getButton } from '../browser/editor-flows';
 import {
   exportScene,
@@ -14,7 +20,7 @@ import {
   startExport,
   waitForExport,
 } from '../browser/export-flows';
-import { expect, test } from '../browser/fixtures';
+import { expect, test } from '../browser/server-fixtures';
 import { captureScreen } from './capture-screen';
 
 function buildPicnic(durationFrames = 144, guestId = 'bruno') {
@@ -155,6 +161,33 @@ test('films', async ({ page, t }) => {
   });
   await getButton(page, t('films.saveToGallery')).tap();
   await captureScreen(page, 'film-player-gallery-denied');
+});
+
+test('film download', async ({ page, memoryServer, t }) => {
+  const title = 'The Big Picnic';
+  await openAppOnServer(page, memoryServer.url);
+  await openStoredProject(page, buildPicnic(12));
+  await exportScene(page, { resolution: 480 });
+  await openFilms(page);
+  await signIn(page, memoryServer.url, 'robin@example.com');
+  await tapButton(page, t('account.addWork.submit', { count: 2 }));
+  await goBack(page);
+  await tapButton(page, t('films.menu', { title }));
+  await tapButton(page, t('films.removeDownload'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'films-remote');
+
+  const route = 'GET /media';
+  memoryServer.backend.faults = [
+    { kind: 'internalError', route, count: 1 },
+    { kind: 'timeout', route },
+  ];
+  await tapButton(page, t('films.play', { title }));
+  await expect(page.getByText(t('films.downloadFailed'))).toBeVisible();
+  await captureScreen(page, 'films-download-failed');
+  await tapButton(page, t('films.play', { title }));
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'films-downloading');
 });
 
 test('paywall', async ({ page, t }) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '../../../app/useEditor';
 import { getContentName } from '../../../components/film/content-name';
@@ -64,7 +64,7 @@ export function ItemList({
   function renderItem(
     { content, transition }: CartoonItem,
     index: number,
-    dragHandle: React.ReactNode,
+    dragHandle: ReactNode,
   ): React.JSX.Element {
     const name = getContentName(project, content, t);
     return (

@@ -16,6 +16,7 @@ import {
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { Film } from '../../../project/schema/film';
 import { StorageFullError } from '../../../services/file-system';
+import { waitForForeground } from '../wait-for-foreground';
 
 const PROGRESS_INTERVAL_MS = 150;
 
@@ -82,7 +83,11 @@ export function useExportJob(): ExportJob {
 
     setState({ status: 'starting' });
     try {
-      const film = await exportFilm(application, plan, { signal, onProgress });
+      const film = await exportFilm(application, plan, {
+        signal,
+        onProgress,
+        waitForForeground,
+      });
       triggerHaptic('success');
       setState({ status: 'succeeded', film });
     } catch (error) {
