@@ -107,3 +107,16 @@ test('a chosen track plays under the scene', async ({ page }) => {
   expect(samples).toHaveLength(12_000);
   expect(Math.max(...samples)).toBeGreaterThan(0.1);
 });
+
+test('a locked track opens the Paywall and is chosen after the purchase', async ({
+  page,
+  t,
+}) => {
+  await openScene(page, buildScene());
+  await chooseAddOption(page, 'Music');
+  await page.getByRole('radio', { name: 'Disco Socks, needs Pro' }).tap();
+  await getButton(page, t('paywall.startTrial')).tap();
+  await expect(
+    page.getByRole('radio', { name: 'Disco Socks', exact: true }),
+  ).toBeChecked();
+});

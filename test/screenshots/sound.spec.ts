@@ -14,23 +14,22 @@ import {
   saveVoice,
   selectNextAudioClip,
 } from '../browser/voice-flows';
+import { createRiggedBiped, finishRig } from '../browser/rig-flows';
 import { SPEECH_PATH } from '../builders/audio-signals';
 import { captureScreen } from './capture-screen';
 
 test.use(createMicrophoneOptions(SPEECH_PATH));
 
-test.beforeEach(async ({ page }) => {
-  await openApp(page);
-  await createPuppetProject(page);
-});
+test.beforeEach(({ page }) => openApp(page));
 
 test('voice record', async ({ page, t }) => {
+  await createPuppetProject(page);
   await chooseAddOption(page, t('add.puppet'));
   await addLibraryPuppet(page, 'Mina');
   await openVoiceRecord(page);
   await captureScreen(page, 'voice-idle');
   await page.getByRole('radio', { name: 'Juniper' }).tap();
-  await recordVoice(page, 2);
+  await recordVoice(page, 3.5);
   await captureScreen(page, 'voice-recording');
   await failNextDecoding(page);
   await getButton(page, t('voice.stop')).tap();
@@ -54,6 +53,7 @@ test('voice record', async ({ page, t }) => {
 });
 
 test('microphone refused', async ({ page, t }) => {
+  await createPuppetProject(page);
   await page.evaluate(() => {
     window.bobbinPreview.permissions.statuses.microphone = 'denied';
     window.bobbinPreview.permissions.requestResult = 'denied';
@@ -69,6 +69,7 @@ test('microphone refused', async ({ page, t }) => {
 });
 
 test('sounds and music', async ({ page, t }) => {
+  await createPuppetProject(page);
   await chooseAddOption(page, t('add.sound'));
   await page.getByRole('radio', { name: 'Boing' }).tap();
   await captureScreen(page, 'sound-picker');
@@ -81,7 +82,15 @@ test('sounds and music', async ({ page, t }) => {
 });
 
 test('clip inspector', async ({ page }) => {
+  await createPuppetProject(page);
   await addVoiceLine(page, 3);
   await selectNextAudioClip(page);
   await captureScreen(page, 'sound-inspector');
+});
+
+test('speaker without a mouth', async ({ page }) => {
+  await createRiggedBiped(page);
+  await finishRig(page);
+  await openVoiceRecord(page);
+  await captureScreen(page, 'voice-no-mouth');
 });

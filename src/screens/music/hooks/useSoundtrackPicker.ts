@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { useEditorState } from '../../../app/useEditor';
 import { planSoundtrackPreview } from '../../../audio/mix-plan';
 import type { MusicTrack } from '../../../catalog/music';
 import { useAudioPreview } from '../../../components/audio/useAudioPreview';
 import { useEdit } from '../../../components/useEdit';
 import { useIsPro } from '../../../components/useIsPro';
+import { usePaywall } from '../../../components/usePaywall';
 import type { Soundtrack } from '../../../project/schema/project';
 
 export interface SoundtrackPicker {
@@ -20,12 +19,11 @@ export interface SoundtrackPicker {
 }
 
 export function useSoundtrackPicker(): SoundtrackPicker {
-  const navigation = useNavigation();
+  const openPaywall = usePaywall();
   const isPro = useIsPro();
   const soundtrack = useEditorState(state => state.project.soundtrack);
   const { editProject } = useEdit();
   const { playingId, startPreview, stopPreview } = useAudioPreview();
-  const lockedTrackId = useRef<string | null>(null);
   const volume = soundtrack?.volume ?? 1;
   const isTrackLocked = (track: MusicTrack): boolean => track.proOnly && !isPro;
 
@@ -39,16 +37,10 @@ export function useSoundtrackPicker(): SoundtrackPicker {
     startPreview(previewed.musicId, planSoundtrackPreview(previewed));
   }
 
-  const selectPurchasedTrack = useEffectEvent(() => {
-    if (lockedTrackId.current !== null) {
-      setSoundtrack({ musicId: lockedTrackId.current, volume });
-    }
-  });
-  useEffect(() => {
-    if (isPro) {
-      selectPurchasedTrack();
-    }
-  }, [isPro]);
+  function setAndPreviewSoundtrack(nextSoundtrack: Soundtrack): void {
+    setSoundtrack(nextSoundtrack);
+    previewSoundtrack(nextSoundtrack);
+  }
 
   return {
     selectedId: soundtrack?.musicId ?? null,
@@ -56,13 +48,13 @@ export function useSoundtrackPicker(): SoundtrackPicker {
     volume,
     isTrackLocked,
     selectTrack(track) {
-      lockedTrackId.current = isTrackLocked(track) ? track.id : null;
+      const applyTrack = (): void =>
+        setAndPreviewSoundtrack({ musicId: track.id, volume });
       if (isTrackLocked(track)) {
         stopPreview();
-        navigation.navigate('Paywall');
+        openPaywall(applyTrack);
       } else {
-        setSoundtrack({ musicId: track.id, volume });
-        previewSoundtrack({ musicId: track.id, volume });
+        applyTrack();
       }
     },
     removeSoundtrack() {
@@ -75,8 +67,7 @@ export function useSoundtrackPicker(): SoundtrackPicker {
         : previewSoundtrack({ musicId: track.id, volume }),
     changeVolume(nextVolume) {
       if (soundtrack !== null) {
-        setSoundtrack({ ...soundtrack, volume: nextVolume });
-        previewSoundtrack({ ...soundtrack, volume: nextVolume });
+        setAndPreviewSoundtrack({ ...soundtrack, volume: nextVolume });
       }
     },
   };

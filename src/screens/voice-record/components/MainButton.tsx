@@ -1,9 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { RecordButton } from '../../../components/RecordButton';
 import { Spinner } from '../../../components/Spinner';
@@ -14,7 +12,7 @@ interface MainButtonProps {
   session: VoiceSession;
 }
 
-/** Records, stops, retries or plays back, as the phase requires. */
+/** Records, stops or plays back, as the phase requires. */
 export function MainButton({ session }: MainButtonProps): React.JSX.Element {
   const { t } = useTranslation();
   const { phase, playback } = session;
@@ -23,15 +21,6 @@ export function MainButton({ session }: MainButtonProps): React.JSX.Element {
       <View className="h-[84px] w-[84px] items-center justify-center rounded-full bg-card">
         <Spinner size="large" />
       </View>
-    );
-  }
-  if (session.failure === 'decoding') {
-    return (
-      <Button
-        icon={RefreshCw}
-        label={t('common.retry')}
-        onPress={() => session.recorder.retryProcessing()}
-      />
     );
   }
   if (phase === 'recorded') {

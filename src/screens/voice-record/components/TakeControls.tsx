@@ -25,55 +25,85 @@ interface TakeControlsProps {
   session: VoiceSession;
 }
 
+function TakeButtons({ session }: TakeControlsProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { phase, recorder } = session;
+  if (phase === 'saved') {
+    return (
+      <>
+        <Button
+          variant="neutral"
+          label={t('common.done')}
+          className="grow"
+          onPress={() => navigation.goBack()}
+        />
+        <Button
+          icon={Mic}
+          label={t('voice.nextLine')}
+          className="shrink grow"
+          isDisabled={session.isCartoonFull}
+          onPress={() => recorder.discardTake()}
+        />
+      </>
+    );
+  }
+  if (session.failure === 'decoding') {
+    return (
+      <>
+        <Button
+          variant="neutral"
+          label={t('voice.retake')}
+          className="grow"
+          onPress={() => recorder.discardTake()}
+        />
+        <Button
+          label={t('common.retry')}
+          className="shrink grow"
+          onPress={() => recorder.retryProcessing()}
+        />
+      </>
+    );
+  }
+  const hasAudio = phase === 'recording' || phase === 'recorded';
+  return (
+    <>
+      <ToolButton
+        variant="round"
+        icon={RotateCcw}
+        label={t('voice.retake')}
+        className="flex-1"
+        isDisabled={!hasAudio}
+        onPress={() => recorder.discardTake()}
+      />
+      <MainButton session={session} />
+      <ToolButton
+        variant="round"
+        icon={Check}
+        label={t('common.save')}
+        className="flex-1"
+        isSelected
+        aria-selected={undefined}
+        isDisabled={!hasAudio}
+        onPress={session.saveTake}
+      />
+    </>
+  );
+}
+
 export function TakeControls({
   session,
 }: TakeControlsProps): React.JSX.Element {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { phase, recorder } = session;
   return (
     <View>
-      {phase === 'saved' ? (
-        <View className="h-[104px] flex-row items-center gap-3">
-          <Button
-            variant="neutral"
-            label={t('common.done')}
-            className="grow"
-            onPress={() => navigation.goBack()}
-          />
-          <Button
-            icon={Mic}
-            label={t('voice.nextLine')}
-            className="grow"
-            isDisabled={session.isCartoonFull}
-            onPress={() => recorder.discardTake()}
-          />
-        </View>
-      ) : (
-        <View className="h-[104px] flex-row items-center justify-between px-3">
-          <ToolButton
-            variant="round"
-            icon={RotateCcw}
-            label={t('voice.retake')}
-            className="w-20"
-            isDisabled={!session.hasUnsavedTake || phase === 'processing'}
-            onPress={() => recorder.discardTake()}
-          />
-          <MainButton session={session} />
-          <ToolButton
-            variant="round"
-            icon={Check}
-            label={t('common.save')}
-            className="w-20"
-            isSelected
-            aria-selected={undefined}
-            isDisabled={phase !== 'recording' && phase !== 'recorded'}
-            onPress={session.saveTake}
-          />
-        </View>
-      )}
+      <View className="min-h-[104px] flex-row items-center gap-3">
+        <TakeButtons session={session} />
+      </View>
       <ControlText variant="caption" className="text-center">
-        {t(PHASE_HINTS[phase], { time: formatTimecode(session.startSeconds) })}
+        {t(PHASE_HINTS[session.phase], {
+          time: formatTimecode(session.startSeconds),
+        })}
       </ControlText>
     </View>
   );
