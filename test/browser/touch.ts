@@ -9,6 +9,8 @@ export interface PenPoint extends Point {
 
 /** Chromium emits a click when a touch ends within 1 s. */
 const LONG_PRESS_MS = 1200;
+/** A finger that lifts while it moves starts a fling, during which Chromium drops the next tap's click. */
+const REST_BEFORE_LIFT_MS = 100;
 const DEFAULT_STEP_COUNT = 8;
 const sessions = new WeakMap<Page, CDPSession>();
 
@@ -79,6 +81,7 @@ export async function dragAlongPaths(
       paths.map(path => path[index]),
     );
   }
+  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
   await dispatchTouch(page, 'touchEnd');
   await waitForFrame(page);
 }
