@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execSync } from 'node:child_process';
 import type { LaunchOptions } from '@playwright/test';
 
 const CHROMIUM_ARGUMENTS = [
@@ -11,14 +11,16 @@ const CHROMIUM_ARGUMENTS = [
   '--use-fake-device-for-media-stream',
 ];
 
-/** Uses the executable at `CHROMIUM_PATH`, or else `chromium` on `PATH`. */
+/** Uses the executable at `CHROMIUM_PATH`, or else Chromium on `PATH`, preferring its cheaper headless shell. */
 export function createLaunchOptions(
   extraArguments: string[] = [],
 ): LaunchOptions {
   return {
     executablePath:
       process.env.CHROMIUM_PATH ??
-      execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+      execSync('command -v chromium-headless-shell || command -v chromium', {
+        encoding: 'utf8',
+      }).trim(),
     args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
   };
 }
