@@ -1,5 +1,6 @@
 // Track edits that need the values between keyframes.
 import { findKeyframeIndex } from '../project/keyframe-search';
+import { listLinkedAccessors } from '../project/node-movement';
 import { getCharacter } from '../project/node-operations';
 import { roundPose, roundTransform } from '../project/round-values';
 import { getSceneSize } from '../project/scene-size';
@@ -100,14 +101,16 @@ export function trimBlock(
   );
 }
 
-/** Reflects the keyframes in `range` from left to right. */
+/** Reflects the keyframes in `range` from left to right. A walk reflects its path and its facing. */
 export function mirrorRange(
   scene: Scene,
-  { targetType, nodeId }: AnyTrackAccessor,
+  accessor: AnyTrackAccessor,
   range: FrameRange,
   aspect: Aspect,
 ): Scene {
-  if (targetType === 'pose' && nodeId !== null) {
+  const { targetType, nodeId } = accessor;
+  const isWalk = listLinkedAccessors(scene, accessor, range).length > 1;
+  if (targetType === 'pose' && nodeId !== null && !isWalk) {
     const { bones } = getCharacter(scene, nodeId);
     return updateTrack(scene, createPoseAccessor(nodeId), track =>
       mapRangeValues(track, range, pose => roundPose(mirrorPose(bones, pose))),
@@ -121,6 +124,7 @@ export function mirrorRange(
         ...value,
         x: 2 * axisX - value.x,
         rotation: -value.rotation,
+        isTurned: isWalk ? !value.isTurned : value.isTurned,
       }),
     ),
   );

@@ -7,8 +7,8 @@ import type { LocalizedText } from './artwork-types';
 export interface MotionPreset extends Motion {
   id: string;
   title: LocalizedText;
-  /** The instant and the face that the preset's tile shows. */
-  thumbnail: { seconds: number; isMouthOpen: boolean; areEyesClosed: boolean };
+  /** The instant and the mouth that the preset's tile shows. */
+  thumbnail: { seconds: number; isMouthOpen: boolean };
 }
 
 /** In display order. */

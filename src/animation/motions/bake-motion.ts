@@ -29,6 +29,12 @@ export interface MotionSettings {
   cycleCount: number;
 }
 
+export const DEFAULT_MOTION_SETTINGS: MotionSettings = {
+  speed: 1,
+  isMirrored: false,
+  cycleCount: 1,
+};
+
 export interface BakeOptions extends MotionSettings {
   startFrame: number;
   fps: number;

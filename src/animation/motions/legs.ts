@@ -3,7 +3,6 @@ import {
   getDirectionAngle,
   getPolarPoint,
 } from '../../geometry/angle';
-import { transformPoint } from '../../geometry/matrix';
 import { getDistance, type Point, subtractPoints } from '../../geometry/point';
 import { getBoundingRect, getRectCenter } from '../../geometry/rect';
 import { clampNumber } from '../../geometry/scalar';
@@ -13,6 +12,8 @@ import type { Pose } from '../../project/schema/track';
 import { computeBoneMatrices, getRestTip } from '../../rig/forward-kinematics';
 import { getSkeletonHeight } from '../../rig/ground-pose';
 import { getLegRoles, type Side, SIDES } from '../../rig/limb-roles';
+import { getHandlePosition } from '../../rig/pose-handles';
+import type { IkGoal } from '../../rig/solve-ik';
 
 /** Stands in for the leg length of a skeleton without legs. */
 const LEG_FRACTION_OF_HEIGHT = 0.25;
@@ -28,6 +29,7 @@ export interface Leg {
   ankle: Point;
   /** From the hip to the ankle, when straight. */
   length: number;
+  chain: Omit<IkGoal, 'target'>;
 }
 
 export const listLegs = memoizeByReference((bones: readonly Bone[]): Leg[] =>
@@ -39,8 +41,22 @@ export const listLegs = memoizeByReference((bones: readonly Bone[]): Leg[] =>
       return [];
     }
     const length = upper.length + (lower?.length ?? 0);
+    const chain: Leg['chain'] = {
+      chainIndices: (lower ? [upper, lower] : [upper]).map(bone =>
+        bones.indexOf(bone),
+      ),
+      handle: { boneIndex: bones.indexOf(lower ?? upper), end: 'tip' },
+    };
     return [
-      { side, upper, lower, foot, ankle: getRestTip(lower ?? upper), length },
+      {
+        side,
+        upper,
+        lower,
+        foot,
+        ankle: getRestTip(lower ?? upper),
+        length,
+        chain,
+      },
     ];
   }),
 );
@@ -72,14 +88,22 @@ export function findKnee(
   );
 }
 
+export function locateAnkle(
+  bones: readonly Bone[],
+  pose: Pose,
+  { chain }: Leg,
+): Point {
+  return getHandlePosition(
+    bones,
+    computeBoneMatrices(bones, pose),
+    chain.handle,
+  );
+}
+
 /** Returns where the character stands in `pose`: the displacement of its planted ankles, or else of its root. */
 export function getStandingOffset(bones: readonly Bone[], pose: Pose): Point {
-  const matrices = computeBoneMatrices(bones, pose);
-  const offsets = listLegs(bones).map(({ upper, lower, ankle }) =>
-    subtractPoints(
-      transformPoint(matrices[bones.indexOf(lower ?? upper)], ankle),
-      ankle,
-    ),
+  const offsets = listLegs(bones).map(leg =>
+    subtractPoints(locateAnkle(bones, pose, leg), leg.ankle),
   );
   if (offsets.length === 0) {
     return { x: pose.x, y: pose.y };

@@ -1,14 +1,20 @@
 // Joins generated poses to the poses that a track already has.
 import { normalizeAngle } from '../../geometry/angle';
-import { addPoints, type Point } from '../../geometry/point';
+import {
+  addPoints,
+  type Point,
+  scalePoint,
+  subtractPoints,
+} from '../../geometry/point';
 import { clampNumber } from '../../geometry/scalar';
 import type { Bone } from '../../project/schema/bone';
 import type { Character } from '../../project/schema/character';
 import type { Pose } from '../../project/schema/track';
 import { clampToLimits } from '../../rig/angle-limits';
+import { solveIk } from '../../rig/solve-ik';
 import { applyEasing } from '../easing';
 import { samplePose } from '../sample-pose';
-import { getStandingOffset } from './legs';
+import { getStandingOffset, listLegs, locateAnkle } from './legs';
 
 export const BLEND_SECONDS = 0.25;
 
@@ -26,7 +32,7 @@ export interface Seam {
   existingPose: Pose;
 }
 
-/** Adds `weight` of the seam's difference. Unlike a crossfade, it leaves planted feet alone where both poses agree on them. */
+/** Adds `weight` of the seam's difference. A foot on whose position both poses agree does not move. */
 export function closeSeam(
   bones: readonly Bone[],
   pose: Pose,
@@ -36,16 +42,28 @@ export function closeSeam(
   if (weight === 0) {
     return pose;
   }
-  return {
-    x: pose.x + (existingPose.x - generatedPose.x) * weight,
-    y: pose.y + (existingPose.y - generatedPose.y) * weight,
-    angles: bones.map((bone, index) => {
-      const difference = normalizeAngle(
-        existingPose.angles[index] - generatedPose.angles[index],
-      );
-      return clampToLimits(pose.angles[index] + difference * weight, bone);
-    }),
-  };
+  const shiftPoint = (getPoint: (source: Pose) => Point): Point =>
+    addPoints(
+      getPoint(pose),
+      scalePoint(
+        subtractPoints(getPoint(existingPose), getPoint(generatedPose)),
+        weight,
+      ),
+    );
+  const angles = bones.map((bone, index) => {
+    const difference = normalizeAngle(
+      existingPose.angles[index] - generatedPose.angles[index],
+    );
+    return clampToLimits(pose.angles[index] + difference * weight, bone);
+  });
+  return listLegs(bones).reduce(
+    (shiftedPose, leg) =>
+      solveIk(bones, shiftedPose, {
+        ...leg.chain,
+        target: shiftPoint(source => locateAnkle(bones, source, leg)),
+      }),
+    { ...shiftPoint(source => source), angles },
+  );
 }
 
 /**

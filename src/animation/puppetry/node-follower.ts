@@ -2,7 +2,6 @@ import { invertMatrix, transformVector } from '../../geometry/matrix';
 import { addPoints, subtractPoints } from '../../geometry/point';
 import type { Character } from '../../project/schema/character';
 import type { SceneNode } from '../../project/schema/scene';
-import { getArmRoles, SIDES } from '../../rig/limb-roles';
 import { getLegLength, listLegs } from '../motions/legs';
 import {
   closeSeam,
@@ -14,39 +13,12 @@ import { samplePose } from '../sample-pose';
 import { sampleTransform } from '../sample-transform';
 import { getNodeMatrix } from '../scene-matrices';
 import { turnCharacter } from '../turn-character';
+import { keepAnimatedArm, listAnimatedArms } from './animated-arms';
 import type { DragFollower } from './drag-follower';
 import { advanceGait, type GaitMotions, STANDING_GAIT, turnGait } from './gait';
 
 /** Leg lengths that a character steps backward before it turns, so that a trembling finger does not turn it. */
 const TURN_DISTANCE = 0.15;
-
-/**
- * Lists the bones of each arm that is animated after `startFrame`, which a walk
- * leaves alone. The swing of an earlier walk does not count: the new one replaces it.
- */
-function listAnimatedArmIndices(
-  character: Character,
-  startFrame: number,
-): number[] {
-  const { bones, poseTrack, transformTrack } = character;
-  if (transformTrack.blocks.some(block => block.endFrame > startFrame)) {
-    return [];
-  }
-  const { angles } = samplePose(character, startFrame);
-  return SIDES.map(side =>
-    [...bones.keys()].filter(index =>
-      getArmRoles(side).some(role => role === bones[index].role),
-    ),
-  )
-    .filter(indices =>
-      poseTrack.keyframes.some(
-        ({ frame, value }) =>
-          frame > startFrame &&
-          indices.some(index => value.angles[index] !== angles[index]),
-      ),
-    )
-    .flat();
-}
 
 function createWalkFollower(
   character: Character,
@@ -57,7 +29,7 @@ function createWalkFollower(
   const { bones } = character;
   const legLength = getLegLength(bones);
   const { origin, anchorPose } = createPoseAnchor(character, startFrame);
-  const animatedArmIndices = listAnimatedArmIndices(character, startFrame);
+  const animatedArms = listAnimatedArms(character, startFrame);
   const seam = {
     generatedPose: anchorPose(
       solveControls(bones, STANDING_GAIT.controls, 'forward'),
@@ -97,12 +69,11 @@ function createWalkFollower(
       seam,
       getSeamWeight((frame - startFrame) / fps),
     );
-    const existingAngles = samplePose(character, frame).angles;
-    const angles = pose.angles.map((angle, index) =>
-      animatedArmIndices.includes(index) ? existingAngles[index] : angle,
-    );
     return {
-      pose: { ...pose, angles },
+      pose: animatedArms.reduce(
+        (result, arm) => keepAnimatedArm(character, result, arm, frame, fps),
+        pose,
+      ),
       transform,
       isSettled: gait.activity === 0,
     };

@@ -1,6 +1,7 @@
 import Diamond from 'lucide-react-native/icons/diamond';
 import { useTranslation } from 'react-i18next';
 import { deleteRange, openBlock } from '../../../project/keyframe-edits';
+import { listLinkedAccessors } from '../../../project/node-movement';
 import { updateTrack } from '../../../project/scene-tracks';
 import { InspectorPanel } from '../components/InspectorPanel';
 import { useEditorContext } from '../editor-context';
@@ -47,7 +48,13 @@ export function BlockInspector({
       actions={
         <DeleteButton
           deleteSelection={scene =>
-            updateTrack(scene, accessor, track => deleteRange(track, range))
+            listLinkedAccessors(scene, accessor, range).reduce(
+              (result, linkedAccessor) =>
+                updateTrack(result, linkedAccessor, track =>
+                  deleteRange(track, range),
+                ),
+              scene,
+            )
           }
         />
       }

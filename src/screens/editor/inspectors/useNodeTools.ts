@@ -3,7 +3,7 @@ import Bone from 'lucide-react-native/icons/bone';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import Brush from 'lucide-react-native/icons/brush';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import SendToBack from 'lucide-react-native/icons/send-to-back';
 import { useTranslation } from 'react-i18next';
 import { useEditorState } from '../../../app/useEditor';

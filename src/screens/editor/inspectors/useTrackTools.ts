@@ -1,6 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useTranslation } from 'react-i18next';
 import {

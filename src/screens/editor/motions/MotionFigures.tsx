@@ -55,14 +55,13 @@ export function MotionFigures({
         return;
       }
       MOTION_PRESETS.forEach((preset, index) => {
-        const { seconds, isMouthOpen, areEyesClosed } = preset.thumbnail;
+        const { seconds, isMouthOpen } = preset.thumbnail;
         const state: CharacterState = {
           ...createCharacterState(
             character,
             getMotionPose(character.bones, preset, seconds),
           ),
           mouthShape: isMouthOpen ? 'open' : 'closed',
-          isBlinking: areEyesClosed,
         };
         const matrix = composeMatrix({
           pivot: getRectCenter(getCharacterBounds(state)),

@@ -53,6 +53,14 @@ export function MotionGrid({
     () => size && listPictureRects(size.width, columnCount),
     [size, columnCount],
   );
+
+  function formatSeconds(seconds: number): string {
+    const decimalCount = Number.isInteger(roundNumber(seconds, 1)) ? 0 : 1;
+    return t('motions.seconds', {
+      seconds: formatNumber(seconds, decimalCount),
+    });
+  }
+
   return (
     <View
       role="radiogroup"
@@ -87,11 +95,7 @@ export function MotionGrid({
                 {preset.title[language]}
               </ControlText>
               <ControlText variant="caption">
-                {t('motions.seconds', {
-                  seconds: formatNumber(
-                    roundNumber(getDurationSeconds(preset), 1),
-                  ),
-                })}
+                {formatSeconds(getDurationSeconds(preset))}
               </ControlText>
             </View>
           </Tile>

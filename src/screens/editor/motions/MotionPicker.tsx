@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   bakeMotion,
   getBakedSeconds,
-  type MotionSettings,
+  DEFAULT_MOTION_SETTINGS,
 } from '../../../animation/motions/bake-motion';
 import { useEditorState } from '../../../app/useEditor';
 import { getMotionPreset } from '../../../catalog/motions';
@@ -21,12 +21,6 @@ import { MotionGrid } from './MotionGrid';
 import { MotionSettingsBar } from './MotionSettingsBar';
 import { useMotionPreview } from './useMotionPreview';
 
-const DEFAULT_SETTINGS: MotionSettings = {
-  speed: 1,
-  isMirrored: false,
-  cycleCount: 1,
-};
-
 interface MotionPickerProps {
   character: Character;
   onClose: () => void;
@@ -40,7 +34,7 @@ export function MotionPicker({
   const { isCompact, isLandscape } = useLayout();
   const { editor, format, editScene, triggerHaptic } = useEditorContext();
   const [preset, setPreset] = useState(getMotionPreset('wave'));
-  const [settings, setSettings] = useState(DEFAULT_SETTINGS);
+  const [settings, setSettings] = useState(DEFAULT_MOTION_SETTINGS);
   const title = preset.title[useLanguage()];
   const { fps } = format;
   const startFrame = editor.playhead.getFrame();

@@ -1,4 +1,4 @@
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +28,7 @@ export function MotionSettingsBar({
   const { isMirrored, cycleCount } = settings;
   const nextCycleCount = CYCLE_COUNTS.find(count => count > cycleCount) ?? 1;
   return (
-    <View className="flex-row flex-wrap justify-center gap-2">
+    <View className="flex-row flex-wrap justify-center gap-2 pt-1">
       <SegmentedControl
         label={t('motions.speed')}
         options={SPEEDS.map(({ name, value }) => ({

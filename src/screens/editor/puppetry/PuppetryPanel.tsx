@@ -23,13 +23,18 @@ const TIPS = [
 function DragTips(): React.JSX.Element {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-2 rounded-card bg-background p-3">
+    <View className="gap-3 rounded-card bg-background p-3">
       {TIPS.map(({ name, icon }) => (
-        <View key={name} className="flex-1 items-center gap-1.5">
-          <Icon icon={icon} tone="accent" />
-          <AppText variant="caption" className="max-w-24 text-center">
-            {t(`puppetry.tip.${name}`)}
-          </AppText>
+        <View key={name} accessible className="flex-row items-center gap-3">
+          <View className="h-11 w-11 items-center justify-center rounded-full bg-accent-tint">
+            <Icon icon={icon} tone="accent" />
+          </View>
+          <View className="flex-1">
+            <AppText weight="semibold">{t(`puppetry.tip.${name}`)}</AppText>
+            <AppText variant="footnote" tone="secondary">
+              {t(`puppetry.tip.${name}Detail`)}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>

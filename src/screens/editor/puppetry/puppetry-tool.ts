@@ -3,6 +3,7 @@ import type { DragTarget } from '../../../animation/puppetry/drag-recording';
 import { listHandHandles } from '../../../animation/puppetry/hand-follower';
 import type { PuppetryTake } from '../../../animation/puppetry/puppetry-take';
 import type { Interaction } from '../../../components/stage/touch-tracker';
+import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
 import { invertMatrix, transformPoint } from '../../../geometry/matrix';
 import {
   getDistance,
@@ -17,7 +18,6 @@ import {
   findNodeAt,
   getNodeViewMatrix,
   type StageModel,
-  TOUCH_RADIUS,
 } from '../stage/stage-model';
 
 const HAND_RING_RADIUS = 9;
@@ -93,7 +93,7 @@ export function drawHandRings(canvas: SkCanvas, model: StageModel): void {
   for (const { position } of listStageHands(model)) {
     drawCircle(canvas, position, HAND_RING_RADIUS, {
       color: DARK_COLORS.accent,
-      opacity: 0.25,
+      strokeWidth: 3,
     });
     drawCircle(canvas, position, HAND_RING_RADIUS, {
       color: DARK_COLORS.onFill,

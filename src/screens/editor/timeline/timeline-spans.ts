@@ -6,6 +6,7 @@ import { clampNumber } from '../../../geometry/scalar';
 import { getClipRange } from '../../../project/clip-range';
 import { moveRange, shiftRange } from '../../../project/keyframe-edits';
 import { updateById } from '../../../project/list-operations';
+import { listLinkedAccessors } from '../../../project/node-movement';
 import { updateAudioClip } from '../../../project/audio-clip-operations';
 import { extendScene, updateTrack } from '../../../project/scene-tracks';
 import type { AudioClip } from '../../../project/schema/audio-clip';
@@ -98,8 +99,12 @@ export function moveSpan(scene: Scene, span: Span, startFrame: number): Scene {
   const extendedScene = extendScene(scene, range.endFrame);
   switch (span.kind) {
     case 'block':
-      return updateTrack(extendedScene, span.accessor, track =>
-        moveRange(track, span.range, frameOffset),
+      return listLinkedAccessors(scene, span.accessor, span.range).reduce(
+        (result, accessor) =>
+          updateTrack(result, accessor, track =>
+            moveRange(track, span.range, frameOffset),
+          ),
+        extendedScene,
       );
     case 'clip':
       return updateAudioClip(extendedScene, span.id, clip => ({
@@ -145,7 +150,10 @@ export function trimSpan(
   }
   switch (span.kind) {
     case 'block':
-      return trimBlock(scene, span.accessor, span.range, range);
+      return listLinkedAccessors(scene, span.accessor, span.range).reduce(
+        (result, accessor) => trimBlock(result, accessor, span.range, range),
+        scene,
+      );
     case 'clip':
       return updateAudioClip(scene, span.id, clip =>
         trimClip(clip, range, fps),
