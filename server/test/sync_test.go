@@ -59,7 +59,7 @@ func TestOneOfTwentyConcurrentPutsWins(t *testing.T) {
 	client := startServer(t).CreateAccount()
 	projectID := uuid.New()
 
-	for _, remoteVersion := range []int64{0, 1} {
+	for remoteVersion := range int64(10) {
 		responses := harness.SendConcurrently(20, func(int) harness.Response {
 			return client.PutProject(projectID, harness.NewEdit(remoteVersion))
 		})
