@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type SliderOptions, SliderTrack } from './slider/SliderTrack';
 
@@ -7,6 +8,8 @@ interface RangeSliderProps extends SliderOptions {
   /** Read by screen readers. */
   label: string;
   value: Readonly<Range>;
+  /** Replaces the plain track. */
+  track?: ReactNode;
   onChange?: (value: Range) => void;
   onCommit?: (value: Range) => void;
 }

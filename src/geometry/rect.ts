@@ -63,3 +63,17 @@ export function fitRect(content: Size, container: Size): Rect {
     height,
   };
 }
+
+/** Moves each side inward; a negative inset enlarges the rectangle. */
+export function insetRect(
+  { x, y, width, height }: Rect,
+  insetX: number,
+  insetY = insetX,
+): Rect {
+  return {
+    x: x + insetX,
+    y: y + insetY,
+    width: width - 2 * insetX,
+    height: height - 2 * insetY,
+  };
+}

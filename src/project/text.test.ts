@@ -1,4 +1,9 @@
-import { appendSuffix, normalizeLine, truncateText } from './text';
+import {
+  appendSuffix,
+  normalizeLine,
+  normalizeLines,
+  truncateText,
+} from './text';
 
 test('truncation does not split an emoji', () => {
   expect(truncateText('🦊🦊🦊', 2)).toBe('🦊🦊');
@@ -10,4 +15,8 @@ test('pasted line breaks and control characters become single spaces', () => {
 
 test('a suffix shortens the text to fit the limit', () => {
   expect(appendSuffix('abcdefgh', ' (2)', 10)).toBe('abcdef (2)');
+});
+
+test('multi-line text keeps its line breaks but no blank lines', () => {
+  expect(normalizeLines(' Hello \r\n\r\nthere\n')).toBe('Hello\nthere');
 });

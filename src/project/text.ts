@@ -12,6 +12,15 @@ export function normalizeLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
+/** Normalizes each line of `text`, and drops the empty ones. */
+export function normalizeLines(text: string): string {
+  return text
+    .split(/[\r\n]/)
+    .map(normalizeLine)
+    .filter(line => line !== '')
+    .join('\n');
+}
+
 /** Appends `suffix`, shortening `text` so that the result has at most `maxLength` code points. */
 export function appendSuffix(
   text: string,

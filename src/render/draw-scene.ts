@@ -10,6 +10,7 @@ import type { Sprite } from '../catalog/artwork-types';
 import type { Bitmap, SceneLayer } from '../project/schema/layer';
 import { drawArtwork, drawWithMatrix } from './draw-artwork';
 import { drawBackground } from './draw-background';
+import { drawBubble } from './draw-bubble';
 import { drawCharacter } from './draw-character';
 import { createLayerPaint } from './layer-paint';
 import type { LoadedImages, RenderResources } from './render-resources';
@@ -65,6 +66,9 @@ export function drawScene(
   }
   for (const node of scene.nodes) {
     drawNode(canvas, node, resources.images);
+  }
+  for (const bubble of scene.bubbles) {
+    drawBubble(canvas, bubble, resources);
   }
   canvas.restore();
 }

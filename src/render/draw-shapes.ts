@@ -14,11 +14,13 @@ export interface ShapeStyle {
   opacity?: number;
   /** Strokes the outline instead of filling the shape. */
   strokeWidth?: number;
+  /** Alternating lengths of dash and gap. */
+  dashIntervals?: number[];
 }
 
 /** Calls `draw` with a paint that is disposed afterwards. */
 export function drawWithPaint(
-  { color, opacity, strokeWidth }: ShapeStyle,
+  { color, opacity, strokeWidth, dashIntervals }: ShapeStyle,
   draw: (paint: SkPaint) => void,
 ): void {
   const paint = Skia.Paint();
@@ -30,6 +32,11 @@ export function drawWithPaint(
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(strokeWidth);
     paint.setStrokeCap(StrokeCap.Round);
+  }
+  if (dashIntervals !== undefined) {
+    const dashes = Skia.PathEffect.MakeDash(dashIntervals, 0);
+    paint.setPathEffect(dashes);
+    dashes.dispose();
   }
   draw(paint);
   paint.dispose();

@@ -11,6 +11,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
+      document.querySelector('[role=img][aria-busy=true]') === null &&
       [...document.images].every(image => image.complete),
   );
   await waitForFrame(page);

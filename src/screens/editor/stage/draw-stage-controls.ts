@@ -2,6 +2,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { samplePose } from '../../../animation/sample-pose';
 import type { AnyTrackAccessor } from '../../../animation/track-edits';
+import {
+  drawDot,
+  drawGrip,
+  drawOutline,
+} from '../../../components/stage/draw-handles';
 import { transformPoint } from '../../../geometry/matrix';
 import { interpolatePoint, type Point } from '../../../geometry/point';
 import { getRectCorners } from '../../../geometry/rect';
@@ -9,7 +14,7 @@ import { getById } from '../../../project/list-operations';
 import { getCharacter } from '../../../project/node-operations';
 import { getSceneSize } from '../../../project/scene-size';
 import type { Character } from '../../../project/schema/character';
-import { drawCircle, drawLine } from '../../../render/draw-shapes';
+import { drawLine } from '../../../render/draw-shapes';
 import { listDraggedBoneIndices } from '../../../rig/drag-pose-handle';
 import { computeBoneMatrices } from '../../../rig/forward-kinematics';
 import { isHandlePinned } from '../../../rig/pose-handles';
@@ -26,24 +31,6 @@ import {
   getResizeHandle,
   type StageModel,
 } from './stage-model';
-
-const { accent, onFill, trackCharacter } = DARK_COLORS;
-
-function drawDot(canvas: SkCanvas, position: Point, isPinned = false): void {
-  drawCircle(canvas, position, isPinned ? 5.5 : 4.2, {
-    color: isPinned ? onFill : accent,
-  });
-  drawCircle(canvas, position, isPinned ? 4 : 2.6, {
-    color: isPinned ? trackCharacter : onFill,
-  });
-}
-
-function drawGrip(canvas: SkCanvas, position: Point, color: string): void {
-  drawCircle(canvas, position, 13, { color, opacity: 0.25 });
-  drawCircle(canvas, position, 13, { color: onFill, strokeWidth: 1.5 });
-  drawCircle(canvas, position, 6.5, { color: onFill });
-  drawCircle(canvas, position, 4.5, { color });
-}
 
 /** Draws the bones that dragging the handle rotates, and its grip. */
 function drawActiveChain(
@@ -71,16 +58,12 @@ function drawActiveChain(
     );
   joints.forEach((joint, index) =>
     drawLine(canvas, joint, joints[index + 1] ?? position, {
-      color: onFill,
+      color: DARK_COLORS.onFill,
       strokeWidth: 2.5,
     }),
   );
   joints.forEach(joint => drawDot(canvas, joint));
-  drawGrip(
-    canvas,
-    position,
-    isHandlePinned(bones, handle) ? trackCharacter : accent,
-  );
+  drawGrip(canvas, position, isHandlePinned(bones, handle));
 }
 
 function drawPoseHandles(
@@ -108,15 +91,8 @@ function drawNodeOutline(
 ): void {
   const node = getById(model.evaluatedScene.nodes, nodeId);
   const corners = getNodeOutline(model, node);
-  for (const style of [
-    { color: onFill, strokeWidth: 3 },
-    { color: accent, strokeWidth: 1.5 },
-  ]) {
-    corners.forEach((corner, index) =>
-      drawLine(canvas, corner, corners[(index + 1) % corners.length], style),
-    );
-  }
-  drawGrip(canvas, getResizeHandle(model, node), accent);
+  drawOutline(canvas, corners);
+  drawGrip(canvas, getResizeHandle(model, node));
 }
 
 function drawThirdsGrid(
@@ -128,7 +104,7 @@ function drawThirdsGrid(
     y: 0,
     ...getSceneSize(evaluatedScene.aspect),
   }).map(corner => transformPoint(frameMatrix, corner));
-  const style = { color: onFill, opacity: 0.7, strokeWidth: 1 };
+  const style = { color: DARK_COLORS.onFill, opacity: 0.7, strokeWidth: 1 };
   for (const t of [1 / 3, 2 / 3]) {
     drawLine(
       canvas,

@@ -1,4 +1,5 @@
 import { samplePose } from '../../../animation/sample-pose';
+import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
 import { getMatrixScale, transformPoint } from '../../../geometry/matrix';
 import { getDistance, type Point } from '../../../geometry/point';
 import { getById } from '../../../project/list-operations';
@@ -16,11 +17,7 @@ import {
   listPoseHandles,
   type PoseHandle,
 } from '../../../rig/pose-handles';
-import {
-  getNodeViewMatrix,
-  type StageModel,
-  TOUCH_RADIUS,
-} from './stage-model';
+import { getNodeViewMatrix, type StageModel } from './stage-model';
 
 /** The tip of a hand or foot shorter than this, in logical pixels, appears only after zooming in. */
 const MIN_HANDLE_SPACING = 13;

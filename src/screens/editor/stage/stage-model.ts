@@ -24,8 +24,6 @@ import { getNodeBounds } from '../../../render/node-bounds';
 import { getDisplayedScene } from '../draft-interaction';
 import type { EditorContext } from '../editor-context';
 
-/** Half of the minimum touch target, in logical pixels. */
-export const TOUCH_RADIUS = 22;
 const RESIZE_HANDLE_INSET = 14;
 
 /** The stage at one instant. View space is the stage's logical pixels. */

@@ -3,6 +3,7 @@ import type {
   Pinch,
   TouchHandlers,
 } from '../../../components/stage/touch-tracker';
+import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
 import { invertMatrix, transformPoint } from '../../../geometry/matrix';
 import {
   getDistance,
@@ -19,7 +20,6 @@ import {
   findNodeAt,
   getResizeHandle,
   type StageModel,
-  TOUCH_RADIUS,
 } from './stage-model';
 import {
   beginCameraDrag,

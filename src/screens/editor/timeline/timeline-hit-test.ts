@@ -1,8 +1,8 @@
+import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
 import type { Point } from '../../../geometry/point';
 import { findKeyframeIndex } from '../../../project/keyframe-search';
 import type { FrameRange } from '../../../project/schema/track';
 import { containsFrame } from '../../../project/track-operations';
-import { TOUCH_RADIUS } from '../stage/stage-model';
 import {
   getFrameAt,
   getFrameX,

@@ -1,0 +1,118 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useProjectFormat } from '../../app/useEditor';
+import { Button } from '../../components/Button';
+import { joinClassNames } from '../../components/class-names';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { IconButton } from '../../components/IconButton';
+import { NavigationBar } from '../../components/NavigationBar';
+import { Screen } from '../../components/Screen';
+import { useMeasuredSize } from '../../components/stage/useMeasuredSize';
+import { fitRect, type Size } from '../../geometry/rect';
+import { getSceneSize } from '../../project/scene-size';
+import { useLayout } from '../../theme/useLayout';
+import type { ScreenProps } from '../../types/routes';
+import { BubbleFields } from './components/BubbleFields';
+import { BubbleStage } from './components/BubbleStage';
+import { useBubbleForm } from './hooks/useBubbleForm';
+import { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
+
+/** The share of the content area that the stage may take. It shrinks with that area when the keyboard opens. */
+function getStageArea({ width, height }: Size, isLandscape: boolean): Size {
+  return isLandscape
+    ? { width: width / 2, height }
+    : { width, height: height * 0.4 };
+}
+
+export function BubbleScreen({
+  navigation,
+  route,
+}: ScreenProps<'Bubble'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { isLandscape, margin } = useLayout();
+  const { aspect } = useProjectFormat();
+  const form = useBubbleForm(route.params);
+  const isTyping = useIsKeyboardVisible();
+  const [contentSize, handleLayout] = useMeasuredSize();
+  const stageSize =
+    contentSize &&
+    fitRect(getSceneSize(aspect), getStageArea(contentSize, isLandscape));
+  const kind = form.bubble.style === 'text' ? 'plain' : 'shaped';
+
+  useEffect(() => {
+    if (form.isFinished) {
+      navigation.goBack();
+    }
+  }, [form.isFinished, navigation]);
+
+  return (
+    <Screen
+      variant="editor"
+      header={
+        <NavigationBar
+          title={t(`bubble.${kind}.title`)}
+          subtitle={t(`bubble.${kind}.subtitle`)}
+          onClose={navigation.goBack}
+          trailing={
+            'bubbleId' in route.params && (
+              <IconButton
+                icon={Trash}
+                label={t('common.delete')}
+                onPress={form.deleteBubble}
+              />
+            )
+          }
+        />
+      }
+    >
+      <View
+        className={isLandscape ? 'flex-1 flex-row' : 'flex-1'}
+        onLayout={handleLayout}
+      >
+        <View
+          className={joinClassNames(
+            'items-center justify-center bg-workspace',
+            isLandscape && 'w-1/2',
+          )}
+        >
+          {stageSize && (
+            <BubbleStage
+              bubble={form.bubble}
+              width={stageSize.width}
+              height={stageSize.height}
+              onChange={form.updateBubble}
+            />
+          )}
+        </View>
+        <View
+          className={
+            isLandscape ? 'flex-1' : 'w-full max-w-[520px] flex-1 self-center'
+          }
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingHorizontal: margin }}
+          >
+            <BubbleFields form={form} isTyping={isTyping} />
+          </ScrollView>
+          {!(isTyping && isLandscape) && (
+            <View className="pb-1.5 pt-2" style={{ paddingHorizontal: margin }}>
+              <Button
+                label={t(`bubble.${kind}.save`)}
+                isDisabled={form.isEmpty}
+                onPress={form.submitBubble}
+              />
+            </View>
+          )}
+        </View>
+      </View>
+      <DiscardGuard
+        hasUnsavedWork={form.isModified && !form.isEmpty && !form.isFinished}
+        title={t('bubble.discardTitle')}
+        message={t('bubble.discardMessage')}
+      />
+    </Screen>
+  );
+}

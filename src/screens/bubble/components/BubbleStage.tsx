@@ -1,0 +1,146 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { createStore } from 'zustand/vanilla';
+import { evaluateScene } from '../../../animation/evaluate-scene';
+import { useEditorState, useProjectFormat } from '../../../app/useEditor';
+import {
+  drawDot,
+  drawGrip,
+  drawOutline,
+  TOUCH_RADIUS,
+} from '../../../components/stage/draw-handles';
+import { PictureCanvas } from '../../../components/stage/PictureCanvas';
+import { useSceneResources } from '../../../components/stage/useSceneResources';
+import { useTouchGesture } from '../../../components/stage/useTouchGesture';
+import {
+  getMatrixScale,
+  IDENTITY_MATRIX,
+  invertMatrix,
+  type Matrix,
+  multiplyMatrices,
+  transformPoint,
+} from '../../../geometry/matrix';
+import { getRectCorners, type Size } from '../../../geometry/rect';
+import { saveBubble } from '../../../project/bubble-operations';
+import { getSceneSize } from '../../../project/scene-size';
+import type { Bubble } from '../../../project/schema/bubble';
+import { getTailPoint } from '../../../render/bubble-outline';
+import { drawWithMatrix } from '../../../render/draw-artwork';
+import { drawScene } from '../../../render/draw-scene';
+import { createBubbleDrag } from '../bubble-drag';
+import { getVisibleArea } from '../create-bubble';
+
+function drawBubbleHandles(
+  canvas: SkCanvas,
+  bubble: Bubble,
+  sceneMatrix: Matrix,
+): void {
+  const corners = getRectCorners(bubble.bounds).map(corner =>
+    transformPoint(sceneMatrix, corner),
+  );
+  drawOutline(canvas, corners);
+  corners.forEach(corner => drawDot(canvas, corner));
+  if (bubble.style !== 'text') {
+    drawGrip(canvas, transformPoint(sceneMatrix, getTailPoint(bubble)));
+  }
+}
+
+interface BubbleStageProps extends Size {
+  bubble: Bubble;
+  onChange: (bubble: Bubble) => void;
+}
+
+/** Shows the scene at the bubble's first frame, with handles for its body, size and tail. */
+export function BubbleStage({
+  bubble,
+  width,
+  height,
+  onChange,
+}: BubbleStageProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const format = useProjectFormat();
+  const savedScene = useEditorState(state => state.scene);
+  const scene = useMemo(
+    () => saveBubble(savedScene, bubble),
+    [savedScene, bubble],
+  );
+  const resources = useSceneResources(scene, format.aspect, width);
+  const [draftStores] = useState(() => [
+    createStore<Bubble | null>(() => null),
+  ]);
+  const [draft] = draftStores;
+
+  const { evaluatedScene, frameMatrix, sceneMatrix } = useMemo(() => {
+    const evaluated = evaluateScene(scene, bubble.startFrame, format);
+    const scale = width / getSceneSize(format.aspect).width;
+    const matrix = { ...IDENTITY_MATRIX, a: scale, d: scale };
+    return {
+      evaluatedScene: evaluated,
+      frameMatrix: matrix,
+      sceneMatrix: multiplyMatrices(matrix, evaluated.cameraMatrix),
+    };
+  }, [scene, bubble.startFrame, format, width]);
+
+  const gesture = useTouchGesture({
+    beginDrag: startPoint => {
+      const toScene = invertMatrix(sceneMatrix);
+      const touchRadius = TOUCH_RADIUS * getMatrixScale(toScene);
+      const dragTo = createBubbleDrag(
+        bubble,
+        transformPoint(toScene, startPoint),
+        touchRadius,
+        getVisibleArea(evaluatedScene),
+      );
+      return {
+        update: point =>
+          draft.setState(dragTo(transformPoint(toScene, point)), true),
+        end: () => {
+          onChange(draft.getState() ?? bubble);
+          draft.setState(null, true);
+        },
+        cancel: () => draft.setState(null, true),
+      };
+    },
+  });
+
+  const handleDraw = useCallback(
+    (canvas: SkCanvas) => {
+      const editedBubble = draft.getState() ?? bubble;
+      const bubbles = [
+        ...evaluatedScene.bubbles.filter(
+          other => other.bubble.id !== bubble.id,
+        ),
+        { bubble: editedBubble, offset: { x: 0, y: 0 }, popProgress: 1 },
+      ];
+      if (resources !== null) {
+        drawWithMatrix(canvas, frameMatrix, () =>
+          drawScene(canvas, { ...evaluatedScene, bubbles }, resources),
+        );
+        drawBubbleHandles(canvas, editedBubble, sceneMatrix);
+      }
+    },
+    [bubble, draft, evaluatedScene, frameMatrix, sceneMatrix, resources],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('bubble.stage')}
+        aria-busy={resources === null}
+        collapsable={false}
+      >
+        <PictureCanvas
+          width={width}
+          height={height}
+          onDraw={handleDraw}
+          stores={draftStores}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
