@@ -7,7 +7,7 @@ export const puppetLibrary: Translations<typeof english> = {
   'puppetLibrary.filter.free': 'Gratis',
   'puppetLibrary.filter.pro': 'Pro',
   'puppetLibrary.filter.mine': 'Meine Figuren',
-  'puppetLibrary.mine.emptyTitle': 'Hier erscheinen deine Figuren',
+  'puppetLibrary.mine.emptyTitle': 'Noch keine Figuren',
   'puppetLibrary.mine.emptyMessage':
     'Zeichne eine und gib ihr Knochen, dann kann sie in all deinen Trickfilmen mitspielen.',
   'puppetLibrary.mine.failed': 'Nicht alle Projekte ließen sich durchsuchen.',

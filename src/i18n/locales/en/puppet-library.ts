@@ -4,7 +4,7 @@ export const puppetLibrary = {
   'puppetLibrary.filter.free': 'Free',
   'puppetLibrary.filter.pro': 'Pro',
   'puppetLibrary.filter.mine': 'My Characters',
-  'puppetLibrary.mine.emptyTitle': 'Your characters will appear here',
+  'puppetLibrary.mine.emptyTitle': 'No characters yet',
   'puppetLibrary.mine.emptyMessage':
     'Draw one and give it bones, and it can star in all your cartoons.',
   'puppetLibrary.mine.failed': 'Couldn’t look through all your projects.',

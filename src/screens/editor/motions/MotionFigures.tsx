@@ -1,5 +1,5 @@
 import { ClipOp } from '@shopify/react-native-skia';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { PixelRatio, View } from 'react-native';
 import {
   type CharacterState,
