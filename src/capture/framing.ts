@@ -10,7 +10,7 @@ export type Framing = 'nobody' | 'tooClose' | 'tooFar' | 'wholeBody';
 /** As a fraction of the frame's long side. Detection is unreliable for a smaller person. */
 const MIN_TORSO_LENGTH = 0.09;
 
-export function isPersonInView({ landmarks }: LandmarkFrame): boolean {
+function isPersonInView({ landmarks }: LandmarkFrame): boolean {
   return landmarks.some(({ confidence }) => confidence >= MIN_CONFIDENCE);
 }
 

@@ -16,7 +16,7 @@ import { keepAwake } from './keep-awake';
 import { microphone } from './microphone';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { permissions } from './permissions';
-import { poseDetector } from './pose-detector';
+import { createPoseDetector } from './pose-detector';
 import { parseServerUrl } from './server-url';
 import { shareSheet } from './share-sheet';
 import { surfaceFactory } from './surface-factory';
@@ -44,7 +44,7 @@ export function createNativeServices(serverUrl?: string | null): Services {
     keepAwake,
     microphone,
     permissions,
-    poseDetector,
+    poseDetector: createPoseDetector({ bundledAssets, fileSystem }),
     shareSheet,
     surfaceFactory,
     thumbnailCapturer,

@@ -14,13 +14,17 @@ import type {
   DetectionListener,
   PoseDetector,
 } from '../services/pose-detector';
+import type { Services } from '../services/services';
 import { createTemporaryPath } from '../storage/temporary-files';
-import { bundledAssets } from './bundled-assets';
-import { fileSystem } from './file-system';
 import { convertPathToUrl } from './file-url';
 
+type ModelServices = Pick<Services, 'bundledAssets' | 'fileSystem'>;
+
 /** fast-tflite reads only URLs, and an asset of an Android release has none. Inference uses the CPU. */
-async function loadModel(asset: AssetModule): Promise<TfliteModel> {
+async function loadModel(
+  asset: AssetModule,
+  { bundledAssets, fileSystem }: ModelServices,
+): Promise<TfliteModel> {
   const path = createTemporaryPath(fileSystem, 'tflite');
   try {
     await bundledAssets.copyToFile(asset, path);
@@ -48,18 +52,20 @@ function createFrameProcessor(
   };
 }
 
-export const poseDetector: PoseDetector = {
-  async startDetection(asset, listener) {
-    let activeListener: DetectionListener | null = listener;
-    return {
-      processFrame: createFrameProcessor(await loadModel(asset), {
-        onLandmarks: frame => activeListener?.onLandmarks(frame),
-        onError: message => activeListener?.onError(message),
-      }),
-      // The model is freed with the worklet. Disposing it here could interrupt a running inference.
-      stopDetection() {
-        activeListener = null;
-      },
-    };
-  },
-};
+export function createPoseDetector(services: ModelServices): PoseDetector {
+  return {
+    async startDetection(asset, listener) {
+      let activeListener: DetectionListener | null = listener;
+      return {
+        processFrame: createFrameProcessor(await loadModel(asset, services), {
+          onLandmarks: frame => activeListener?.onLandmarks(frame),
+          onError: message => activeListener?.onError(message),
+        }),
+        // The model is freed with the worklet. Disposing it here could interrupt a running inference.
+        stopDetection() {
+          activeListener = null;
+        },
+      };
+    },
+  };
+}

@@ -7,6 +7,9 @@ const IGNORED_MESSAGES = [
   /GL Driver Message/,
   /^WebGL: CONTEXT_LOST_WEBGL: loseContext/,
   /^Animated: `useNativeDriver` is not supported/,
+  // LiteRT logs its start-up to stderr, and looks for WebGPU although it runs on the CPU.
+  /^(INFO: |WARNING: \[npu_registry)/,
+  /^(No available adapters|Failed to create (default )?WebGPU)/,
   /^BackHandler is not supported on web/,
 ];
 

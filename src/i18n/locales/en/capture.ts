@@ -1,1 +1,57 @@
-export const capture = {} as const;
+export const capture = {
+  'capture.title': 'Record Motion',
+  'capture.subtitle': '{{name}} copies your moves',
+  'capture.blockName': 'Your moves',
+  'capture.stage': '{{name}} on the stage',
+  'capture.camera': 'Camera preview',
+  'capture.starting': 'Starting the camera',
+  'capture.privacy': 'Camera images stay on this device',
+  'capture.framing.wholeBody': 'Whole body in view',
+  'capture.framing.tooClose': 'Step back',
+  'capture.framing.tooFar': 'Come closer',
+  'capture.framing.nobody': 'Step back into view',
+  'capture.character.choose': 'Character: {{name}}',
+  'capture.character.title': 'Who copies your moves?',
+  'capture.character.noRoles': 'Needs a skeleton with body parts',
+  'capture.flip': 'Flip',
+  'capture.flipCamera': 'Flip camera',
+  'capture.start': 'Start recording',
+  'capture.stop': 'Stop recording',
+  'capture.cancelCountdown': 'Cancel countdown',
+  'capture.keep': 'Keep',
+  'capture.take': 'Your take',
+  'capture.trim': 'Trim',
+  'capture.hint.ready': 'Starts after a 3-second countdown',
+  'capture.hint.countdown': 'Get into position',
+  'capture.hint.recording': 'Tap to stop',
+  'capture.hint.review': 'Drag the handles to trim the start and end',
+  'capture.interrupted': 'We saved what you recorded',
+  'capture.limitReached': "That's as long as this take can be",
+  'capture.nobodyRecorded':
+    "We didn't see anyone. Step back into view and try again.",
+  'capture.discard.title': 'Discard this take?',
+  'capture.discard.message': 'The moves you recorded will be lost.',
+  'capture.permission.title': 'Bobbin needs the camera',
+  'capture.permission.denied':
+    'Your puppet watches you through the camera to copy your moves. Camera images stay on this device.',
+  'capture.permission.blocked':
+    'Turn on the camera for Bobbin in Settings so that your puppet can copy your moves. Camera images stay on this device.',
+  'capture.permission.allow': 'Allow Camera',
+  'capture.noCamera.title': 'No camera found',
+  'capture.noCamera.message':
+    'Recording motion needs a camera. You can still pose your character or add a ready-made motion.',
+  'capture.backToEditor': 'Back to Editor',
+  'capture.cameraFailed.title': "The camera isn't responding",
+  'capture.cameraFailed.message':
+    'Another app may be using it. Close that app and try again.',
+  'capture.modelFailed.title': "Motion tracking didn't start",
+  'capture.modelFailed.message':
+    'Close other apps or free up some storage, then try again.',
+  'capture.noCharacter.title': 'Add a character first',
+  'capture.noCharacter.message': 'This scene needs someone to copy your moves.',
+  'capture.noCharacter.action': 'Choose a Puppet',
+  'capture.noRoles.title': "{{name}} can't copy you yet",
+  'capture.noRoles.message':
+    'Give your character a skeleton and mark which bones are its arms and legs.',
+  'capture.noRoles.action': 'Edit Skeleton',
+} as const;
