@@ -1,11 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { fitViewport, type Viewport } from '../../drawing/canvas/viewport';
+import { useColors } from '../../theme/useColors';
 import { Badge } from '../Badge';
 import { useMeasuredSize } from '../stage/useMeasuredSize';
 import { Touchable } from '../Touchable';
 import { CanvasSurface, type CanvasSurfaceProps } from './CanvasSurface';
+
+/** A darker shade of the paper, in both themes. */
+const PAPER_SURROUND_COLOR = '#F5EFE1';
 
 interface DrawingCanvasProps extends Omit<CanvasSurfaceProps, 'viewport'> {
   /** False shows the zoom only while it is not 100%. */
@@ -22,6 +26,10 @@ export function DrawingCanvas({
   ...surfaceProps
 }: DrawingCanvasProps): React.JSX.Element {
   const { t } = useTranslation();
+  const colors = useColors();
+  const surroundColor = surfaceProps.decoration.blendsWithBackground
+    ? colors.control
+    : PAPER_SURROUND_COLOR;
   const [viewSize, handleLayout] = useMeasuredSize();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [zoomPercent, setZoomPercent] = useState(100);
@@ -41,10 +49,8 @@ export function DrawingCanvas({
 
   return (
     <View
-      className="flex-1 overflow-hidden rounded-canvas bg-control"
-      style={
-        !surfaceProps.decoration.blendsWithBackground && styles.paperSurround
-      }
+      className="flex-1 overflow-hidden rounded-canvas"
+      style={{ backgroundColor: surroundColor }}
       onLayout={handleLayout}
     >
       {viewport && (
@@ -74,8 +80,3 @@ export function DrawingCanvas({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // A darker shade of the paper, in both themes.
-  paperSurround: { backgroundColor: '#F5EFE1' },
-});

@@ -43,12 +43,12 @@ export function DrawWorkspace(): React.JSX.Element {
         >
           <CanvasArea hasControls={isTablet || !isLayerPanelOpen} />
           {isTablet && isLayerPanelOpen && (
-            <LayerPanel className="w-[340px] rounded-b-sheet" />
+            <LayerPanel className="w-[360px] rounded-b-sheet" />
           )}
         </View>
         <View
           className={joinClassNames(
-            isLandscape && 'w-[388px] pr-2',
+            isLandscape && 'w-[360px]',
             !isLandscape && !isTablet && isLayerPanelOpen && 'h-[60%]',
           )}
         >
