@@ -1,7 +1,7 @@
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
 import { ApiError, NetworkError } from './api-error';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Its requests reject with `ApiError` or `NetworkError`. */
 export function createHttpClient(serverUrl: string): AxiosInstance {

@@ -11,7 +11,11 @@ import {
 } from './project-loader';
 import { buildProjectManifest } from './project-manifest';
 import { listProjects, type ProjectLists } from './project-summary';
-import { createRestorableDeletion, type StoredRecord } from './record-state';
+import {
+  createRestorableDeletion,
+  type StoredRecord,
+  UNSYNCED_STATE,
+} from './record-state';
 import type { RecordStore } from './record-store';
 import type { RepositoryContext } from './repository-context';
 
@@ -77,9 +81,8 @@ export class ProjectRepository {
           remoteVersion: 0,
           baseUpdatedAt: null,
         });
-      } else {
-        await this.detachIfOutdated(id, revision);
       }
+      await this.detachIfOutdated(id, revision);
       this.sessions.set(id, { revision, sceneFiles });
       this.records.setTransientFields(id, { isOpen: true });
       return { project, recovery };
@@ -182,12 +185,14 @@ export class ProjectRepository {
     ).loadProject();
   }
 
-  /** Edits to a revision older than the synced one must conflict with the server's copy, not replace it. */
+  /** Edits to a revision older than the uploaded one must conflict with the server's copy, not replace it. */
   private async detachIfOutdated(id: string, revision: number): Promise<void> {
-    if (revision < this.records.getRecord(id).state.syncedRevision) {
+    const { state, revision: newestRevision } = this.records.getRecord(id);
+    if (revision < (state.upload?.revision ?? state.syncedRevision)) {
       await this.records.updateState(id, {
-        remoteVersion: 0,
-        baseUpdatedAt: null,
+        ...UNSYNCED_STATE,
+        // The next save may reuse the number of a revision whose file is missing.
+        syncedRevision: Math.min(state.syncedRevision, newestRevision),
       });
     }
   }

@@ -187,18 +187,43 @@ test('a later edit never overwrites a project from a newer version', async () =>
   ]);
 });
 
-test('an edit to a recovered older revision does not overwrite the synced one', async () => {
-  await editProject(phone, 'synced');
-  await phone.syncOnce();
-  await phone.fileSystem.writeText(
-    `/documents/projects/${projectId}/2.json`,
-    '{',
-  );
-  await phone.restartApp();
-  await editProject(phone, 'recovered');
-  await syncInTurn(phone, phone, tablet);
-  await expectOnBothDevices([
-    'Picnic (conflict copy): base synced',
+describe('an edit to an older revision does not overwrite the uploaded one', () => {
+  const getManifestPath = () => `/documents/projects/${projectId}/2.json`;
+
+  async function editAfterRestart() {
+    await phone.restartApp();
+    await editProject(phone, 'recovered');
+    await syncInTurn(phone, phone, tablet);
+  }
+
+  const expected = [
+    'Picnic (conflict copy): base uploaded',
     'Picnic: base recovered',
-  ]);
+  ];
+
+  beforeEach(() => editProject(phone, 'uploaded'));
+
+  test('when that manifest is truncated', async () => {
+    await phone.syncOnce();
+    await phone.fileSystem.writeText(getManifestPath(), '{');
+    await editAfterRestart();
+    await expectOnBothDevices(expected);
+  });
+
+  test('when that manifest is missing', async () => {
+    await phone.syncOnce();
+    await phone.fileSystem.deletePath(getManifestPath());
+    await editAfterRestart();
+    await expectOnBothDevices(expected);
+  });
+
+  test('when that manifest is truncated and its response was lost', async () => {
+    backend.faults = [
+      { kind: 'lostResponse', route: 'PUT /projects', count: 1 },
+    ];
+    await phone.syncOnce();
+    await phone.fileSystem.writeText(getManifestPath(), '{');
+    await editAfterRestart();
+    await expectOnBothDevices(expected);
+  });
 });
