@@ -1,11 +1,8 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
 import { RecordButton } from '../../../components/RecordButton';
+import { ReplayButton } from '../../../components/ReplayButton';
 import { Spinner } from '../../../components/Spinner';
-import { Touchable } from '../../../components/Touchable';
 import type { VoiceSession } from '../hooks/useVoiceSession';
 
 interface MainButtonProps {
@@ -25,20 +22,11 @@ export function MainButton({ session }: MainButtonProps): React.JSX.Element {
   }
   if (phase === 'recorded') {
     return (
-      <Touchable
-        aria-label={t(
-          playback.isPlaying ? 'sounds.stopListening' : 'sounds.listen',
-        )}
-        className="h-[84px] w-[84px] items-center justify-center rounded-full bg-primary"
+      <ReplayButton
+        label={t(playback.isPlaying ? 'sounds.stopListening' : 'sounds.listen')}
+        isPlaying={playback.isPlaying}
         onPress={playback.togglePlayback}
-      >
-        <Icon
-          icon={playback.isPlaying ? Pause : Play}
-          size={32}
-          tone="inverse"
-          isFilled
-        />
-      </Touchable>
+      />
     );
   }
   const isRecording = phase === 'recording';

@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useApplication } from '../../../app/useApplication';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PermissionDenied } from '../../../components/PermissionDenied';
 import type { PermissionRefusal } from '../../../components/usePermission';
@@ -15,24 +13,20 @@ export function MicrophoneRefused({
   onRequest,
 }: MicrophoneRefusedProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { permissions } = useApplication().services;
   const title = t('voice.permission.title');
   const message = t(`voice.permission.${refusal}`);
-  if (refusal === 'blocked') {
-    return <PermissionDenied title={title} message={message} />;
+  if (refusal === 'unavailable') {
+    return <EmptyState mood="concerned" title={title} message={message} />;
   }
   return (
-    <EmptyState mood="concerned" title={title} message={message}>
-      {refusal === 'denied' && (
-        <>
-          <Button label={t('voice.permission.allow')} onPress={onRequest} />
-          <Button
-            variant="link"
-            label={t('common.openSettings')}
-            onPress={() => permissions.openSettings()}
-          />
-        </>
-      )}
-    </EmptyState>
+    <PermissionDenied
+      title={title}
+      message={message}
+      requestAction={
+        refusal === 'denied'
+          ? { label: t('voice.permission.allow'), onPress: onRequest }
+          : undefined
+      }
+    />
   );
 }
