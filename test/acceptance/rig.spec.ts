@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getPolarPoint } from '../../src/geometry/angle';
+import { listAccessibilityFaults } from '../browser/accessibility';
 import { ARM_JOINTS } from '../browser/draw-flows';
 import { getButton } from '../browser/editor-flows';
 import { expect, test } from '../browser/fixtures';
@@ -46,6 +47,7 @@ test('check 2: the elbow never passes its limit of 90°', async ({ page }) => {
     );
   }
   await expect(page.getByText('0° to 90°')).toBeVisible();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 
   await getButton(page, 'Test').tap();
   await dragFinger(

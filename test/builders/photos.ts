@@ -8,6 +8,7 @@ const FULL_RECT = 'width="600" height="800"';
 
 export const PAPER = `<rect ${FULL_RECT} fill="#E8E2D4"/>`;
 export const SHEET_ON_TABLE = `<rect ${FULL_RECT} fill="#6B4A2F"/><path d="M50 40L560 60L570 770L30 750Z" fill="#E8E2D4"/>`;
+export const SHEET_ON_LIGHT_TABLE = `${PAPER}<path d="M50 40L560 60L570 770L30 750Z" fill="none" stroke="#A9A498" stroke-width="3"/>`;
 export const SHEET_BESIDE_TABLE = `${PAPER}<path d="M0 0H70L40 800H0Z" fill="#3A3028"/>`;
 export const SOFT_SHADOW = `<linearGradient id="light" y2="1"><stop stop-opacity="0"/><stop offset="1" stop-opacity="0.65"/></linearGradient><rect ${FULL_RECT} fill="url(#light)"/>`;
 export const HARD_SHADOW =

@@ -79,8 +79,24 @@ test('a photo, from import to a talking puppet', async ({ page, t }) => {
   await page.getByRole('switch', { name: t('rig.face.cover') }).tap();
   await captureScreen(page, 'rig-face');
   await page.getByRole('radio', { name: t('rig.face.own') }).tap();
+  const pad = page.getByRole('img', { name: t('rig.ownMouth.pad') });
+  await dragFinger(
+    page,
+    await getElementPoint(pad, 0.3),
+    await getElementPoint(pad, 0.7),
+  );
   await captureScreen(page, 'rig-own-mouth');
   await getButton(page, t('common.close')).tap();
+  await getButton(page, t('common.discard')).tap();
+  await page
+    .getByRole('radio', { name: t('rig.face.eyes'), exact: true })
+    .tap();
+  await page
+    .getByRole('radiogroup', { name: t('rig.face.eyes'), exact: true })
+    .getByRole('radio')
+    .nth(2)
+    .tap();
+  await captureScreen(page, 'rig-eyes');
   await getButton(page, t('common.done')).tap();
 
   await getButton(page, t('rig.test')).tap();

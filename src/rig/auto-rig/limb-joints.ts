@@ -30,10 +30,10 @@ export function trimBranch(
   branch: readonly AxisPoint[],
   trunk: readonly AxisPoint[],
 ): AxisPoint[] {
-  const startIndex = branch.findIndex(
-    point => !isInsideDiscs(point, trunk, TRUNK_RADIUS_FACTOR),
-  );
-  return startIndex < 0 ? [] : branch.slice(startIndex);
+  const lastInsideIndex = branch
+    .map(point => isInsideDiscs(point, trunk, TRUNK_RADIUS_FACTOR))
+    .lastIndexOf(true);
+  return branch.slice(lastInsideIndex + 1);
 }
 
 /** Returns the corner of a path that is drawn bent, and otherwise its midpoint. */

@@ -4,6 +4,7 @@ import {
   PAPER,
   renderPhoto,
   SHEET_BESIDE_TABLE,
+  SHEET_ON_LIGHT_TABLE,
   SHEET_ON_TABLE,
   SIGNATURE,
   SOFT_SHADOW,
@@ -49,6 +50,7 @@ test.each([
     [PAPER, buildFigureMarkup('stroke="none" fill="#E8D040"')],
   ],
   ['a sheet on a table', [SHEET_ON_TABLE, OUTLINE]],
+  ['a sheet on a light table', [SHEET_ON_LIGHT_TABLE, OUTLINE]],
   ['a sheet beside a table', [SHEET_BESIDE_TABLE, OUTLINE]],
   ['a signed drawing', [PAPER, OUTLINE, SIGNATURE]],
 ])('finds the figure in a photo of %s', async (_, elements) => {

@@ -1,6 +1,7 @@
 import { findBestIndex } from '../find-best';
 import { dilateMask } from '../mask/distance-field';
 import {
+  countSetPixels,
   createMask,
   findMaskBounds,
   listBorderIndices,
@@ -34,6 +35,9 @@ const MIN_BORDER_CONTACT = 0.3;
 const MAX_BORDER_SHARE = 0.2;
 /** A table is at most this bright, as a fraction of the sheet on it. */
 const MAX_TABLE_BRIGHTNESS = 0.72;
+/** On a light table, a sheet is an area that covers these shares of the photo and of its own bounds. */
+const MIN_SHEET_PHOTO_SHARE = 0.45;
+const MIN_SHEET_BOUNDS_SHARE = 0.85;
 
 export interface PhotoMasks {
   figure: Mask;
@@ -52,6 +56,17 @@ function selectRegions(
     (area, label) => label > 0 && isKept(area, borderCounts[label]),
   );
   return createMask(regions, index => keptLabels[regions.values[index]]);
+}
+
+function isLargeRectangle(mask: Mask): boolean {
+  const { width, height } = findMaskBounds(mask) ?? mask;
+  return (
+    countSetPixels(mask) >
+    Math.max(
+      MIN_SHEET_PHOTO_SHARE * mask.values.length,
+      MIN_SHEET_BOUNDS_SHARE * width * height,
+    )
+  );
 }
 
 /** Returns the blank part of a sheet that has a table all around it, or null if paper reaches the photo's border. */
@@ -74,8 +89,11 @@ function findSurroundedSheet(
   const brightIndices = borderIndices.filter(
     index => getBrightness(index) > MAX_TABLE_BRIGHTNESS * sheetBrightness,
   );
-  return brightIndices.length < MAX_BORDER_SHARE * borderIndices.length
-    ? createMask(areas, index => areas.values[index] === sheetLabel)
+  const sheet = createMask(areas, index => areas.values[index] === sheetLabel);
+  const hasDarkSurround =
+    brightIndices.length < MAX_BORDER_SHARE * borderIndices.length;
+  return hasDarkSurround || isLargeRectangle(fillEnclosedAreas(sheet, 0))
+    ? sheet
     : null;
 }
 

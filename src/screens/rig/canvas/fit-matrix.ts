@@ -6,10 +6,11 @@ import {
   type Size,
 } from '../../../geometry/rect';
 
-/** The share of the canvas that the content fills. */
-const FIT_FRACTION = 0.8;
-/** Above the middle, clear of the controls along the bottom edge. */
-const CENTER_HEIGHT_FRACTION = 0.45;
+/** The strip along the bottom edge that floating controls cover, in logical pixels. */
+const CONTROLS_HEIGHT = 46;
+// The shares of the remaining area that the content may fill.
+const WIDTH_FRACTION = 0.8;
+const HEIGHT_FRACTION = 0.92;
 
 /** Returns the matrix from character space to a canvas of `size` that is not zoomed. */
 export function getFitMatrix(contentBounds: Rect, size: Size): Matrix {
@@ -18,11 +19,15 @@ export function getFitMatrix(contentBounds: Rect, size: Size): Matrix {
     width: Math.max(1, contentBounds.width),
     height: Math.max(1, contentBounds.height),
   };
-  const scale =
-    (FIT_FRACTION * fitRect(contentSize, size).width) / contentSize.width;
+  const freeHeight = Math.max(1, size.height - CONTROLS_HEIGHT);
+  const fitted = fitRect(contentSize, {
+    width: WIDTH_FRACTION * size.width,
+    height: HEIGHT_FRACTION * freeHeight,
+  });
+  const scale = fitted.width / contentSize.width;
   return composeMatrix({
     pivot: getRectCenter(contentBounds),
-    position: { x: size.width / 2, y: size.height * CENTER_HEIGHT_FRACTION },
+    position: { x: size.width / 2, y: freeHeight / 2 },
     rotation: 0,
     scaleX: scale,
     scaleY: scale,
