@@ -16,18 +16,16 @@ async function getFileSize(path: string): Promise<number> {
 }
 
 /** Android names ENOSPC. iOS reports every failed write as ENOENT, so the free space decides. */
-async function throwWriteError(
+export async function throwWriteError(
   error: Error,
   path: string,
-  byteLength: number,
+  byteLength = 0,
 ): Promise<never> {
   if (
     error.message.includes('ENOSPC') ||
     (await getFreeBytes()) < byteLength + RESERVED_BYTES
   ) {
-    throw new StorageFullError(
-      `no space to write ${byteLength} bytes to ${path}`,
-    );
+    throw new StorageFullError(`no space to write ${path}: ${error.message}`);
   }
   throw error;
 }

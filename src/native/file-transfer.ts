@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import type { FileTransfer } from '../services/file-transfer';
+import type { FileTransfer, TransferRequest } from '../services/file-transfer';
+import { throwWriteError } from './file-system';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -39,6 +40,32 @@ function recoverUploadResult(
   return error.result;
 }
 
+function runDownload({
+  url,
+  path,
+  headers,
+  signal,
+  onProgress,
+}: TransferRequest): Promise<fs.DownloadResultT> {
+  return new Promise((resolve, reject) => {
+    const job = fs.downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers,
+      cacheable: false,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      progress: ({ bytesWritten, contentLength }) => {
+        if (contentLength > 0) {
+          onProgress?.(bytesWritten / contentLength);
+        }
+      },
+      // iOS reports a lost connection only here if the server supports Range requests.
+      resumable: () => reject(new Error(`GET ${url} was interrupted`)),
+    });
+    waitForJob(job, fs.stopDownload, signal).then(resolve, reject);
+  });
+}
+
 export const fileTransfer: FileTransfer = {
   async uploadFile({ url, path, headers, signal, onProgress }) {
     const job = fs.uploadFiles({
@@ -59,23 +86,17 @@ export const fileTransfer: FileTransfer = {
       fs.stopUpload,
       signal,
     ).catch(recoverUploadResult);
+    // iOS resolves without a status after a network failure.
+    if (statusCode === undefined) {
+      throw new Error(`PUT ${url} received no response`);
+    }
     return { status: statusCode, body };
   },
 
-  async downloadFile({ url, path, headers, signal, onProgress }) {
-    const job = fs.downloadFile({
-      fromUrl: url,
-      toFile: path,
-      headers,
-      cacheable: false,
-      progressInterval: PROGRESS_INTERVAL_MS,
-      progress: ({ bytesWritten, contentLength }) => {
-        if (contentLength > 0) {
-          onProgress?.(bytesWritten / contentLength);
-        }
-      },
-    });
-    const { statusCode } = await waitForJob(job, fs.stopDownload, signal);
+  async downloadFile(request) {
+    const { statusCode } = await runDownload(request).catch(error =>
+      throwWriteError(error, request.path),
+    );
     return { status: statusCode, body: '' };
   },
 };
