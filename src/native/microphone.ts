@@ -14,6 +14,8 @@ export const microphone: Microphone = {
 
   async startRecording(outputPath, onProgress) {
     Sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
+    await Sound.startRecorder(outputPath, AUDIO_SETTINGS, IS_METERING_ENABLED);
+    // After a failed stop, Android reports the previous take's position until the next take starts.
     Sound.addRecordBackListener(
       ({ currentPosition, currentMetering: levelDb = -Infinity }) =>
         onProgress({
@@ -21,7 +23,6 @@ export const microphone: Microphone = {
           level: Math.min(1, 10 ** (levelDb / 20)),
         }),
     );
-    await Sound.startRecorder(outputPath, AUDIO_SETTINGS, IS_METERING_ENABLED);
   },
 
   async stopRecording() {
