@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 import {
-  check,
+  checkMultiple,
   openSettings,
   type Permission,
   PERMISSIONS,
-  request,
+  requestMultiple,
 } from 'react-native-permissions';
 import type {
   PermissionName,
@@ -15,34 +15,39 @@ import type {
 /** From Android 10, adding a file to the gallery needs no permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
 
-const SYSTEM_PERMISSIONS: Record<PermissionName, Permission | null> =
+/** The gallery needs read access too: camera-roll reads each asset back after saving it. */
+const SYSTEM_PERMISSIONS: Record<PermissionName, Permission[]> =
   Platform.OS === 'android'
     ? {
-        camera: PERMISSIONS.ANDROID.CAMERA,
-        microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
+        camera: [PERMISSIONS.ANDROID.CAMERA],
+        microphone: [PERMISSIONS.ANDROID.RECORD_AUDIO],
         gallery:
           Platform.Version < SCOPED_STORAGE_API_LEVEL
-            ? PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE
-            : null,
+            ? [
+                PERMISSIONS.ANDROID.READ_EXTERNAL_STORAGE,
+                PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE,
+              ]
+            : [],
       }
     : {
-        camera: PERMISSIONS.IOS.CAMERA,
-        microphone: PERMISSIONS.IOS.MICROPHONE,
-        // Add-only access is insufficient: camera-roll reads each asset back after saving it.
-        gallery: PERMISSIONS.IOS.PHOTO_LIBRARY,
+        camera: [PERMISSIONS.IOS.CAMERA],
+        microphone: [PERMISSIONS.IOS.MICROPHONE],
+        gallery: [PERMISSIONS.IOS.PHOTO_LIBRARY],
       };
 
 async function resolveStatus(
   name: PermissionName,
-  queryStatus: typeof check,
+  queryStatuses: typeof checkMultiple,
 ): Promise<PermissionStatus> {
-  const permission = SYSTEM_PERMISSIONS[name];
-  const status = permission ? await queryStatus(permission) : 'granted';
-  return status === 'limited' ? 'granted' : status;
+  const statuses = await queryStatuses(SYSTEM_PERMISSIONS[name]);
+  const refusal = Object.values(statuses).find(
+    status => status !== 'granted' && status !== 'limited',
+  );
+  return refusal ?? 'granted';
 }
 
 export const permissions: Permissions = {
-  checkPermission: name => resolveStatus(name, check),
-  requestPermission: name => resolveStatus(name, request),
+  checkPermission: name => resolveStatus(name, checkMultiple),
+  requestPermission: name => resolveStatus(name, requestMultiple),
   openSettings: () => openSettings('application'),
 };
