@@ -1,11 +1,11 @@
 import { interpolateNumber } from '../geometry/scalar';
 
-const MIN_CUTOFF_HZ = 0.5;
+const MIN_CUTOFF_HZ = 0.3;
 const SPEED_CUTOFF_HZ = 1;
 /** Hz per degree per second. */
-const CUTOFF_SLOPE = 0.025;
+const CUTOFF_SLOPE = 0.035;
 /** Landmark noise alone reaches about this speed, in degrees per second. */
-const NOISE_SPEED = 30;
+const NOISE_SPEED = 60;
 
 function getSmoothingFactor(cutoffHz: number, intervalSeconds: number): number {
   return 1 / (1 + 1 / (2 * Math.PI * cutoffHz * intervalSeconds));
