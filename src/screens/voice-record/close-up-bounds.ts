@@ -26,7 +26,12 @@ export function getCloseUpBounds(state: CharacterState): Rect {
   const bounds = getCharacterBounds(state);
   const mouth = findMouthPosition(state.character);
   if (mouth === null) {
-    return bounds;
+    const margin = bounds.height * TOP_MARGIN;
+    return {
+      ...bounds,
+      y: bounds.y - margin,
+      height: bounds.height + 2 * margin,
+    };
   }
   const side = Math.max(
     (mouth.y - bounds.y) / (MOUTH_POSITION - TOP_MARGIN),

@@ -20,7 +20,7 @@ export const voice: Translations<typeof english> = {
   'voice.effect.robot': 'Roboter',
   'voice.start': 'Aufnahme starten',
   'voice.stop': 'Aufnahme beenden',
-  'voice.retake': 'Noch mal',
+  'voice.retake': 'Neu aufnehmen',
   'voice.nextLine': 'Nächster Satz',
   'voice.status.idle': 'Bereit',
   'voice.status.starting': 'Startet',

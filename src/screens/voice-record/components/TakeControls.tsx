@@ -53,7 +53,7 @@ function TakeButtons({ session }: TakeControlsProps): React.JSX.Element {
       <>
         <Button
           variant="neutral"
-          label={t('voice.retake')}
+          label={t('common.discard')}
           className="grow"
           onPress={() => recorder.discardTake()}
         />
