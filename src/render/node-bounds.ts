@@ -1,9 +1,15 @@
-import type { CharacterState } from '../animation/evaluate-character';
+import {
+  type CharacterState,
+  createCharacterState,
+} from '../animation/evaluate-character';
 import type { EvaluatedNode } from '../animation/evaluate-scene';
 import { getPuppet } from '../catalog/puppets';
 import { type Matrix, transformPoint } from '../geometry/matrix';
 import type { Point } from '../geometry/point';
 import { getBoundingRect, getRectCorners, type Rect } from '../geometry/rect';
+import { createRestPose } from '../project/create-track';
+import { memoizeByReference } from '../project/memoize-by-reference';
+import type { Character } from '../project/schema/character';
 import { getRestTip } from '../rig/forward-kinematics';
 import { getBoneMatrix } from './draw-drawn-character';
 import { getPartMatrix, getPartSprite } from './draw-puppet';
@@ -42,6 +48,12 @@ export function getCharacterBounds(state: CharacterState): Rect {
     ? getBoundingRect(points)
     : { ...pivot, width: 1, height: 1 };
 }
+
+export const getRestBounds = memoizeByReference((character: Character): Rect =>
+  getCharacterBounds(
+    createCharacterState(character, createRestPose(character.bones)),
+  ),
+);
 
 /** Returns the node's bounds in its own space. */
 export function getNodeBounds(node: EvaluatedNode): Rect {

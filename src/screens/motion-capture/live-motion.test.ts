@@ -9,22 +9,35 @@ const BONES = buildBiped();
 
 jest.useFakeTimers();
 
-function createMotion(isPreviewMirrored = true, isMirrored = false) {
+function createMotion(isPreviewMirrored = true, isCharacterMirrored = false) {
   return new LiveMotion({
-    character: { bones: BONES, isMirrored },
+    bones: BONES,
+    isCharacterMirrored,
     isPreviewMirrored,
   });
 }
 
 test.each([
-  { isPreviewMirrored: true, isMirrored: false, role: 'rightUpperArm' },
-  { isPreviewMirrored: true, isMirrored: true, role: 'leftUpperArm' },
-  { isPreviewMirrored: false, isMirrored: false, role: 'leftUpperArm' },
-  { isPreviewMirrored: false, isMirrored: true, role: 'rightUpperArm' },
+  {
+    isPreviewMirrored: true,
+    isCharacterMirrored: false,
+    role: 'rightUpperArm',
+  },
+  { isPreviewMirrored: true, isCharacterMirrored: true, role: 'leftUpperArm' },
+  {
+    isPreviewMirrored: false,
+    isCharacterMirrored: false,
+    role: 'leftUpperArm',
+  },
+  {
+    isPreviewMirrored: false,
+    isCharacterMirrored: true,
+    role: 'rightUpperArm',
+  },
 ] as const)(
   'raises the arm on the same side as the preview shows: %j',
-  ({ isPreviewMirrored, isMirrored, role }) => {
-    const motion = createMotion(isPreviewMirrored, isMirrored);
+  ({ isPreviewMirrored, isCharacterMirrored, role }) => {
+    const motion = createMotion(isPreviewMirrored, isCharacterMirrored);
     motion.addFrame(buildPerformer({ leftUpperArm: -90 }));
     expect(
       locateRole(BONES, motion.store.getState().pose!, role).direction,

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { classifyFraming, type Framing } from '../../capture/framing';
 import { type LandmarkFrame, mirrorLandmarks } from '../../capture/landmarks';
 import { type RetargetedSample, Retargeter } from '../../capture/retargeter';
-import type { Character } from '../../project/schema/character';
+import type { Bone } from '../../project/schema/bone';
 import type { Pose } from '../../project/schema/track';
 
 /** Just under the interval of a 30 fps camera, so that only bursts and faster cameras are throttled. */
@@ -20,7 +20,8 @@ export interface LiveState {
 }
 
 export interface MotionTarget {
-  character: Pick<Character, 'bones' | 'isMirrored'>;
+  bones: readonly Bone[];
+  isCharacterMirrored: boolean;
   isPreviewMirrored: boolean;
 }
 
@@ -41,7 +42,7 @@ export class LiveMotion {
     () => this.store.setState(this.state),
     PUBLISH_INTERVAL_MS,
   );
-  private readonly target: MotionTarget;
+  readonly target: MotionTarget;
   private retargeter: Retargeter;
   private state = EMPTY_STATE;
   private framingConfirmedMs = -Infinity;
@@ -49,16 +50,16 @@ export class LiveMotion {
 
   constructor(target: MotionTarget) {
     this.target = target;
-    this.retargeter = new Retargeter(target.character.bones);
+    this.retargeter = new Retargeter(target.bones);
   }
 
   addFrame(detectedFrame: LandmarkFrame): void {
-    const { character, isPreviewMirrored } = this.target;
+    const { isCharacterMirrored, isPreviewMirrored } = this.target;
     const frame = isPreviewMirrored
       ? mirrorLandmarks(detectedFrame)
       : detectedFrame;
     const sample = this.retargeter.retargetFrame(
-      character.isMirrored ? mirrorLandmarks(frame) : frame,
+      isCharacterMirrored ? mirrorLandmarks(frame) : frame,
     );
     const framing = classifyFraming(frame);
     this.samples?.push({ ...sample, framing });
@@ -72,7 +73,7 @@ export class LiveMotion {
 
   /** Starts again from the rest pose, with the person's current position as the origin. */
   startSampling(): void {
-    this.retargeter = new Retargeter(this.target.character.bones);
+    this.retargeter = new Retargeter(this.target.bones);
     this.samples = [];
   }
 

@@ -3,7 +3,6 @@ import {
   buildEmptyFrame,
   buildPerformer,
 } from '../../../test/builders/performer';
-import { buildCharacter } from '../../../test/builders/scenes';
 import { LiveMotion } from './live-motion';
 import { TakeRecorder, type TakeRecorderOptions } from './take-recorder';
 
@@ -21,8 +20,11 @@ function startCountdown(
   overrides: Partial<TakeRecorderOptions> = {},
   frame = buildPerformer(),
 ) {
-  const character = buildCharacter(buildBiped());
-  const motion = new LiveMotion({ character, isPreviewMirrored: true });
+  const motion = new LiveMotion({
+    bones: buildBiped(),
+    isCharacterMirrored: false,
+    isPreviewMirrored: true,
+  });
   setInterval(
     () => motion.addFrame({ ...frame, timestampMs: performance.now() }),
     100,
@@ -37,7 +39,7 @@ function startCountdown(
     onEmptyTake: jest.fn(),
     ...overrides,
   });
-  recorder.startCountdown({ character, motion });
+  recorder.startCountdown({ characterId: 'character', motion });
   return recorder;
 }
 

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { bakeTake } from '../../capture/bake-take';
 import type { Take } from '../../capture/take';
-import type { Character } from '../../project/schema/character';
 import type { FrameRange } from '../../project/schema/track';
 import type { HapticType } from '../../services/haptics';
 import type { LiveMotion } from './live-motion';
@@ -26,7 +25,7 @@ export type RecorderState =
   | ReviewState;
 
 interface TakeSource {
-  character: Character;
+  characterId: string;
   motion: LiveMotion;
 }
 
@@ -122,7 +121,7 @@ export class TakeRecorder {
   }
 
   private finishTake(
-    { character, motion }: TakeSource,
+    { characterId, motion }: TakeSource,
     stopReason: StopReason,
   ): void {
     const { fps, startFrame, triggerHaptic, onEmptyTake, onInterruptedTake } =
@@ -138,9 +137,9 @@ export class TakeRecorder {
       MIN_FRAME_COUNT,
       this.player.playhead.getFrame() + 1,
     );
-    const poses = bakeTake(character.bones, samples, { fps, frameCount });
+    const poses = bakeTake(motion.target.bones, samples, { fps, frameCount });
     const take = {
-      characterId: character.id,
+      characterId,
       startFrame,
       poses,
       keptRange: this.getTakeRange(frameCount),

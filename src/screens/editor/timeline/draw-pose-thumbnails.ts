@@ -2,13 +2,12 @@ import { ClipOp } from '@shopify/react-native-skia';
 import { createCharacterState } from '../../../animation/evaluate-character';
 import { samplePose } from '../../../animation/sample-pose';
 import { composeMatrix } from '../../../geometry/matrix';
-import { getRectCenter, type Rect } from '../../../geometry/rect';
-import { createRestPose } from '../../../project/create-track';
+import { getRectCenter } from '../../../geometry/rect';
 import type { Character } from '../../../project/schema/character';
 import { drawWithMatrix } from '../../../render/draw-artwork';
 import { drawCharacter } from '../../../render/draw-character';
 import { drawRoundedRect } from '../../../render/draw-shapes';
-import { getCharacterBounds } from '../../../render/node-bounds';
+import { getRestBounds } from '../../../render/node-bounds';
 import { getFrameX, getRowY, listVisibleKeyframes } from './timeline-model';
 import type { TimelinePainter } from './timeline-painter';
 import type { TimelineRow } from './timeline-rows';
@@ -16,12 +15,6 @@ import type { TimelineRow } from './timeline-rows';
 export const THUMBNAIL_SIZE = { width: 34, height: 37 };
 const THUMBNAIL_RADIUS = 7;
 const MIN_THUMBNAIL_SPACING = 38;
-
-export function getRestBounds(character: Character): Rect {
-  return getCharacterBounds(
-    createCharacterState(character, createRestPose(character.bones)),
-  );
-}
 
 /** Draws the character's pose above each keyframe that has room for it. */
 export function drawPoseThumbnails(

@@ -14,7 +14,8 @@ import { getSceneText } from '../../../render/scene-text';
 import { useColors } from '../../../theme/useColors';
 import { getRiggedCharacter } from '../active-track';
 import { useSelectedNode } from '../hooks/useActiveTrack';
-import { getRestBounds, THUMBNAIL_SIZE } from './draw-pose-thumbnails';
+import { getRestBounds } from '../../../render/node-bounds';
+import { THUMBNAIL_SIZE } from './draw-pose-thumbnails';
 import type { TimelineStyle } from './timeline-painter';
 
 function listThumbnailImages(character: Character): ImageRequest[] {

@@ -13,8 +13,8 @@ import { drawWithMatrix } from '../../../render/draw-artwork';
 import { drawCharacter } from '../../../render/draw-character';
 import { drawRoundedRect } from '../../../render/draw-shapes';
 import { listCharacterImages } from '../../../render/list-image-requests';
+import { getRestBounds } from '../../../render/node-bounds';
 import { useColors } from '../../../theme/useColors';
-import { getRestBounds } from '../rest-bounds';
 import type { TakePlayer } from '../take-player';
 
 const STRIP_HEIGHT = 56;
@@ -23,6 +23,7 @@ const MIN_POSE_SPACING = 44;
 
 interface PoseStripProps {
   character: Character;
+  isMirrored: boolean;
   take: Take;
   player: TakePlayer;
 }
@@ -30,6 +31,7 @@ interface PoseStripProps {
 /** Shows poses along the take, with the trimmed ends dimmed. The cursor has its own canvas, so playback redraws no pose. */
 export function PoseStrip({
   character,
+  isMirrored,
   take: { poses, startFrame, keptRange },
   player,
 }: PoseStripProps): React.JSX.Element {
@@ -57,7 +59,7 @@ export function PoseStrip({
           pivot: getRectCenter(bounds),
           position,
           rotation: 0,
-          scaleX: character.isMirrored ? -scale : scale,
+          scaleX: isMirrored ? -scale : scale,
           scaleY: scale,
         });
         drawWithMatrix(canvas, matrix, () =>
@@ -65,7 +67,7 @@ export function PoseStrip({
         );
       }
     },
-    [character, poses, bounds, scale, images, width],
+    [character, isMirrored, poses, bounds, scale, images, width],
   );
   const drawCursor = useCallback<DrawFunction>(
     canvas => {

@@ -22,9 +22,9 @@ import type { Character } from '../../../project/schema/character';
 import type { Scene } from '../../../project/schema/scene';
 import type { Pose } from '../../../project/schema/track';
 import { drawScene } from '../../../render/draw-scene';
+import { getRestBounds } from '../../../render/node-bounds';
 import { computeBoneMatrices } from '../../../rig/forward-kinematics';
 import type { LiveMotion } from '../live-motion';
-import { getRestBounds } from '../rest-bounds';
 import { getStageViewport } from '../stage-viewport';
 import type { TakePlayer } from '../take-player';
 

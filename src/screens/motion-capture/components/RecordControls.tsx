@@ -40,7 +40,7 @@ export function RecordControls({
         isDisabled={isReady && (isStarting || isCartoonFull)}
         onPress={() =>
           isReady
-            ? recorder.startCountdown({ character, motion })
+            ? recorder.startCountdown({ characterId: character.id, motion })
             : recorder.stopRecording('user')
         }
       />

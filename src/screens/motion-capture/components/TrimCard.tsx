@@ -19,7 +19,7 @@ interface TrimCardProps {
 }
 
 export function TrimCard({
-  session: { character, recorder },
+  session: { character, motion, recorder },
   review: { take, stopReason },
 }: TrimCardProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -37,7 +37,12 @@ export function TrimCard({
           {formatFrame(keptRange.endFrame - keptRange.startFrame + 1)}
         </AppText>
       </View>
-      <PoseStrip character={character} take={take} player={recorder.player} />
+      <PoseStrip
+        character={character}
+        isMirrored={motion.target.isCharacterMirrored}
+        take={take}
+        player={recorder.player}
+      />
       <RangeSlider
         label={t('capture.trim')}
         min={take.startFrame}

@@ -1,4 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
+import { sampleTransform } from '../../../animation/sample-transform';
+import { getFacing } from '../../../animation/scene-matrices';
 import { useApplication } from '../../../app/useApplication';
 import type { Character } from '../../../project/schema/character';
 import type { CameraFacing, FrameProcessor } from '../../../services/camera';
@@ -36,9 +38,20 @@ export function useCaptureSession({
   const takeControls = useTakeRecorder();
   const [facing, setFacing] = useState(facings[0]);
   const [failure, setFailure] = useState<CaptureFailure | null>(null);
+  const { bones, transformTrack } = character;
+  const startTransform = sampleTransform(
+    transformTrack,
+    takeControls.recorder.options.startFrame,
+  );
+  const isCharacterMirrored = getFacing(character, startTransform) === -1;
   const motion = useMemo(
-    () => new LiveMotion({ character, isPreviewMirrored: facing === 'front' }),
-    [character, facing],
+    () =>
+      new LiveMotion({
+        bones,
+        isCharacterMirrored,
+        isPreviewMirrored: facing === 'front',
+      }),
+    [bones, isCharacterMirrored, facing],
   );
 
   function reportFailure(reportedFailure: CaptureFailure): void {
