@@ -4,15 +4,14 @@ import {
   type SkCanvas,
   Skia,
   type SkImage,
-  type SkParagraph,
   TextAlign,
   TileMode,
 } from '@shopify/react-native-skia';
-import type { Rect, Size } from '../geometry/rect';
 import { ILLUSTRATIONS } from '../catalog/illustrations';
+import { insetRect, type Size } from '../geometry/rect';
 import type { TitleCard } from '../project/schema/project';
-import { drawWithPaint } from './draw-shapes';
-import type { FontLibrary } from './font-library';
+import { drawRoundedRect, drawWithPaint } from './draw-shapes';
+import { fitParagraph } from './fit-paragraph';
 import type { ImageRequest } from './list-image-requests';
 import { getImageId, type RenderResources } from './render-resources';
 
@@ -24,28 +23,16 @@ export const FELT_TEXTURE: ImageRequest = {
 // Lengths are scene units.
 const STITCH_INSET = 56;
 const STITCH_RADIUS = 48;
-const STITCH_WIDTH = 9;
-const STITCH_INTERVALS = [30, 26];
+const STITCH_STYLE = { strokeWidth: 9, dashIntervals: [30, 26] };
 const TEXT_INSET = 130;
 const SHADOW_OFFSET = 6;
 const MAX_FONT_SIZE = 230;
-const FONT_SIZE_FACTOR = 0.85;
-/** Below this size, a long word is broken instead. */
-const MIN_UNBROKEN_FONT_SIZE = 80;
+const TEXTURE_SCALE = 2;
 
 const LIGHT_THREAD = { color: '#FBEFD9', shadowColor: '#24100C59' };
 const DARK_THREAD = { color: '#3A2A3F', shadowColor: '#24100C24' };
 /** Felt with a higher luma takes dark thread. */
 const MAX_DARK_LUMA = 0.6;
-
-function getInsetRect({ width, height }: Size, inset: number): Rect {
-  return {
-    x: inset,
-    y: inset,
-    width: width - 2 * inset,
-    height: height - 2 * inset,
-  };
-}
 
 function getLuma(color: string): number {
   const [red, green, blue] = Skia.Color(color);
@@ -54,10 +41,18 @@ function getLuma(color: string): number {
 
 function drawFelt(
   canvas: SkCanvas,
-  bounds: Rect,
+  { width, height }: Size,
   color: string,
   texture: SkImage | undefined,
 ): void {
+  const bounds = {
+    x: 0,
+    y: 0,
+    width: width / TEXTURE_SCALE,
+    height: height / TEXTURE_SCALE,
+  };
+  canvas.save();
+  canvas.scale(TEXTURE_SCALE, TEXTURE_SCALE);
   drawWithPaint({ color }, paint => {
     // An anti-aliased edge would show as a seam during a slide.
     paint.setAntiAlias(false);
@@ -74,41 +69,7 @@ function drawFelt(
       shader.dispose();
     }
   });
-}
-
-function drawStitches(canvas: SkCanvas, rect: Rect, color: string): void {
-  drawWithPaint({ color, strokeWidth: STITCH_WIDTH }, paint => {
-    const dashes = Skia.PathEffect.MakeDash(STITCH_INTERVALS, 0);
-    paint.setPathEffect(dashes);
-    canvas.drawRRect({ rect, rx: STITCH_RADIUS, ry: STITCH_RADIUS }, paint);
-    dashes.dispose();
-  });
-}
-
-/** Uses the largest size at which the text fits without breaking a word. The caller disposes the paragraph. */
-function fitTitle(
-  text: string,
-  { width, height }: Size,
-  color: string,
-  fonts: FontLibrary,
-): SkParagraph {
-  for (let fontSize = MAX_FONT_SIZE; ; fontSize *= FONT_SIZE_FACTOR) {
-    const paragraph = fonts.createParagraph(text, width, {
-      fontName: 'display',
-      fontSize,
-      color,
-      textAlign: TextAlign.Center,
-      lineHeight: 1.1,
-    });
-    if (
-      paragraph.getHeight() <= height &&
-      (paragraph.getMinIntrinsicWidth() <= width ||
-        fontSize < MIN_UNBROKEN_FONT_SIZE)
-    ) {
-      return paragraph;
-    }
-    paragraph.dispose();
-  }
+  canvas.restore();
 }
 
 /** Draws stitched felt with centred text, from the origin to `size`. */
@@ -119,13 +80,23 @@ export function drawTitleCard(
   { images, fonts }: RenderResources,
 ): void {
   const thread = getLuma(bgColor) > MAX_DARK_LUMA ? DARK_THREAD : LIGHT_THREAD;
-  const textBounds = getInsetRect(size, TEXT_INSET);
+  const bounds = { x: 0, y: 0, ...size };
+  const textBounds = insetRect(bounds, TEXT_INSET);
 
   function drawEmbroidery(color: string, offsetY: number): void {
-    const paragraph = fitTitle(text, textBounds, color, fonts);
+    const paragraph = fitParagraph(fonts, text, textBounds, {
+      fontName: 'display',
+      fontSize: MAX_FONT_SIZE,
+      color,
+      textAlign: TextAlign.Center,
+      lineHeight: 1.1,
+    });
     canvas.save();
     canvas.translate(0, offsetY);
-    drawStitches(canvas, getInsetRect(size, STITCH_INSET), color);
+    drawRoundedRect(canvas, insetRect(bounds, STITCH_INSET), STITCH_RADIUS, {
+      ...STITCH_STYLE,
+      color,
+    });
     paragraph.paint(
       canvas,
       textBounds.x,
@@ -135,12 +106,7 @@ export function drawTitleCard(
     paragraph.dispose();
   }
 
-  drawFelt(
-    canvas,
-    getInsetRect(size, 0),
-    bgColor,
-    images.get(getImageId(FELT_TEXTURE.source)),
-  );
+  drawFelt(canvas, size, bgColor, images.get(getImageId(FELT_TEXTURE.source)));
   drawEmbroidery(thread.shadowColor, SHADOW_OFFSET);
   drawEmbroidery(thread.color, 0);
 }
