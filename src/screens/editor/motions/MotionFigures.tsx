@@ -25,7 +25,7 @@ import { listCharacterImages } from '../../../render/list-image-requests';
 import { getCharacterBounds } from '../../../render/node-bounds';
 
 /** The share of a tile's picture that the character fills at rest. */
-const FIGURE_FRACTION = 0.9;
+const FIGURE_FRACTION = 0.86;
 
 interface MotionFiguresProps extends Size {
   character: Character;
