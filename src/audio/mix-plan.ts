@@ -1,8 +1,5 @@
-import {
-  getCartoonFrameCount,
-  getContentFrameCount,
-  getTransitionFrameCount,
-} from '../project/cartoon-duration';
+import { listItemStartFrames } from '../animation/locate-cartoon-frame';
+import { getCartoonFrameCount } from '../project/cartoon-duration';
 import { getClipRange } from '../project/clip-range';
 import type { AudioClip, VoiceEffect } from '../project/schema/audio-clip';
 import type { MediaReference } from '../project/schema/media';
@@ -112,16 +109,12 @@ export function planSceneMix(
 
 /** Plans the whole cartoon. Returns null if it is silent. */
 export function planCartoonMix(project: Project): MixPlan | null {
-  const clips: MixClip[] = [];
-  let startFrame = 0;
-  project.items.forEach(({ content }, index) => {
-    if (content.kind === 'scene') {
-      clips.push(...listMixClips(content, startFrame, project.fps));
-    }
-    startFrame +=
-      getContentFrameCount(content, project.fps) +
-      getTransitionFrameCount(project, index);
-  });
+  const startFrames = listItemStartFrames(project);
+  const clips = project.items.flatMap(({ content }, index) =>
+    content.kind === 'scene'
+      ? listMixClips(content, startFrames[index], project.fps)
+      : [],
+  );
   return createPlan(project, getCartoonFrameCount(project), clips);
 }
 
