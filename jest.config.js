@@ -62,11 +62,11 @@ module.exports = {
       },
     },
     reactNativeProject,
-    // The preset resolves iOS modules, so the release entry runs once more with Android's.
+    // The preset resolves iOS modules, so the phone entries run once more with Android's.
     {
       ...reactNativeProject,
       displayName: 'android',
-      testMatch: ['**/release-entry.test.tsx'],
+      testMatch: ['**/phone-entries.test.tsx'],
       haste: { ...reactNativePreset.haste, defaultPlatform: 'android' },
     },
   ],

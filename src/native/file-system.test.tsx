@@ -53,7 +53,7 @@ test('rethrows a write failure when there is free space', async () => {
 });
 
 test('S4: reads a file that is truncated inside a character', async () => {
-  const path = `${fileSystem.documentsDirectory}/truncated.json`;
-  await fileSystem.writeBytes(path, Buffer.from('Grü').subarray(0, -1));
-  expect(await fileSystem.readText(path)).toBe('Gr');
+  const textPath = `${fileSystem.documentsDirectory}/truncated.json`;
+  await fileSystem.writeBytes(textPath, Buffer.from('Grü').subarray(0, -1));
+  expect(await fileSystem.readText(textPath)).toBe('Gr');
 });

@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, Image, Platform } from 'react-native';
+import { AppRegistry, Image, NativeModules, Platform } from 'react-native';
 import { readAsset } from '../fakes/fake-bundled-assets';
 import { fromByteArray } from './quick-base64-mock';
 
-// Only device libraries and the stylesheet are mocked: index.js, App and every adapter are real.
+// Only device libraries and the stylesheet are mocked: the entries, App and every adapter are real.
 jest.mock('../../global.css', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () =>
   require('./react-native-fs-mock'),
@@ -46,21 +46,35 @@ const MOUNT_TIMEOUT_MS = 180_000;
 jest.setTimeout(MOUNT_TIMEOUT_MS);
 
 resolveAssetsToDataUris();
-const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-require('../../index');
-
-test(`mounts the release entry on ${Platform.OS}`, async () => {
-  const ReleaseApp = registerComponent.mock.calls.find(
-    ([name]) => name === 'Bobbin',
-  )![1]();
-
-  render(<ReleaseApp />);
-
-  expect(
-    await screen.findByText(
-      'Create your first character',
-      {},
-      { timeout: MOUNT_TIMEOUT_MS / 2 },
-    ),
-  ).toBeOnTheScreen();
+jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({
+  scriptURL: 'http://localhost:8081/dev/index.bundle',
 });
+// The preset's mock lacks these two, without which DevSettings logs warnings on iOS.
+Object.assign(NativeModules.DevSettings, {
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+});
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+
+function loadRootComponent(entryFile: string) {
+  registerComponent.mockClear();
+  require(`../../${entryFile}`);
+  return registerComponent.mock.calls.find(([name]) => name === 'Bobbin')![1]();
+}
+
+test.each(['index.js', 'dev/index.js'])(
+  `mounts %s on ${Platform.OS}`,
+  async entryFile => {
+    const RootComponent = loadRootComponent(entryFile);
+
+    render(<RootComponent />);
+
+    expect(
+      await screen.findByText(
+        'Create your first character',
+        {},
+        { timeout: MOUNT_TIMEOUT_MS / 2 },
+      ),
+    ).toBeOnTheScreen();
+  },
+);
