@@ -233,6 +233,7 @@ paths:
         '401': { $ref: '#/components/responses/Unauthorized' }
         '411': { $ref: '#/components/responses/LengthRequired' }
         '413': { $ref: '#/components/responses/TooLarge' }
+        '429': { $ref: '#/components/responses/RateLimited' }
         default: { $ref: '#/components/responses/OtherError' }
     get:
       operationId: downloadMedia
@@ -361,7 +362,7 @@ components:
         application/json:
           schema: { $ref: '#/components/schemas/ErrorBody' }
     TooLarge:
-      description: '`body_too_large` or `quota_exceeded`, with `limitBytes`.'
+      description: '`body_too_large`, `quota_exceeded` (media) or `manifest_quota_exceeded` (projects and films), with `limitBytes`.'
       content:
         application/json:
           schema: { $ref: '#/components/schemas/ErrorBody' }
@@ -407,6 +408,7 @@ components:
         - length_required
         - body_too_large
         - quota_exceeded
+        - manifest_quota_exceeded
         - invalid_range
         - missing_media
         - rate_limited
@@ -427,7 +429,7 @@ components:
         limitBytes:
           type: integer
           format: int64
-          description: Set for `body_too_large` and `quota_exceeded`.
+          description: Set for `body_too_large`, `quota_exceeded` and `manifest_quota_exceeded`.
         missingMediaKeys:
           type: array
           items: { $ref: '#/components/schemas/MediaKey' }
@@ -482,7 +484,10 @@ components:
       properties:
         accountId: { type: string, format: uuid }
         email: { type: string }
-        storageBytes: { type: integer, format: int64, description: The total size of the account's media. }
+        storageBytes:
+          type: integer
+          format: int64
+          description: The size of the media that a project or film refers to, or that was just uploaded for one.
         quotaBytes: { type: integer, format: int64 }
 
     Document:
@@ -491,6 +496,7 @@ components:
     Timestamp:
       type: string
       format: date-time
+      maxLength: 64
       description: The client's time of the edit, returned as it was sent.
       x-go-type: string
     PutRecordRequest:

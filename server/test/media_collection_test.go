@@ -18,13 +18,12 @@ func waitUntilOrphansAreErased(t *testing.T, server *harness.Instance) {
 // collectMediaAfter simulates that dayCount days pass, then runs the collection job. An extra
 // object that is overdue shows when the job has finished.
 func collectMediaAfter(t *testing.T, server *harness.Instance, client *harness.Client, dayCount int) {
-	server.ExecuteSQL(fmt.Sprintf("UPDATE media SET unreferenced_since = unreferenced_since - interval '%d days'", dayCount))
+	advanceMediaClock(server, fmt.Sprintf("%d days", dayCount))
 	overdueKey := client.CreateMedia(generateBytes(10))
-	server.ExecuteSQL(fmt.Sprintf("UPDATE media SET unreferenced_since = '2000-01-01' WHERE media_key = '%s'", overdueKey))
+	server.ExecuteSQL(fmt.Sprintf("UPDATE media SET released_at = '2000-01-01' WHERE media_key = '%s'", overdueKey))
+	itemCount := server.CountRows("media")
 	server.EnqueueJob(jobs.CollectMedia)
-	harness.WaitUntil(t, "the overdue media is collected", func() bool {
-		return client.Send(http.MethodHead, "/media/"+overdueKey, nil).Status == http.StatusNotFound
-	})
+	harness.WaitUntil(t, "the overdue media is collected", func() bool { return server.CountRows("media") < itemCount })
 	waitUntilOrphansAreErased(t, server)
 }
 

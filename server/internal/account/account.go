@@ -20,8 +20,10 @@ type Account struct {
 	Email string
 	// Version is the change counter: the version of the latest write to a project or film.
 	Version int64
-	// StorageBytes is the total size of the account's media.
+	// StorageBytes is the total size of the account's media, released items included.
 	StorageBytes int64
+	// ManifestBytes is the total size of the account's projects, films and tombstones.
+	ManifestBytes int64
 }
 
 // Get returns the account with accountID.
@@ -56,16 +58,6 @@ func RunWithLock(ctx context.Context, db *gorm.DB, accountID uuid.UUID, operatio
 		}
 		return operation(tx, owner)
 	})
-}
-
-// IncrementVersion advances the change counter of a locked account and returns its new value.
-// The lock is held until the commit, so versions become visible in order and a pull skips none.
-func IncrementVersion(tx *gorm.DB, owner Account) (int64, error) {
-	version := owner.Version + 1
-	if err := tx.Model(&owner).Update("version", version).Error; err != nil {
-		return 0, fmt.Errorf("set version %d: %w", version, err)
-	}
-	return version, nil
 }
 
 // AddStorageBytes changes the storage usage of a locked account; deltaBytes may be negative.

@@ -9,10 +9,14 @@ func (h *Handler) GetAccount(ctx context.Context, _ GetAccountRequestObject) (Ge
 	if err != nil {
 		return nil, err
 	}
+	usedBytes, err := h.Media.MeasureUsage(ctx, owner.ID)
+	if err != nil {
+		return nil, err
+	}
 	return GetAccount200JSONResponse{
 		AccountID:    owner.ID,
 		Email:        owner.Email,
-		StorageBytes: owner.StorageBytes,
+		StorageBytes: usedBytes,
 		QuotaBytes:   h.Media.QuotaBytes,
 	}, nil
 }

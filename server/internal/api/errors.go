@@ -8,6 +8,7 @@ import (
 	"math"
 	"net/http"
 	"strconv"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -98,15 +99,25 @@ func describeError(err error) (status int, body ErrorBody) {
 	if cause, ok := errors.AsType[*media.QuotaError](err); ok {
 		return http.StatusRequestEntityTooLarge, ErrorBody{Code: ErrorCodeQuotaExceeded, Message: cause.Error(), LimitBytes: cause.LimitBytes}
 	}
+	if cause, ok := errors.AsType[*record.QuotaError](err); ok {
+		return http.StatusRequestEntityTooLarge, ErrorBody{Code: ErrorCodeManifestQuotaExceeded, Message: cause.Error(), LimitBytes: cause.LimitBytes}
+	}
 	if cause, ok := errors.AsType[*media.MissingError](err); ok {
 		return http.StatusUnprocessableEntity, ErrorBody{Code: ErrorCodeMissingMedia, Message: cause.Error(), MissingMediaKeys: cause.MediaKeys}
 	}
 	if cause, ok := errors.AsType[*auth.RateLimitError](err); ok {
-		seconds := int(math.Ceil(cause.RetryAfter.Seconds()))
-		return http.StatusTooManyRequests, ErrorBody{Code: ErrorCodeRateLimited, Message: cause.Error(), RetryAfterSeconds: seconds}
+		return describeRateLimit(cause, cause.RetryAfter)
+	}
+	if cause, ok := errors.AsType[*media.StorageLimitError](err); ok {
+		return describeRateLimit(cause, cause.RetryAfter)
 	}
 	if database.IsUnavailable(err) {
 		return http.StatusServiceUnavailable, ErrorBody{Code: ErrorCodeUnavailable, Message: "database is unavailable"}
 	}
 	return http.StatusInternalServerError, ErrorBody{Code: ErrorCodeInternal, Message: "internal server error"}
+}
+
+func describeRateLimit(cause error, retryAfter time.Duration) (status int, body ErrorBody) {
+	seconds := int(math.Ceil(retryAfter.Seconds()))
+	return http.StatusTooManyRequests, ErrorBody{Code: ErrorCodeRateLimited, Message: cause.Error(), RetryAfterSeconds: seconds}
 }

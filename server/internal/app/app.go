@@ -70,15 +70,16 @@ func newHandler(db *gorm.DB, settings config.Application, dependencies Dependenc
 		CodeSecret:       []byte(settings.CodeSecret),
 		HourlyCodesPerIP: settings.HourlyCodesPerIP,
 	}
+	mediaService := &media.Service{
+		DB:            db,
+		Objects:       dependencies.Objects,
+		QuotaBytes:    settings.QuotaBytes,
+		MaxMediaBytes: settings.MaxMediaBytes,
+	}
 	return &api.Handler{
 		Auth:    authService,
-		Records: &record.Service{DB: db, Bus: dependencies.Bus},
-		Media: &media.Service{
-			DB:            db,
-			Objects:       dependencies.Objects,
-			QuotaBytes:    settings.QuotaBytes,
-			MaxMediaBytes: settings.MaxMediaBytes,
-		},
+		Records: &record.Service{DB: db, Bus: dependencies.Bus, Media: mediaService, ManifestQuotaBytes: settings.ManifestQuotaBytes},
+		Media:   mediaService,
 		Sockets: api.NewSocketServer(authService, dependencies.Bus),
 		Probes: api.Probes{
 			Database:    func(ctx context.Context) error { return database.Ping(ctx, db) },

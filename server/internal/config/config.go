@@ -20,6 +20,7 @@ type Application struct {
 	AllowedOrigins         []string `env:"ALLOWED_ORIGINS" validate:"dive,http_url"`
 	TrustedProxies         []string `env:"TRUSTED_PROXIES" validate:"dive,ip|cidr"`
 	QuotaBytes             int64    `env:"QUOTA_BYTES" envDefault:"10737418240" validate:"min=1"`
+	ManifestQuotaBytes     int64    `env:"MANIFEST_QUOTA_BYTES" envDefault:"268435456" validate:"min=1"`
 	MaxMediaBytes          int64    `env:"MAX_MEDIA_BYTES" envDefault:"2147483648" validate:"min=1"`
 	HourlyCodesPerIP       int      `env:"HOURLY_CODES_PER_IP" envDefault:"60" validate:"min=1"`
 }

@@ -2,6 +2,9 @@
 //
 // A row of media maps an account's media key to an object with a random name. No name is reused,
 // so neither a corrupt upload nor a late erasure can touch the bytes of a live row.
+//
+// An item counts towards the quota while a record refers to it, and a new upload while it waits for
+// its record. Any other item is released: it no longer counts, but is served until it is collected.
 package media
 
 import (
@@ -38,6 +41,9 @@ type Item struct {
 	MediaKey   string    `gorm:"primaryKey"`
 	ObjectName string
 	SizeBytes  int64
+	// ReleasedAt starts the retention period. It is nil until collection finds the item unreferenced,
+	// and in the future for a new upload.
+	ReleasedAt *time.Time
 }
 
 // TableName implements GORM's schema.Tabler.
@@ -51,10 +57,20 @@ type Service struct {
 	MaxMediaBytes int64
 }
 
-// GetItem returns the owner's item with mediaKey, without contacting the object store.
+// GetItem returns the owner's item with mediaKey, without contacting the object store. It restarts
+// the retention period of a released item, because a sync is about to download it or refer to it.
 func (s *Service) GetItem(ctx context.Context, ownerID uuid.UUID, mediaKey string) (Item, error) {
+	db := s.DB.WithContext(ctx)
+	err := db.Model(&Item{OwnerID: ownerID, MediaKey: mediaKey}).Where("released_at < now()").Update("released_at", gorm.Expr("now()")).Error
+	if err != nil {
+		return Item{}, fmt.Errorf("extend retention of media %s: %w", mediaKey, err)
+	}
+	return findItem(db, ownerID, mediaKey)
+}
+
+func findItem(db *gorm.DB, ownerID uuid.UUID, mediaKey string) (Item, error) {
 	var item Item
-	err := s.DB.WithContext(ctx).Take(&item, "owner_id = ? AND media_key = ?", ownerID, mediaKey).Error
+	err := db.Take(&item, "owner_id = ? AND media_key = ?", ownerID, mediaKey).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Item{}, ErrNotFound
 	}

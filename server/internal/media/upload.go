@@ -7,13 +7,16 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"bobbin/server/internal/account"
 )
+
+// referenceTimeout is how long an upload counts towards the quota while no record refers to it.
+const referenceTimeout = 2 * time.Hour
 
 // Upload is a stream that claims to have the digest MediaKey and the length SizeBytes.
 type Upload struct {
@@ -40,11 +43,7 @@ func (s *Service) StoreUpload(ctx context.Context, upload Upload) error {
 }
 
 func (s *Service) storeNewItem(ctx context.Context, upload Upload) error {
-	owner, err := account.Get(s.DB.WithContext(ctx), upload.OwnerID)
-	if err != nil {
-		return err
-	}
-	if err := s.checkQuota(owner, upload.SizeBytes); err != nil {
+	if err := s.admitUpload(ctx, upload); err != nil {
 		return err
 	}
 	objectName, err := s.reserveObjectName(ctx)
@@ -55,7 +54,23 @@ func (s *Service) storeNewItem(ctx context.Context, upload Upload) error {
 	if err := s.streamObject(ctx, objectName, upload); err != nil {
 		return err
 	}
-	return s.publishItem(ctx, Item{OwnerID: owner.ID, MediaKey: upload.MediaKey, ObjectName: objectName, SizeBytes: upload.SizeBytes})
+	return s.publishItem(ctx, Item{OwnerID: upload.OwnerID, MediaKey: upload.MediaKey, ObjectName: objectName, SizeBytes: upload.SizeBytes})
+}
+
+// admitUpload checks the limits before the body is read. A full account first collects what it can.
+func (s *Service) admitUpload(ctx context.Context, upload Upload) error {
+	db := s.DB.WithContext(ctx)
+	owner, err := account.Get(db, upload.OwnerID)
+	if err != nil || !s.mayExceedQuota(owner, upload.SizeBytes) {
+		return err
+	}
+	if err := s.collectAccountMedia(ctx, owner.ID, minReleasedRetention); err != nil {
+		return fmt.Errorf("collect media of account %s: %w", owner.ID, err)
+	}
+	if owner, err = account.Get(db, owner.ID); err != nil {
+		return err
+	}
+	return s.checkUploadLimits(db, owner, upload.SizeBytes)
 }
 
 // streamObject puts a pipe between the client and the store to tell which of the two has failed.
@@ -91,18 +106,19 @@ func copyAndVerify(destination io.Writer, upload Upload) error {
 	return nil
 }
 
-// publishItem checks the quota again under the account lock, because uploads run concurrently.
+// publishItem checks the limits again under the account lock, because uploads run concurrently.
 func (s *Service) publishItem(ctx context.Context, item Item) error {
 	return account.RunWithLock(ctx, s.DB, item.OwnerID, func(tx *gorm.DB, owner account.Account) error {
-		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&item)
-		if insertion.Error != nil {
-			return fmt.Errorf("insert media %s: %w", item.MediaKey, insertion.Error)
-		}
-		if insertion.RowsAffected == 0 {
-			return nil // A concurrent upload has published the same bytes.
-		}
-		if err := s.checkQuota(owner, item.SizeBytes); err != nil {
+		// If the item exists, a concurrent upload has published the same bytes.
+		if _, err := findItem(tx, owner.ID, item.MediaKey); !errors.Is(err, ErrNotFound) {
 			return err
+		}
+		if err := s.checkUploadLimits(tx, owner, item.SizeBytes); err != nil {
+			return err
+		}
+		item.ReleasedAt = new(time.Now().Add(referenceTimeout))
+		if err := tx.Create(&item).Error; err != nil {
+			return fmt.Errorf("insert media %s: %w", item.MediaKey, err)
 		}
 		if err := account.AddStorageBytes(tx, owner, item.SizeBytes); err != nil {
 			return err

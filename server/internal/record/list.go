@@ -47,7 +47,7 @@ func readPage(db *gorm.DB, ownerID uuid.UUID, kind Kind, since int64) (Page, err
 	}
 	defer rows.Close()
 
-	page, pageBytes := Page{Cursor: since}, 0
+	page, pageBytes := Page{Cursor: since}, int64(0)
 	for rows.Next() {
 		if len(page.Records) == maxPageRecords || pageBytes >= maxPageBytes {
 			page.HasMore = true
@@ -62,9 +62,4 @@ func readPage(db *gorm.DB, ownerID uuid.UUID, kind Kind, since int64) (Page, err
 		pageBytes += changed.countBytes()
 	}
 	return page, rows.Err()
-}
-
-func (c Content) countBytes() int {
-	const mediaKeyBytes = 64
-	return len(c.Document) + len(c.MediaKeys)*mediaKeyBytes
 }

@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"bobbin/server/internal/events"
+	"bobbin/server/internal/media"
 )
 
 // The failures that a client can cause.
@@ -18,6 +19,13 @@ var (
 	ErrNotFound        = errors.New("id does not exist")
 	ErrVersionConflict = errors.New("remoteVersion differs from the stored version")
 )
+
+// QuotaError means that an edit would take the account past Service.ManifestQuotaBytes.
+type QuotaError struct{ LimitBytes int64 }
+
+func (e *QuotaError) Error() string {
+	return fmt.Sprintf("projects and films exceed the manifest quota of %d bytes", e.LimitBytes)
+}
 
 // Kind separates projects from films.
 type Kind string
@@ -44,6 +52,12 @@ type Content struct {
 	MediaKeys       pq.StringArray `gorm:"type:text[]"`
 }
 
+// countBytes includes a fixed size for the row, so the quota also bounds the number of records.
+func (c Content) countBytes() int64 {
+	const rowBytes, mediaKeyBytes = 512, 64
+	return int64(rowBytes + len(c.Document) + len(c.MediaKeys)*mediaKeyBytes)
+}
+
 // Record is a row of records: a project, a film, or the tombstone of one.
 type Record struct {
 	Key
@@ -54,24 +68,8 @@ type Record struct {
 
 // Service reads and writes records. All fields are required.
 type Service struct {
-	DB  *gorm.DB
-	Bus events.Bus
-}
-
-// recordState is a record without its content. Version is 0 if the record does not exist.
-type recordState struct {
-	Version int64
-	Deleted bool
-}
-
-func getRecordState(tx *gorm.DB, recordKey Key) (recordState, error) {
-	var state recordState
-	if err := selectRecord(tx, recordKey).Find(&state).Error; err != nil {
-		return recordState{}, fmt.Errorf("get record state: %w", err)
-	}
-	return state, nil
-}
-
-func selectRecord(tx *gorm.DB, recordKey Key) *gorm.DB {
-	return tx.Model(&Record{}).Where("owner_id = ? AND kind = ? AND id = ?", recordKey.OwnerID, recordKey.Kind, recordKey.ID)
+	DB                 *gorm.DB
+	Bus                events.Bus
+	Media              *media.Service
+	ManifestQuotaBytes int64
 }

@@ -6,10 +6,8 @@ import (
 
 	"github.com/lib/pq"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"bobbin/server/internal/account"
-	"bobbin/server/internal/media"
 )
 
 // Edit is a request to create or replace a record.
@@ -25,12 +23,7 @@ type Edit struct {
 // version of its first application and changes nothing.
 func (s *Service) PutRecord(ctx context.Context, edit Edit) (version int64, err error) {
 	err = account.RunWithLock(ctx, s.DB, edit.Key.OwnerID, func(tx *gorm.DB, owner account.Account) error {
-		var isApplied bool
-		version, isApplied, err = findMutation(tx, edit)
-		if err != nil || isApplied {
-			return err
-		}
-		version, err = applyEdit(tx, owner, edit)
+		version, err = s.applyEdit(tx, owner, edit)
 		return err
 	})
 	if err != nil {
@@ -40,32 +33,31 @@ func (s *Service) PutRecord(ctx context.Context, edit Edit) (version int64, err 
 	return version, nil
 }
 
-func applyEdit(tx *gorm.DB, owner account.Account, edit Edit) (int64, error) {
-	stored, err := getRecordState(tx, edit.Key)
+func (s *Service) applyEdit(tx *gorm.DB, owner account.Account, edit Edit) (int64, error) {
+	stored, err := readState(tx, edit.Key, edit.MutationID)
 	if err != nil {
 		return 0, err
+	}
+	if stored.MutationVersion > 0 {
+		return stored.MutationVersion, nil
 	}
 	if stored.Version != edit.RemoteVersion {
 		return 0, ErrVersionConflict
 	}
-	if err := media.RetainKeys(tx, owner, edit.Content.MediaKeys); err != nil {
+	addedBytes := edit.Content.countBytes() - stored.SizeBytes
+	if addedBytes > 0 && owner.ManifestBytes+addedBytes > s.ManifestQuotaBytes {
+		return 0, &QuotaError{LimitBytes: s.ManifestQuotaBytes}
+	}
+	if err := s.Media.RetainKeys(tx, owner, edit.Content.MediaKeys); err != nil {
 		return 0, err
 	}
-	version, err := account.IncrementVersion(tx, owner)
-	if err != nil {
-		return 0, err
-	}
-	updated := Record{Key: edit.Key, Content: edit.Content, Version: version}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&updated).Error; err != nil {
-		return 0, err
-	}
-	return version, createMutation(tx, edit, version)
+	return writeRecord(tx, owner, stored, Record{Key: edit.Key, Content: edit.Content}, edit.MutationID)
 }
 
 // DeleteRecord writes a tombstone. An existing tombstone is left unchanged, so a retry succeeds.
 func (s *Service) DeleteRecord(ctx context.Context, recordKey Key, remoteVersion int64) error {
 	err := account.RunWithLock(ctx, s.DB, recordKey.OwnerID, func(tx *gorm.DB, owner account.Account) error {
-		stored, err := getRecordState(tx, recordKey)
+		stored, err := readState(tx, recordKey, "")
 		switch {
 		case err != nil:
 			return err
@@ -76,7 +68,9 @@ func (s *Service) DeleteRecord(ctx context.Context, recordKey Key, remoteVersion
 		case stored.Version != remoteVersion:
 			return ErrVersionConflict
 		default:
-			return writeTombstone(tx, owner, recordKey)
+			content := Content{ClientUpdatedAt: stored.ClientUpdatedAt, MediaKeys: pq.StringArray{}}
+			_, err := writeRecord(tx, owner, stored, Record{Key: recordKey, Content: content, Deleted: true}, "")
+			return err
 		}
 	})
 	if err != nil {
@@ -84,18 +78,4 @@ func (s *Service) DeleteRecord(ctx context.Context, recordKey Key, remoteVersion
 	}
 	s.Bus.Publish(recordKey.OwnerID)
 	return nil
-}
-
-func writeTombstone(tx *gorm.DB, owner account.Account, recordKey Key) error {
-	version, err := account.IncrementVersion(tx, owner)
-	if err != nil {
-		return err
-	}
-	return selectRecord(tx, recordKey).Updates(map[string]any{
-		"version":    version,
-		"deleted":    true,
-		"title":      "",
-		"document":   nil,
-		"media_keys": pq.StringArray{},
-	}).Error
 }
