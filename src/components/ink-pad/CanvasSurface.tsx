@@ -1,5 +1,4 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -18,6 +17,7 @@ import {
 import type { Viewport } from '../../drawing/canvas/viewport';
 import type { DrawingEditor } from '../../drawing/document/drawing-editor';
 import type { CanvasEvent } from '../../drawing/tools/tool';
+import { PictureView } from '../stage/PictureView';
 import { useCanvasGesture } from './useCanvasGesture';
 import { type UpdateSession, useCanvasSession } from './useCanvasSession';
 
@@ -79,8 +79,6 @@ export function CanvasSurface({
   }, [updateSession, recorder, drawingEditor, decoration]);
   useEffect(() => () => recorder.releaseImages(), [recorder]);
 
-  // New children would make Skia read the picture on the JavaScript thread while the UI thread replaces it.
-  const content = useMemo(() => <Picture picture={picture} />, [picture]);
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -90,7 +88,7 @@ export function CanvasSurface({
         collapsable={false}
         style={StyleSheet.absoluteFill}
       >
-        <Canvas style={viewport.viewSize}>{content}</Canvas>
+        <PictureView picture={picture} {...viewport.viewSize} />
       </View>
     </GestureDetector>
   );

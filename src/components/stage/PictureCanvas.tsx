@@ -1,6 +1,6 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import type { Size } from '../../geometry/rect';
+import { PictureView } from './PictureView';
 import { type DrawFunction, usePublishedPicture } from './usePublishedPicture';
 
 export interface Subscribable {
@@ -44,7 +44,5 @@ export function PictureCanvas({
     };
   }, [onDraw, stores, publishPicture]);
 
-  // New children would make Skia read the picture on the JavaScript thread while the UI thread replaces it.
-  const content = useMemo(() => <Picture picture={picture} />, [picture]);
-  return <Canvas style={{ width, height }}>{content}</Canvas>;
+  return <PictureView picture={picture} width={width} height={height} />;
 }
