@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import {
   type GestureTouchEvent,
   type PanGesture,
@@ -14,6 +15,9 @@ import {
 } from '../../drawing/canvas/pointer-input';
 import { clampNumber } from '../../geometry/scalar';
 import type { UpdateSession } from './useCanvasSession';
+
+/** An Apple Pencil reports about 0.25 for an average touch, which other styluses report as 0.5. */
+const PRESSURE_GAIN = Platform.OS === 'ios' ? 2 : 1;
 
 function createGestureConfig(updateSession: UpdateSession): PanGestureConfig {
   const createTouchCallback =
@@ -38,7 +42,7 @@ function createGestureConfig(updateSession: UpdateSession): PanGestureConfig {
       updateSession(session =>
         handleStylusPressure(
           session,
-          clampNumber(stylusData.pressure, 0, 1),
+          clampNumber(stylusData.pressure * PRESSURE_GAIN, 0, 1),
           performance.now(),
         ),
       );
