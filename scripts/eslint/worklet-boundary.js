@@ -40,6 +40,24 @@ function findEarlyReferences(moduleScope) {
     );
 }
 
+function isInParameters(node) {
+  const { parent } = node;
+  if (parent === null || parent.type === 'TSTypeAnnotation') {
+    return false;
+  }
+  return parent.params ? parent.params.includes(node) : isInParameters(parent);
+}
+
+/** A worklet unpacks its closure in its body, after its default parameters are evaluated. */
+function findParameterReferences(moduleScope) {
+  return moduleScope.variables.flatMap(({ references }) =>
+    references.filter(
+      ({ identifier, isValueReference }) =>
+        isValueReference && isInParameters(identifier),
+    ),
+  );
+}
+
 exports.workletBoundaryRule = {
   meta: { type: 'problem', schema: [] },
   create(context) {
@@ -68,9 +86,14 @@ exports.workletBoundaryRule = {
         });
       },
       'Program:exit'() {
-        for (const { identifier } of findEarlyReferences(
-          scopeManager.acquire(ast, true),
-        )) {
+        const moduleScope = scopeManager.acquire(ast, true);
+        for (const { identifier } of findParameterReferences(moduleScope)) {
+          context.report({
+            node: identifier,
+            message: `'${identifier.name}' is not available in a default parameter.`,
+          });
+        }
+        for (const { identifier } of findEarlyReferences(moduleScope)) {
           context.report({
             node: identifier,
             message: `'${identifier.name}' is used before its definition.`,
