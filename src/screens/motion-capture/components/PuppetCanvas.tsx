@@ -5,6 +5,7 @@ import {
 } from '../../../animation/evaluate-scene';
 import { samplePose } from '../../../animation/sample-pose';
 import { useProjectFormat } from '../../../app/useEditor';
+import { Spinner } from '../../../components/Spinner';
 import { PictureCanvas } from '../../../components/stage/PictureCanvas';
 import type { DrawFunction } from '../../../components/stage/usePublishedPicture';
 import { useSceneResources } from '../../../components/stage/useSceneResources';
@@ -128,6 +129,9 @@ export function PuppetCanvas({
       height,
     ],
   );
+  if (resources === null) {
+    return <Spinner size="large" />;
+  }
   return (
     <PictureCanvas
       width={width}

@@ -32,7 +32,7 @@ export function PuppetStage({
       className="flex-1 overflow-hidden rounded-canvas bg-workspace"
       onLayout={handleLayout}
     >
-      <View className="absolute">
+      <View className="absolute inset-0 items-center justify-center">
         {size && (
           <PuppetCanvas
             scene={previewScene}
