@@ -10,12 +10,12 @@ export const FACE_PARTS = ['mouth', 'eyes'] as const;
 export type FacePart = (typeof FACE_PARTS)[number];
 
 export const MIN_FACE_SCALE = 0.3;
-export const MAX_FACE_SCALE = 7;
+export const MAX_FACE_SCALE = 8;
 
 /** Along the head, from the neck. */
-const DEFAULT_FRACTIONS: Record<FacePart, number> = { mouth: 0.35, eyes: 0.72 };
+const DEFAULT_FRACTIONS: Record<FacePart, number> = { mouth: 0.35, eyes: 0.78 };
 /** The head length, in character units, that suits a set at scale 1. */
-const UNIT_HEAD_LENGTH = 220;
+const UNIT_HEAD_LENGTHS: Record<FacePart, number> = { mouth: 220, eyes: 120 };
 
 /** Binds to the closest bone, but never to an arm or an ear if there is a head. */
 export function bindAttachment<Attachment extends FaceAttachment>(
@@ -44,7 +44,7 @@ function createAttachment(
     : { x: getRectCenter(artworkBounds).x, y: artworkBounds.y };
   const neck = head ?? { x: top.x, y: top.y + artworkBounds.height / 4 };
   const scale = clampNumber(
-    roundNumber(getDistance(neck, top) / UNIT_HEAD_LENGTH, 1),
+    roundNumber(getDistance(neck, top) / UNIT_HEAD_LENGTHS[part], 1),
     MIN_FACE_SCALE,
     MAX_FACE_SCALE,
   );

@@ -15,7 +15,7 @@ import { type AxisPoint, isInsideDiscs, MedialAxis } from './medial-axis';
 
 // Fractions of the figure's height.
 const MIN_PROTRUSION = 0.05;
-const MIN_APPENDAGE_LENGTH = 0.12;
+const MIN_APPENDAGE_LENGTH = 0.1;
 const NECK_TO_SHOULDER = 0.06;
 const DEFAULT_HIP_DEPTH = 0.62;
 const DEFAULT_LIMB_RADIUS = 0.04;
