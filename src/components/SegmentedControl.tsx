@@ -40,7 +40,13 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={joinClassNames('flex-row rounded-full', trackFill, className)}
+      className={joinClassNames(
+        'flex-row rounded-full',
+        // Without a height, Yoga widens a row of growing children to all the space that it is offered.
+        isLarge ? 'h-[52px]' : 'h-11',
+        trackFill,
+        className,
+      )}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -54,7 +60,7 @@ export function SegmentedControl<Value extends string | number>({
             isDisabled={option.isDisabled}
             className={joinClassNames(
               'min-w-11 shrink grow',
-              isLarge ? 'h-[52px] p-1' : 'h-11 p-[3px]',
+              isLarge ? 'p-1' : 'p-[3px]',
             )}
             onPress={() => onChange(option.value)}
           >

@@ -23,6 +23,8 @@ export function FrameBox({
   const boxStyle = {
     aspectRatio: frameSize.width / frameSize.height,
     maxWidth: fitRect(frameSize, { width: Infinity, height: maxHeight }).width,
+    // Yoga applies aspectRatio before maxWidth, so the height needs its own limit.
+    maxHeight,
   };
   return (
     <View

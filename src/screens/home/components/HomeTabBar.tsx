@@ -35,7 +35,7 @@ export function HomeTabBar({
       <SegmentedControl<HomeTab>
         label={t('home.tabs')}
         size={isInHeader ? 'regular' : 'large'}
-        className="shrink grow"
+        className={isInHeader ? 'shrink' : 'shrink grow'}
         options={[
           {
             value: 'projects',

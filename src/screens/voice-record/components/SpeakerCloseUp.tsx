@@ -63,7 +63,7 @@ export function SpeakerCloseUp({
           <View
             key={shape}
             className={joinClassNames(
-              'aspect-square h-[30%] max-h-[60px] rounded-full border-4',
+              'aspect-square h-[30%] max-h-[60px] max-w-[60px] rounded-full border-4',
               shape === mouthShape
                 ? 'border-accent-fill'
                 : 'border-transparent',
