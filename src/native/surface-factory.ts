@@ -9,4 +9,7 @@ export const surfaceFactory: SurfaceFactory = {
     }
     return surface;
   },
+  // The surface's canvas co-owns it and has no dispose(). After surface.dispose(), the garbage collector
+  // would free the texture on its own thread; an undisposed surface is freed on the thread that created it.
+  releaseSurface() {},
 };

@@ -4,5 +4,6 @@ import type { SurfaceFactory } from '../../src/services/surface-factory';
 export function createFakeSurfaceFactory(): SurfaceFactory {
   return {
     createSurface: ({ width, height }) => Skia.Surface.Make(width, height)!,
+    releaseSurface: surface => surface.dispose(),
   };
 }

@@ -25,5 +25,6 @@ export function createSurfaceFactory(): SurfaceFactory {
       }
       return new JsiSkSurface(CanvasKit, surface);
     },
+    releaseSurface: surface => surface.dispose(),
   };
 }
