@@ -104,6 +104,14 @@ test('leaving the editor keeps the partial take', async ({ page }) => {
   await expectSpokenTake(page);
 });
 
+test('a take continues when the phone is rotated', async ({ page }) => {
+  await startSpokenDrag(page);
+  await dispatchTouch(page, 'touchEnd');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await stopTake(page);
+  await expectSpokenTake(page);
+});
+
 test('a blocked microphone leaves the voice off and leads to Settings', async ({
   page,
 }) => {

@@ -104,11 +104,19 @@ function LandscapeLayout(): React.JSX.Element {
 function TabletLayout(): React.JSX.Element {
   const inspector = useInspector({ isPermanent: true });
   const panel = usePanel();
+  const { width, height } = useLayout();
+  const isPanelBelow = panel !== null && height > width;
   return (
     <View className="flex-1" style={useBottomInsetStyle()}>
-      <View className="flex-1 flex-row">
+      <View className={isPanelBelow ? 'flex-1' : 'flex-1 flex-row'}>
         <StageArea />
-        <View className="w-80 bg-card">{panel ?? inspector}</View>
+        <View
+          className={
+            isPanelBelow ? 'h-[53%] rounded-t-sheet bg-card' : 'w-80 bg-card'
+          }
+        >
+          {panel ?? inspector}
+        </View>
       </View>
       {panel === null && (
         <View className="h-[38%] min-h-[300px]">

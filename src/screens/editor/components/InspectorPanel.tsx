@@ -31,7 +31,11 @@ export function InspectorPanel({
     <SurfaceContext value="card">
       <View className="min-h-12 flex-row items-center pl-4 pr-1.5 pt-1">
         <View className="flex-1 flex-row items-baseline gap-2">
-          <ControlText role="heading" variant="headline" className="max-w-full">
+          <ControlText
+            role="heading"
+            variant="headline"
+            className="max-w-full shrink-0"
+          >
             {title}
           </ControlText>
           {subtitle ? (

@@ -9,17 +9,27 @@ import { Radio } from '../../../components/Radio';
 import { useMeasuredSize } from '../../../components/stage/useMeasuredSize';
 import { Tile } from '../../../components/Tile';
 import type { Rect } from '../../../geometry/rect';
-import { roundNumber } from '../../../geometry/scalar';
+import { clampNumber, roundNumber } from '../../../geometry/scalar';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { Character } from '../../../project/schema/character';
-import { useLayout } from '../../../theme/useLayout';
 import { MotionFigures } from './MotionFigures';
 
 const GAP = 8;
+const MIN_TILE_WIDTH = 102;
+const PHONE_COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNT = 5;
 const PICTURE_HEIGHT = 98;
 const LABEL_HEIGHT = 30;
-const FELT_COLORS = ['#A9D8F0', '#FBE3A2', '#B4E0CC', '#D5C6EC', '#F9CFD8'];
+const FELT_COLORS = ['#A9D8F0', '#FBE3A2', '#B4E0CC', '#D5C6EC'];
+
+function getColumnCount(gridWidth: number): number {
+  return clampNumber(
+    Math.floor((gridWidth + GAP) / (MIN_TILE_WIDTH + GAP)),
+    1,
+    MAX_COLUMN_COUNT,
+  );
+}
 
 function listPictureRects(gridWidth: number, columnCount: number): Rect[] {
   const width = (gridWidth - GAP * (columnCount - 1)) / columnCount;
@@ -47,8 +57,8 @@ export function MotionGrid({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const language = useLanguage();
-  const columnCount = useLayout().isTablet ? 2 : 3;
   const [size, handleLayout] = useMeasuredSize();
+  const columnCount = size ? getColumnCount(size.width) : PHONE_COLUMN_COUNT;
   const pictureRects = useMemo(
     () => size && listPictureRects(size.width, columnCount),
     [size, columnCount],
