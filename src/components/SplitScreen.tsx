@@ -11,14 +11,25 @@ interface SplitScreenProps {
   children: ReactNode;
 }
 
-/** A form with a picture. */
+/** A form with a picture. On a tablet it is centred as a whole. */
 export function SplitScreen({
   header,
   artwork,
   footer,
   children,
 }: SplitScreenProps): React.JSX.Element {
-  const { isLandscape, margin } = useLayout();
+  const { isLandscape, isTablet, margin } = useLayout();
+  if (isTablet) {
+    return (
+      <Screen variant="form" header={header}>
+        <View className="grow justify-center">
+          {artwork}
+          <View>{children}</View>
+          <View className="gap-2 pt-6">{footer}</View>
+        </View>
+      </Screen>
+    );
+  }
   if (!isLandscape) {
     return (
       <Screen variant="form" header={header} footer={footer}>

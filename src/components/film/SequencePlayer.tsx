@@ -2,13 +2,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, View } from 'react-native';
+import { PixelRatio } from 'react-native';
 import { useApplication } from '../../app/useApplication';
 import { Playhead } from '../../editor/playhead';
 import { SequenceReader } from '../../export/sequence-reader';
 import type { Size } from '../../geometry/rect';
 import type { Film } from '../../project/schema/film';
 import { drawImageInRect } from '../../render/draw-image';
+import { ThemeScope } from '../../theme/ThemeScope';
 import { IconButton } from '../IconButton';
 import { PictureCanvas } from '../stage/PictureCanvas';
 
@@ -77,14 +78,14 @@ export function SequencePlayer({
           }}
         />
       )}
-      <View className="absolute bottom-2 left-2">
+      <ThemeScope theme="dark" className="absolute bottom-2 left-2">
         <IconButton
           icon={isPlaying ? Pause : Play}
           label={t(isPlaying ? 'common.pause' : 'common.play')}
           isIconFilled
           onPress={() => setIsPlaying(!isPlaying)}
         />
-      </View>
+      </ThemeScope>
     </>
   );
 }

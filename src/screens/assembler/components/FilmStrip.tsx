@@ -44,7 +44,7 @@ export function FilmStrip({
       x: selectedIndex * frameSpacing,
       animated: !isMotionReduced,
     });
-  }, [selectedIndex, frameSpacing, isMotionReduced]);
+  }, [selectedIndex, frameSpacing, stripWidth, isMotionReduced]);
 
   const holes = (
     <View className="h-4 flex-row items-center justify-around">

@@ -26,7 +26,11 @@ export function TransitionEditor({
   const isCut = transition.type === 'cut';
   return (
     <Card isTinted className="my-1.5 flex-1 px-2 pt-1">
-      <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className="flex-row flex-wrap gap-x-1"
+      >
         {TRANSITION_TYPES.map(type => (
           <Chip
             key={type}

@@ -11,6 +11,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import type { Transition } from '../../../project/schema/project';
 import { useColors } from '../../../theme/useColors';
+import { useLayout } from '../../../theme/useLayout';
 import { useSecondsFormatter } from '../hooks/useSecondsFormatter';
 import { TransitionEditor } from './TransitionEditor';
 
@@ -41,6 +42,7 @@ export function TransitionRow({
 }: TransitionRowProps): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isCompact } = useLayout();
   const formatSeconds = useSecondsFormatter();
   const label = t('assembler.transition', { name: itemName });
   const typeName = t(`assembler.transition.${transition.type}`);
@@ -51,7 +53,10 @@ export function TransitionRow({
 
   return (
     <View className="flex-row">
-      <View aria-hidden className="my-1 w-[60px]">
+      <View
+        aria-hidden
+        className={isExpanded && isCompact ? 'hidden' : 'my-1 w-14'}
+      >
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Line
             x1={THREAD_X}
@@ -72,7 +77,7 @@ export function TransitionRow({
       ) : (
         <Touchable
           aria-label={`${label}, ${summary}`}
-          className="min-h-11 flex-row items-center gap-1.5 px-9"
+          className="min-h-11 flex-row items-center gap-1.5 px-10"
           onPress={onExpand}
         >
           <Icon

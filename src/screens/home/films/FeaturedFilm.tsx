@@ -28,14 +28,15 @@ export function FeaturedFilm({
 }: FilmItemProps): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isLandscape } = useLayout();
+  const { width, height } = useLayout();
+  const isWide = width > height;
   const { title } = film;
   return (
-    <Card className={isLandscape ? 'flex-row' : undefined}>
+    <Card className={isWide ? 'flex-row' : undefined}>
       <Pressable
         role="button"
         aria-label={t('films.play', { title })}
-        className={joinClassNames('active:opacity-80', isLandscape && 'w-2/5')}
+        className={joinClassNames('active:opacity-80', isWide && 'w-2/5')}
         onPress={onPlay}
       >
         <FilmThumbnail film={film} download={download}>
@@ -52,19 +53,16 @@ export function FeaturedFilm({
       </Pressable>
       <View
         className={joinClassNames(
-          'flex-row items-center gap-2 py-3.5 pl-4 pr-3',
-          isLandscape && 'flex-1',
+          'flex-row items-center gap-2 py-2.5 pl-4 pr-3',
+          isWide && 'flex-1',
         )}
       >
         <View className="flex-1">
           <AppText variant="headline" numberOfLines={2}>
             {title}
           </AppText>
-          <FilmStatus
-            film={film}
-            download={download}
-            caption={`${describeOutput(film)} · ${dateText}`}
-          />
+          <AppText variant="caption">{describeOutput(film)}</AppText>
+          <FilmStatus film={film} download={download} dateText={dateText} />
         </View>
         <Button
           label={t('common.share')}

@@ -56,7 +56,7 @@ export function FilmRow({
               {title}
             </AppText>
             <AppText variant="caption">{description}</AppText>
-            <FilmStatus film={film} download={download} caption={dateText} />
+            <FilmStatus film={film} download={download} dateText={dateText} />
           </View>
         </Pressable>
         <IconButton

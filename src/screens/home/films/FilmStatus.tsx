@@ -5,15 +5,13 @@ import { SyncBadge } from '../projects/SyncBadge';
 import { useBadgeKind } from '../projects/useBadgeKind';
 import type { FilmItemProps } from './film-item-props';
 
-interface FilmStatusProps extends Pick<FilmItemProps, 'film' | 'download'> {
-  caption: string;
-}
+type FilmStatusProps = Pick<FilmItemProps, 'film' | 'download' | 'dateText'>;
 
-/** Shows `caption` with the film's sync badge, unless its download has failed. */
+/** Shows the film's date and sync badge, unless its download has failed. */
 export function FilmStatus({
   film,
   download,
-  caption,
+  dateText,
 }: FilmStatusProps): React.JSX.Element {
   const { t } = useTranslation();
   const badgeKind = useBadgeKind(film);
@@ -27,7 +25,7 @@ export function FilmStatus({
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
       <AppText variant="caption" className="shrink">
-        {caption}
+        {dateText}
       </AppText>
       {badgeKind === 'error' ? (
         <AppText variant="caption" weight="semibold" tone="danger">

@@ -25,8 +25,11 @@ export function FilmsTab(): React.JSX.Element {
   const { films } = useStore(useApplication().storage.films.store);
   const { statesByFilmId, runWithFile } = useFilmDownloads();
   const { shareFilm, saveToGallery, deniedDialog } = useFilmSharing();
-  const [menuFilm, setMenuFilm] = useState<StoredFilm | null>(null);
+  const [pressedFilm, setPressedFilm] = useState<StoredFilm | null>(null);
   const [menuStep, setMenuStep] = useState<FilmMenuStep>('closed');
+  // A deleted film is still needed while its dialog animates out.
+  const menuFilm =
+    films.find(({ id }) => id === pressedFilm?.id) ?? pressedFilm;
   const earlierFilms = films.slice(1);
 
   function getItemProps(film: StoredFilm): FilmItemProps {
@@ -40,7 +43,7 @@ export function FilmsTab(): React.JSX.Element {
         ),
       onShare: () => runWithFile(film, () => shareFilm(film)),
       onOpenMenu: () => {
-        setMenuFilm(film);
+        setPressedFilm(film);
         setMenuStep('actions');
       },
     };

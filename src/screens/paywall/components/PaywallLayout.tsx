@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
+import { joinClassNames } from '../../../components/class-names';
 import { IconButton } from '../../../components/IconButton';
 import { Illustration } from '../../../components/Illustration';
 import { Screen } from '../../../components/Screen';
@@ -29,13 +30,17 @@ export function PaywallLayout({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useScreenInsets();
-  const { isLandscape, isTablet, margin } = useLayout();
+  const { isCompact, isLandscape, isTablet, margin } = useLayout();
   const hero = (
     <>
       <Illustration
         source={ILLUSTRATIONS.paywallHero}
         resizeMode="cover"
-        className="absolute inset-x-0 -top-[18%] bottom-0"
+        // A short hero crops the sky and keeps the faces.
+        className={joinClassNames(
+          'absolute inset-x-0 bottom-0',
+          isCompact ? '-top-[24%]' : 'top-0',
+        )}
       />
       <ThemeScope theme="dark" className="self-start px-3 py-1.5">
         <IconButton
@@ -47,12 +52,17 @@ export function PaywallLayout({
     </>
   );
 
-  if (isLandscape) {
+  if (isLandscape || isTablet) {
     return (
       <SplitScreen
         artwork={
           <>
-            <View className="flex-1 overflow-hidden rounded-sheet pt-1.5">
+            <View
+              className={joinClassNames(
+                'overflow-hidden rounded-sheet pt-1.5',
+                isTablet ? 'h-[340px]' : 'flex-1',
+              )}
+            >
               {hero}
             </View>
             <Benefits />
@@ -62,20 +72,6 @@ export function PaywallLayout({
       >
         {children}
       </SplitScreen>
-    );
-  }
-  if (isTablet) {
-    return (
-      <Screen variant="form">
-        <View className="grow justify-center">
-          <View className="h-[340px] overflow-hidden rounded-sheet pt-1.5">
-            {hero}
-          </View>
-          <Benefits />
-          {children}
-          <View className="pt-5">{footer}</View>
-        </View>
-      </Screen>
     );
   }
   return (
