@@ -18,7 +18,7 @@ import {
 import { expect, test } from '../browser/fixtures';
 import { setAppState } from '../browser/preview';
 import { dragFinger, getElementPoint } from '../browser/touch';
-import { buildBiped } from '../builders/biped';
+import { buildBiped, locateRole } from '../builders/biped';
 import { buildCharacter, buildScene } from '../builders/scenes';
 
 async function openRiggedScene(page: Page) {
@@ -126,4 +126,19 @@ test('Retry loads a model that failed to load', async ({ page, t }) => {
   await detector.evaluate(fake => (fake.shouldFailLoading = false));
   await getButton(page, t('common.retry')).tap();
   await expect(getButton(page, t('capture.start'))).toBeEnabled();
+});
+
+test('a take from the back camera is not mirrored', async ({ page, t }) => {
+  await openRiggedScene(page);
+  await openMotionCapture(page);
+  await getButton(page, t('capture.flipCamera')).tap();
+  await recordMotion(page, 1);
+  await stopMotion(page);
+  await keepMotion(page);
+  const [{ bones, poseTrack }] = listCharacters(await readSavedScene(page));
+  const pose = poseTrack.keyframes[12].value;
+  expect(locateRole(bones, pose, 'rightLowerArm').direction).toBeCloseTo(
+    160,
+    0,
+  );
 });
