@@ -80,7 +80,7 @@ test('hints and failures', async ({ page, t }) => {
   await captureScreen(page, 'motion-capture-interrupted');
 });
 
-test('a vertical project', async ({ page, t }) => {
+test('a vertical project', async ({ page }) => {
   await openApp(page);
   await createPuppetProject(page, { aspect: '9:16', puppetName: 'Bolt' });
   await openMotionCapture(page);
