@@ -24,10 +24,15 @@ function assertVersion(remoteVersion: number, storedVersion: number): void {
   }
 }
 
+function countManifestBytes(record?: { document?: unknown }): number {
+  return Buffer.byteLength(JSON.stringify(record?.document) ?? '');
+}
+
 export class Account {
   readonly id = randomUUID();
   readonly events = new EventEmitter<{ commit: [] }>();
   quotaBytes = 10 * 2 ** 30;
+  manifestQuotaBytes = 256 * 2 ** 20;
   data: AccountData = {
     version: 0,
     projects: new Map(),
@@ -35,12 +40,18 @@ export class Account {
     versionsByMutation: new Map(),
     media: new Map(),
   };
+  /** Uploaded and not yet in a record. They count towards the quota, as referenced media does. */
+  private readonly pendingKeys = new Set<string>();
 
   constructor(readonly email: string) {}
 
   describeAccount(): Schemas['Account'] {
-    const storageBytes = [...this.data.media.values()].reduce(
-      (sum, bytes) => sum + bytes.length,
+    const countedKeys = new Set([
+      ...this.pendingKeys,
+      ...this.listAllRecords().flatMap(record => record.mediaKeys),
+    ]);
+    const storageBytes = [...countedKeys].reduce(
+      (sum, mediaKey) => sum + (this.data.media.get(mediaKey)?.length ?? 0),
       0,
     );
     return {
@@ -89,6 +100,10 @@ export class Account {
           missingMediaKeys,
         });
       }
+      this.assertManifestQuota(
+        countManifestBytes(fields) -
+          countManifestBytes(this.data[collectionName].get(id)),
+      );
       remoteVersion = this.commitRecord(collectionName, {
         ...fields,
         id,
@@ -141,6 +156,7 @@ export class Account {
       });
     }
     this.data.media.set(mediaKey, bytes);
+    this.pendingKeys.add(mediaKey);
   }
 
   getMedia(mediaKey: string): Buffer {
@@ -154,10 +170,29 @@ export class Account {
     return Buffer.from(bytes);
   }
 
+  private listAllRecords(): Schemas['SyncRecord'][] {
+    return [...this.data.projects.values(), ...this.data.films.values()];
+  }
+
+  private assertManifestQuota(addedBytes: number): void {
+    const manifestBytes = this.listAllRecords().reduce(
+      (sum, record) => sum + countManifestBytes(record),
+      addedBytes,
+    );
+    if (addedBytes > 0 && manifestBytes > this.manifestQuotaBytes) {
+      throw new HttpError(413, {
+        code: 'manifest_quota_exceeded',
+        message: `${addedBytes} more bytes exceed the manifest quota`,
+        limitBytes: this.manifestQuotaBytes,
+      });
+    }
+  }
+
   private commitRecord(
     collectionName: CollectionName,
     record: Omit<Schemas['SyncRecord'], 'remoteVersion'>,
   ): number {
+    record.mediaKeys.forEach(mediaKey => this.pendingKeys.delete(mediaKey));
     this.data.version += 1;
     this.data[collectionName].set(record.id, {
       ...record,

@@ -173,6 +173,24 @@ test('a project that has no readable manifest does not open', async () => {
   await expect(reopenProject()).rejects.toThrow(ProjectDamagedError);
 });
 
+test('a project whose state file is truncated stays deleted', async () => {
+  await truncateFiles('projects', '/state-1.json');
+  await restartApp();
+  await storage.projects.deleteProject(project.id);
+  await restartApp();
+  expect(storage.projects.store.getState().summaries).toEqual([]);
+});
+
+test('restoring a project keeps the revision that it would fall back to', async () => {
+  await storeEdit(storage, project.id, 'edit');
+  await truncateFiles('media', '.json', '"edit"');
+  await storage.projects.deleteProject(project.id);
+  const restoredId = await storage.projects.restoreProject(project.id);
+  expect(
+    listLayerNames(await storage.projects.readProject(restoredId)),
+  ).toEqual(['base']);
+});
+
 describe('when no revision is complete', () => {
   beforeEach(async () => {
     await storeEdit(storage, project.id, 'edit');

@@ -59,14 +59,11 @@ export class FilmRepository {
     });
   }
 
-  /** The file goes first, so that a film can be deleted on a full disk. */
   deleteFilm(id: string): Promise<void> {
     return this.context.lock.runExclusive(async () => {
-      await this.deleteFileUnlessNeeded(
-        this.getFilm(id).file,
-        film => film.id !== id,
-      );
-      await this.records.updateState(id, { deleted: true });
+      const { file } = this.getFilm(id);
+      await this.records.markDeleted(id, null);
+      await this.deleteFileUnlessNeeded(file, film => film.id !== id);
     });
   }
 

@@ -86,13 +86,9 @@ export class GarbageCollector {
     }
     let mediaKeys = this.mediaKeysByRecord.get(record);
     if (mediaKeys === undefined) {
-      const manifests = await Promise.all(
-        records
-          .listRevisions(id)
-          .map(revision => records.readManifest(id, revision)),
-      );
+      const manifests = await records.readManifests(id);
       mediaKeys = new Set(
-        manifests.flatMap(manifest => Object.keys(manifest?.mediaKeys ?? {})),
+        manifests.flatMap(manifest => Object.keys(manifest.mediaKeys)),
       );
       this.mediaKeysByRecord.set(record, mediaKeys);
     }

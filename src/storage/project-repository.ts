@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createId } from '../project/create-id';
 import { type Project, titleSchema } from '../project/schema/project';
 import { getNextTimestamp } from '../project/timestamp';
-import type { Manifest } from './manifest';
+import { listManifestBlobs, type Manifest } from './manifest';
 import {
   getEditableManifest,
   type LoadedProject,
@@ -12,7 +12,7 @@ import {
 import { buildProjectManifest } from './project-manifest';
 import { listProjects, type ProjectLists } from './project-summary';
 import {
-  createRestorableDeletion,
+  getRestoreDeadline,
   type StoredRecord,
   UNSYNCED_STATE,
 } from './record-state';
@@ -143,9 +143,11 @@ export class ProjectRepository {
   }
 
   deleteProject(id: string): Promise<void> {
-    return this.context.lock.runExclusive(() =>
-      this.records.updateState(id, createRestorableDeletion()),
-    );
+    return this.context.lock.runExclusive(async () => {
+      if (!this.records.getRecord(id).state.deleted) {
+        await this.records.markDeleted(id, getRestoreDeadline());
+      }
+    });
   }
 
   /** Resolves to the project's new id. The old one may be a tombstone on the server. */
@@ -156,19 +158,27 @@ export class ProjectRepository {
         throw new Error(`project ${id} is not restorable`);
       }
       const restoredId = createId();
-      await this.records.createRecord(restoredId, manifest, {
-        ownerId: state.ownerId,
-      });
-      await this.records.updateState(id, { restorableUntil: null });
+      const completeManifest = await this.findCompleteManifest(id);
+      await this.records.createRecord(
+        restoredId,
+        completeManifest ?? manifest,
+        {
+          ownerId: state.ownerId,
+        },
+      );
+      await this.records.markDeleted(id, null);
       return restoredId;
     });
   }
 
   /** Ends the restorable period of a deleted project. Garbage collection then frees its space. */
   purgeProject(id: string): Promise<void> {
-    return this.context.lock.runExclusive(() =>
-      this.records.updateState(id, { restorableUntil: null }),
-    );
+    return this.context.lock.runExclusive(async () => {
+      // An edit from another device may have revived the project since it was listed.
+      if (this.records.findRecord(id)?.state.restorableUntil) {
+        await this.records.markDeleted(id, null);
+      }
+    });
   }
 
   acknowledgeConflict(id: string): Promise<void> {
@@ -183,6 +193,25 @@ export class ProjectRepository {
       this.context.blobs,
       id,
     ).loadProject();
+  }
+
+  /** Returns the newest revision that has all its blobs. A thumbnail is not the user's work. */
+  private async findCompleteManifest(
+    id: string,
+  ): Promise<Manifest | undefined> {
+    for (const manifest of await this.records.readManifests(id)) {
+      const missingBlobs = await this.context.blobs.listMissingBlobs(
+        listManifestBlobs(manifest),
+      );
+      if (
+        missingBlobs.every(
+          blob => blob.mediaKey === manifest.thumbnail?.mediaKey,
+        )
+      ) {
+        return manifest;
+      }
+    }
+    return undefined;
   }
 
   /** Edits to a revision older than the uploaded one must conflict with the server's copy, not replace it. */

@@ -57,6 +57,7 @@ export type SyncState = 'local' | 'pending' | 'synced' | 'conflict' | 'error';
 export type SyncFailure =
   | 'unreachable'
   | 'accountFull'
+  | 'manifestQuotaExceeded'
   | 'deviceFull'
   | 'tooLarge'
   | 'damaged'
@@ -104,9 +105,7 @@ export function isRestorable({ state }: StoredRecord): boolean {
   );
 }
 
-export function createRestorableDeletion(): Partial<RecordState> {
-  const restorableUntil = new Date(
-    Date.now() + RESTORABLE_DAY_COUNT * DAY_MS,
-  ).toISOString();
-  return { deleted: true, restorableUntil };
+/** Returns `restorableUntil` for a project that is deleted now. */
+export function getRestoreDeadline(): string {
+  return new Date(Date.now() + RESTORABLE_DAY_COUNT * DAY_MS).toISOString();
 }

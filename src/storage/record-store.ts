@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { FileSystem } from '../services/file-system';
 import type { BlobStore } from './blob-store';
+import { formatDeletionLabel, parseDeletionLabel } from './deletion-label';
 import { KEPT_VALUE_COUNT } from './json-store';
 import { type Manifest, manifestSchema } from './manifest';
 import {
@@ -74,6 +75,14 @@ export class RecordStore {
     return this.getEntry(id).manifests.readRevision(revision);
   }
 
+  /** Returns the readable revisions, newest first. */
+  async readManifests(id: string): Promise<Manifest[]> {
+    const manifests = await Promise.all(
+      this.listRevisions(id).map(revision => this.readManifest(id, revision)),
+    );
+    return manifests.filter(manifest => manifest !== undefined);
+  }
+
   /** The manifest is written last, so an interrupted call creates no record. */
   async createRecord(
     id: string,
@@ -110,6 +119,18 @@ export class RecordStore {
     await states.appendRevision(state);
     this.updateRecord(id, { state });
     await states.pruneRevisions(KEPT_VALUE_COUNT);
+  }
+
+  /** Works on a full disk, because it renames the newest state file instead of writing one. */
+  async markDeleted(id: string, restorableUntil: string | null): Promise<void> {
+    const { states, record } = this.getEntry(id);
+    if (states.listRevisions().length === 0) {
+      await states.appendRevision(record.state);
+    }
+    await states.setNewestLabel(formatDeletionLabel(restorableUntil));
+    this.updateRecord(id, {
+      state: { ...record.state, deleted: true, restorableUntil },
+    });
   }
 
   setTransientFields(
@@ -174,7 +195,10 @@ export class RecordStore {
       id,
       revision: manifest?.revision ?? 0,
       manifest: manifest?.value ?? null,
-      state: state?.value ?? INITIAL_STATE,
+      state: {
+        ...(state?.value ?? INITIAL_STATE),
+        ...parseDeletionLabel(states.getNewestLabel()),
+      },
       isOpen: false,
       syncFailure: null,
     };

@@ -17,21 +17,28 @@ export interface RevisionLogOptions<Value> {
 }
 
 /**
- * The JSON files `<filePrefix><revision>.json` of a directory. A file is written under a
- * temporary name and then renamed, and is never overwritten. Callers serialize their writes.
+ * The JSON files `<filePrefix><revision>[.<label>].json` of a directory. A file is written under
+ * a temporary name and then renamed, and is never overwritten. Callers serialize their writes.
  */
 export class RevisionLog<Value> {
-  private revisions: number[];
+  private revisions: number[] = [];
+  private readonly labels = new Map<number, string | undefined>();
 
   constructor(
     private readonly fileSystem: FileSystem,
     private readonly options: RevisionLogOptions<Value>,
   ) {
-    const namePattern = new RegExp(`^${options.filePrefix}(\\d+)\\.json$`);
-    this.revisions = options.entries
-      .flatMap(({ name }) => namePattern.exec(name)?.[1] ?? [])
-      .map(Number)
-      .sort((first, second) => second - first);
+    const namePattern = new RegExp(
+      `^${options.filePrefix}(\\d+)(?:\\.(.+))?\\.json$`,
+    );
+    for (const { name } of options.entries) {
+      const [, revision, label] = namePattern.exec(name) ?? [];
+      if (revision !== undefined) {
+        this.revisions.push(Number(revision));
+        this.labels.set(Number(revision), label);
+      }
+    }
+    this.revisions.sort((first, second) => second - first);
   }
 
   /** Newest first, damaged revisions included. */
@@ -69,6 +76,20 @@ export class RevisionLog<Value> {
     return revision;
   }
 
+  getNewestLabel(): string | undefined {
+    return this.labels.get(this.revisions[0]);
+  }
+
+  /** Renames the file of the newest revision, which must exist. */
+  async setNewestLabel(label: string): Promise<void> {
+    const [revision] = this.revisions;
+    await this.fileSystem.moveFile(
+      this.getPath(revision),
+      this.getPath(revision, label),
+    );
+    this.labels.set(revision, label);
+  }
+
   /** Deletes every revision but the newest `keptCount` and `pinnedRevisions`. */
   async pruneRevisions(
     keptCount: number,
@@ -82,7 +103,9 @@ export class RevisionLog<Value> {
     }
   }
 
-  private getPath(revision: number): string {
-    return `${this.options.directory}/${this.options.filePrefix}${revision}.json`;
+  private getPath(revision: number, label = this.labels.get(revision)): string {
+    const { directory, filePrefix } = this.options;
+    const extension = label === undefined ? 'json' : `${label}.json`;
+    return `${directory}/${filePrefix}${revision}.${extension}`;
   }
 }

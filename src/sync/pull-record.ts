@@ -3,7 +3,7 @@ import { appendSuffix } from '../project/text';
 import type { BlobReference } from '../storage/blob-store';
 import type { Manifest } from '../storage/manifest';
 import {
-  createRestorableDeletion,
+  getRestoreDeadline,
   type StoredRecord,
   UNSYNCED_STATE,
 } from '../storage/record-state';
@@ -97,11 +97,13 @@ async function mergeRecord(
     await createConflictCopy(records, local, losingManifest);
   }
   if (manifest === null) {
-    const deletion =
-      isRestorable && !local.state.deleted
-        ? createRestorableDeletion()
-        : { deleted: true };
-    await records.updateState(id, { ...UNSYNCED_STATE, ...deletion });
+    const { deleted, restorableUntil } = local.state;
+    await records.updateState(id, {
+      ...UNSYNCED_STATE,
+      deleted: true,
+      restorableUntil:
+        isRestorable && !deleted ? getRestoreDeadline() : restorableUntil,
+    });
     return;
   }
   const base = { remoteVersion, baseUpdatedAt: manifest.updatedAt };

@@ -108,6 +108,20 @@ describe('when the account is full', () => {
   });
 });
 
+test('a project past the manifest quota names the cause', async () => {
+  phone.getServerAccount().manifestQuotaBytes = 0;
+  await storeProject(phone.storage, 'Moon');
+  expect(await phone.syncOnce()).toEqual(['manifestQuotaExceeded']);
+});
+
+test('purging does not delete a project that another device has revived', async () => {
+  await phone.storage.projects.deleteProject(projectId);
+  await storeEdit(tablet.storage, projectId, 'edit');
+  await syncInTurn(tablet, phone);
+  await phone.storage.projects.purgeProject(projectId);
+  expect(await phone.describeProjects()).toEqual(['Picnic: base edit']);
+});
+
 describe('a pull that fails', () => {
   beforeEach(async () => {
     await storeEdit(phone.storage, projectId, 'edit');

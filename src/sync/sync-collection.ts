@@ -4,12 +4,16 @@ import {
   type StoredRecord,
   type SyncFailure,
 } from '../storage/record-state';
-import type { SyncContext } from './collection';
+import { listCollections, type SyncContext } from './collection';
 import { listChanges } from './list-changes';
 import { pullRecord } from './pull-record';
 import { pushRecord, settleUpload } from './push-record';
 import type { RemoteRecord } from './resolve-change';
-import { classifySyncError, isPermanentFailure } from './sync-failure';
+import {
+  classifySyncError,
+  isPermanentFailure,
+  isQuotaFailure,
+} from './sync-failure';
 
 export interface SyncResult {
   failures: SyncFailure[];
@@ -46,6 +50,21 @@ function setFailure(
   if (record !== undefined && record.syncFailure !== syncFailure) {
     context.collection.records.setTransientFields(id, { syncFailure });
   }
+}
+
+/** Projects and films share the quotas, so a deletion lets the uploads of both try again. */
+function clearQuotaFailures({ storage }: SyncContext): void {
+  for (const { records } of listCollections(storage)) {
+    for (const { id, syncFailure } of records.listRecords()) {
+      if (isQuotaFailure(syncFailure)) {
+        records.setTransientFields(id, { syncFailure: null });
+      }
+    }
+  }
+}
+
+function isOnServer(context: SyncContext, id: string): boolean {
+  return (findOwnedRecord(context, id)?.state.remoteVersion ?? 0) > 0;
 }
 
 /** Whether pushing the record again would fail in the same way. */
@@ -94,8 +113,12 @@ async function syncRecords(context: SyncContext): Promise<SyncResult> {
     ...recordsById.keys(),
   ])) {
     const remote = recordsById.get(id);
+    const wasOnServer = isOnServer(context, id);
     const { isPulled, failure } = await syncRecord(context, id, remote);
     setFailure(context, id, failure);
+    if (wasOnServer && !isOnServer(context, id)) {
+      clearQuotaFailures(context);
+    }
     if (failure !== null) {
       result.failures.push(failure);
     }

@@ -123,6 +123,36 @@ test('Sync now retries an upload that a full account refused', async () => {
   expect(phone.sync.store.getState().failure).toBeNull();
 });
 
+describe('a film that a full account refused', () => {
+  let filmId: string;
+
+  beforeEach(async () => {
+    const account = phone.getServerAccount();
+    account.quotaBytes = account.describeAccount().storageBytes;
+    filmId = (await storeFilm(phone.storage)).id;
+    await phone.sync.syncNow();
+  });
+
+  test('waits while nothing is deleted', async () => {
+    await jest.advanceTimersByTimeAsync(2 * CHANGE_DELAY_MS);
+    expect(phone.storage.films.getFilm(filmId).syncFailure).toBe('accountFull');
+  });
+
+  test('is uploaded once this device deletes a project', async () => {
+    await phone.storage.projects.deleteProject(projectId);
+    await jest.advanceTimersByTimeAsync(2 * CHANGE_DELAY_MS);
+    expect(phone.storage.films.getFilm(filmId).syncState).toBe('synced');
+  });
+
+  test('is uploaded once another device deletes a project', async () => {
+    await tablet.storage.projects.deleteProject(projectId);
+    await tablet.syncOnce();
+    FakeWebSocket.openSockets[0].onmessage?.();
+    await jest.advanceTimersByTimeAsync(2 * CHANGE_DELAY_MS);
+    expect(phone.storage.films.getFilm(filmId).syncState).toBe('synced');
+  });
+});
+
 describe('while a film upload makes no progress', () => {
   beforeEach(async () => {
     phone.transport.uploadFile = ({ signal }) =>

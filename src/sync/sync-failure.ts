@@ -9,6 +9,9 @@ function classifyApiError({ status, body }: ApiError): SyncFailure {
   if (status === 409) {
     return 'conflict';
   }
+  if (body.code === 'manifest_quota_exceeded') {
+    return 'manifestQuotaExceeded';
+  }
   if (status === 413) {
     return body.code === 'quota_exceeded' ? 'accountFull' : 'tooLarge';
   }
@@ -28,9 +31,14 @@ export function classifySyncError(error: unknown): SyncFailure {
   return error instanceof IncompleteRecordError ? 'damaged' : 'failed';
 }
 
+/** Whether deleting other work from the account can end the failure. */
+export function isQuotaFailure(failure: SyncFailure | null): boolean {
+  return failure === 'accountFull' || failure === 'manifestQuotaExceeded';
+}
+
 /** Repeating the same upload cannot help, so it waits for an edit, Sync now or the next foregrounding. */
 export function isPermanentFailure(failure: SyncFailure | null): boolean {
   return (
-    failure === 'accountFull' || failure === 'tooLarge' || failure === 'damaged'
+    isQuotaFailure(failure) || failure === 'tooLarge' || failure === 'damaged'
   );
 }

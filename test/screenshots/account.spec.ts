@@ -105,11 +105,15 @@ test('a signed-in subscriber', async ({ page, memoryServer, t }) => {
 
   await goBack(page);
   await deleteProject(page, 'Bolt on the Moon');
+  await deleteProject(page, 'The Big Picnic');
   await tapButton(page, t('home.settings'));
   await tapButton(page, t('deleted.title'));
   await captureScreen(page, 'recently-deleted-list');
   await tapButton(page, t('deleted.purgeLabel', { title: 'Bolt on the Moon' }));
   await captureScreen(page, 'recently-deleted-confirm');
+  await tapButton(page, t('common.cancel'));
+  await tapButton(page, t('deleted.purgeAll'));
+  await captureScreen(page, 'recently-deleted-confirm-all');
 });
 
 test('sync badges', async ({ page, secondPage, memoryServer, t }) => {

@@ -83,7 +83,10 @@ test('the grid and its menu', async ({ page, t }) => {
   ).toBeVisible();
   await captureScreen(page, 'projects-delete');
   await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(0));
-  await deleteButton.tap();
+  await page.getByRole('button', { name: t('common.cancel') }).tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await longPressElement(card);
+  await page.getByRole('button', { name: t('common.duplicate') }).tap();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'projects-save-error');
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useApplication } from '../../app/useApplication';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { describeFailure } from '../../components/describe-failure';
@@ -29,10 +30,13 @@ export function RecentlyDeletedScreen({
   const [projectToPurge, setProjectToPurge] = useState<ProjectSummary | null>(
     null,
   );
+  const [isConfirmingAll, setIsConfirmingAll] = useState(false);
   const message = t('deleted.message', { dayCount: RESTORABLE_DAY_COUNT });
   const purge = useMutation({
-    mutationFn: async (id: string) => {
-      await storage.projects.purgeProject(id);
+    mutationFn: async (purgedProjects: ProjectSummary[]) => {
+      for (const { id } of purgedProjects) {
+        await storage.projects.purgeProject(id);
+      }
       await storage.collectGarbage();
     },
     onSuccess: () =>
@@ -43,9 +47,14 @@ export function RecentlyDeletedScreen({
 
   function confirmPurge(): void {
     if (projectToPurge !== null) {
-      purge.mutate(projectToPurge.id);
+      purge.mutate([projectToPurge]);
       setProjectToPurge(null);
     }
+  }
+
+  function confirmPurgeAll(): void {
+    purge.mutate(projects);
+    setIsConfirmingAll(false);
   }
 
   return (
@@ -75,6 +84,16 @@ export function RecentlyDeletedScreen({
                 />
               ))}
             </Card>
+            {projects.length > 1 && (
+              <Button
+                label={t('deleted.purgeAll')}
+                variant="link"
+                tone="danger"
+                className="mt-3"
+                isLoading={purge.isPending}
+                onPress={() => setIsConfirmingAll(true)}
+              />
+            )}
           </>
         )}
       </Screen>
@@ -86,6 +105,15 @@ export function RecentlyDeletedScreen({
         isDestructive
         onConfirm={confirmPurge}
         onCancel={() => setProjectToPurge(null)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingAll}
+        title={t('deleted.purgeAllTitle', { projectCount: projects.length })}
+        message={t('deleted.purgeAllMessage')}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirm={confirmPurgeAll}
+        onCancel={() => setIsConfirmingAll(false)}
       />
     </>
   );

@@ -57,7 +57,11 @@ export const settings: Translations<typeof english> = {
   'deleted.purgeLabel': '{{title}} endgültig löschen',
   'deleted.purgeTitle': '„{{title}}“ endgültig löschen?',
   'deleted.purgeMessage':
-    'Du kannst es auf diesem Gerät dann nicht mehr zurückholen.',
+    'Das gibt Speicher frei. Du kannst es auf diesem Gerät dann nicht mehr zurückholen.',
+  'deleted.purgeAll': 'Alle endgültig löschen',
+  'deleted.purgeAllTitle': '{{projectCount}} Projekte endgültig löschen?',
+  'deleted.purgeAllMessage':
+    'Das gibt Speicher frei. Du kannst sie auf diesem Gerät dann nicht mehr zurückholen.',
   'licenses.title': 'Lizenzen',
   'licenses.message':
     'Bobbin ist mit diesen Werken zusammengenäht. Danke an alle, die sie gemacht haben.',

@@ -19,7 +19,9 @@ export const sync: Translations<typeof english> = {
     'Bobbin ist nicht erreichbar. Wir versuchen es weiter.',
   'sync.failure.failed': 'Etwas ist schiefgegangen. Wir versuchen es weiter.',
   'sync.failure.accountFull':
-    'Dein Konto ist voll. Neues bleibt auf diesem Gerät.',
+    'Dein Konto ist voll. Neues bleibt auf diesem Gerät, bis du ein Projekt oder einen Film löschst.',
+  'sync.failure.manifestQuotaExceeded':
+    'Dein Konto hat sein Limit an Projekten und Filmen erreicht. Neues bleibt auf diesem Gerät, bis du einige löschst.',
   'sync.failure.deviceFull':
     'Der Speicher dieses Geräts ist voll. Schaffe etwas Platz.',
   'sync.failure.tooLarge':

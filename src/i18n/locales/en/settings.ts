@@ -53,7 +53,12 @@ export const settings = {
   'deleted.restored': '“{{title}}” is back in your projects.',
   'deleted.purgeLabel': 'Delete {{title}} for good',
   'deleted.purgeTitle': 'Delete “{{title}}” for good?',
-  'deleted.purgeMessage': 'You won’t be able to restore it on this device.',
+  'deleted.purgeMessage':
+    'This frees its space. You won’t be able to restore it on this device.',
+  'deleted.purgeAll': 'Delete All for Good',
+  'deleted.purgeAllTitle': 'Delete {{projectCount}} projects for good?',
+  'deleted.purgeAllMessage':
+    'This frees their space. You won’t be able to restore them on this device.',
   'licenses.title': 'Licences',
   'licenses.message':
     'Bobbin is stitched together with these works. Thank you to everyone who made them.',

@@ -15,7 +15,9 @@ export const sync = {
   'sync.failure.unreachable': 'We couldn’t reach Bobbin. We’ll keep trying.',
   'sync.failure.failed': 'Something went wrong. We’ll keep trying.',
   'sync.failure.accountFull':
-    'Your account is full. New work stays on this device.',
+    'Your account is full. New work stays on this device until you delete a project or film.',
+  'sync.failure.manifestQuotaExceeded':
+    'Your account has reached its limit of projects and films. New work stays on this device until you delete some.',
   'sync.failure.deviceFull':
     'This device is out of storage. Free up some space.',
   'sync.failure.tooLarge':
