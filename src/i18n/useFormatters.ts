@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeDate } from './format-date';
-import { formatBytes, formatNumber } from './format-number';
+import { formatBytes, formatNumber, formatQuotaBytes } from './format-number';
 import { useLanguage } from './useLanguage';
 
 interface Formatters {
   formatBytes: (byteCount: number) => string;
   formatNumber: (value: number, decimalCount?: number) => string;
+  formatQuotaBytes: (byteCount: number) => string;
   formatRelativeDate: (isoDate: string) => string;
 }
 
@@ -19,6 +20,7 @@ export function useFormatters(): Formatters {
       formatBytes: byteCount => formatBytes(byteCount, language),
       formatNumber: (value, decimalCount = 0) =>
         formatNumber(value, decimalCount, language),
+      formatQuotaBytes: byteCount => formatQuotaBytes(byteCount, language),
       formatRelativeDate: isoDate =>
         formatRelativeDate(new Date(isoDate), new Date(), i18n),
     }),

@@ -174,6 +174,42 @@ test('a deleted project is restored from Settings', async ({
   await expect(page.getByText('Picnic')).toBeVisible();
 });
 
+test('deleting projects for good frees a full disk', async ({
+  page,
+  memoryServer,
+  t,
+}) => {
+  await openAppWithProjects(page, memoryServer.url, ['Picnic', 'Moon']);
+  await expect(page.getByText('Picnic')).toBeVisible();
+  await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(0));
+  await deleteProject(page, 'Picnic');
+  await deleteProject(page, 'Moon');
+  await tapButton(page, t('home.settings'));
+  await tapButton(page, t('deleted.title'));
+  await tapButton(page, t('deleted.purgeAll'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.delete') })
+    .tap();
+  await expect
+    .poll(() =>
+      page.evaluate(() =>
+        window.bobbinPreview.fileSystem.listFilePaths('/documents/media'),
+      ),
+    )
+    .toEqual([]);
+});
+
+test('Settings shows the 10 GiB quota as 10 GB', async ({
+  page,
+  memoryServer,
+  t,
+}) => {
+  await openSyncedApp(page, memoryServer.url, EMAIL, 'Picnic');
+  await tapButton(page, t('home.settings'));
+  await expect(page.getByText('of 10 GB')).toBeVisible();
+});
+
 test('preferences last across a restart', async ({ page, t }) => {
   await openApp(page);
   await tapButton(page, t('home.settings'));

@@ -14,14 +14,14 @@ export function AccountUsageMeter({
   session,
 }: AccountUsageMeterProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
+  const { formatQuotaBytes } = useFormatters();
   const { data, isError } = useQuery({
     queryKey: ['storageUsage', session.accountId],
     queryFn: () => session.api.getAccount(),
     select: ({ storageBytes, quotaBytes }): Usage => ({
       summary: t('settings.storage.quota', {
-        used: formatBytes(storageBytes),
-        quota: formatBytes(quotaBytes),
+        used: formatQuotaBytes(storageBytes),
+        quota: formatQuotaBytes(quotaBytes),
       }),
       capacityBytes: quotaBytes,
       segments: [
