@@ -67,7 +67,7 @@ export class FrameRenderer {
 
   dispose(): void {
     this.lease?.releaseImages();
-    this.surface.dispose();
+    this.context.services.surfaceFactory.releaseSurface(this.surface);
   }
 
   private async loadImages({
