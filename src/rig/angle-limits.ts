@@ -18,12 +18,20 @@ export function clampToLimits(
   return distanceToMin < distanceToMax ? minAngle : maxAngle;
 }
 
-export function countAnglesAtLimit(
-  bones: readonly Bone[],
-  { angles }: Pose,
-): number {
+function countAnglesAtLimit(bones: readonly Bone[], { angles }: Pose): number {
   return bones.filter(
     ({ minAngle, maxAngle }, index) =>
       angles[index] === minAngle || angles[index] === maxAngle,
   ).length;
+}
+
+/** Returns whether more bones are at an angle limit in `pose` than in `previousPose`. */
+export function hasReachedLimit(
+  bones: readonly Bone[],
+  previousPose: Pose,
+  pose: Pose,
+): boolean {
+  return (
+    countAnglesAtLimit(bones, pose) > countAnglesAtLimit(bones, previousPose)
+  );
 }

@@ -6,9 +6,8 @@ import { invertMatrix, transformPoint } from '../../../geometry/matrix';
 import { addPoints, type Point, subtractPoints } from '../../../geometry/point';
 import { getById } from '../../../project/list-operations';
 import { createPoseAccessor, updateTrack } from '../../../project/scene-tracks';
-import type { Bone } from '../../../project/schema/bone';
 import type { Character } from '../../../project/schema/character';
-import type { Pose } from '../../../project/schema/track';
+import { hasReachedLimit } from '../../../rig/angle-limits';
 import { dragPoseHandle } from '../../../rig/drag-pose-handle';
 import { getRiggedCharacter } from '../active-track';
 import { createDraftInteraction } from '../draft-interaction';
@@ -72,13 +71,6 @@ export function selectAdjacentJoint(
   }
 }
 
-function countAnglesAtLimit(bones: readonly Bone[], { angles }: Pose): number {
-  return bones.filter(
-    ({ minAngle, maxAngle }, index) =>
-      angles[index] === minAngle || angles[index] === maxAngle,
-  ).length;
-}
-
 export function beginJointDrag(
   context: EditorContext,
   model: StageModel,
@@ -104,9 +96,7 @@ export function beginJointDrag(
     unwrappedAngles = unwrappedAngles.map(
       (angle, index) => angle + normalizeAngle(pose.angles[index] - angle),
     );
-    if (
-      countAnglesAtLimit(bones, pose) > countAnglesAtLimit(bones, previousPose)
-    ) {
+    if (hasReachedLimit(bones, previousPose, pose)) {
       context.triggerHaptic('light');
     }
     return updateTrack(model.scene, createPoseAccessor(id), track =>

@@ -1,6 +1,6 @@
 import type { Interaction } from '../../../components/stage/touch-tracker';
 import { addPoints, type Point, subtractPoints } from '../../../geometry/point';
-import { countAnglesAtLimit } from '../../../rig/angle-limits';
+import { hasReachedLimit } from '../../../rig/angle-limits';
 import { dragPoseHandle } from '../../../rig/drag-pose-handle';
 import type { RigSession } from '../rig-context';
 import {
@@ -41,10 +41,7 @@ export function beginTestDrag(
         handle,
         convertToCharacterSpace(model, addPoints(point, grabOffset)),
       );
-      if (
-        countAnglesAtLimit(bones, pose) >
-        countAnglesAtLimit(bones, previousPose)
-      ) {
+      if (hasReachedLimit(bones, previousPose, pose)) {
         triggerHaptic('light');
       }
       view.setState({ testPose: pose });
