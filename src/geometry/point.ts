@@ -1,5 +1,7 @@
 'worklet';
 
+import { clampNumber } from './scalar';
+
 /** A position or vector. The y axis points down. */
 export interface Point {
   x: number;
@@ -40,6 +42,6 @@ export function getSegmentDistance(
   const projection =
     ((point.x - start.x) * direction.x + (point.y - start.y) * direction.y) /
     squaredLength;
-  const t = Math.min(1, Math.max(0, projection));
+  const t = clampNumber(projection, 0, 1);
   return getDistance(point, interpolatePoint(start, end, t));
 }

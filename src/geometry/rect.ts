@@ -1,6 +1,8 @@
 'worklet';
 
+import { type Matrix, transformPoint } from './matrix';
 import type { Point } from './point';
+import { clampNumber } from './scalar';
 
 export interface Size {
   width: number;
@@ -9,6 +11,11 @@ export interface Size {
 
 /** `x` and `y` are the top-left corner. */
 export interface Rect extends Point, Size {}
+
+/** Returns the rectangle of `size` whose top-left corner is the origin. */
+export function convertToRect({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
+}
 
 export function getRectCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
@@ -22,6 +29,18 @@ export function getRectCorners({ x, y, width, height }: Rect): Point[] {
     { x: x + width, y: y + height },
     { x, y: y + height },
   ];
+}
+
+export function transformCorners(matrix: Matrix, rect: Rect): Point[] {
+  return getRectCorners(rect).map(corner => transformPoint(matrix, corner));
+}
+
+/** Returns the point of `rect` that is closest to `point`. */
+export function clampPoint(point: Point, rect: Rect): Point {
+  return {
+    x: clampNumber(point.x, rect.x, rect.x + rect.width),
+    y: clampNumber(point.y, rect.y, rect.y + rect.height),
+  };
 }
 
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {

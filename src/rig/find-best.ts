@@ -21,3 +21,15 @@ export function findBestItem<Item>(
 ): Item | undefined {
   return items[findBestIndex(items, getScore)];
 }
+
+/** Returns the first item with the lowest distance, if that is at most `maxDistance`. */
+export function findClosestItem<Item>(
+  items: readonly Item[],
+  getItemDistance: (item: Item) => number,
+  maxDistance = Infinity,
+): Item | undefined {
+  return findBestItem(items, item => {
+    const distance = getItemDistance(item);
+    return distance <= maxDistance ? -distance : -Infinity;
+  });
+}
