@@ -11,7 +11,7 @@ import {
   type Point,
 } from '../../../geometry/point';
 import { drawCircle } from '../../../render/draw-shapes';
-import { findBestItem } from '../../../rig/find-best';
+import { findClosestItem } from '../../../rig/find-best';
 import { getHandlePosition, type PoseHandle } from '../../../rig/pose-handles';
 import { DARK_COLORS } from '../../../theme/colors';
 import {
@@ -64,7 +64,7 @@ function findDragTarget(
   );
   const node = findNodeAt(model, point);
   return (
-    findBestItem(hands, ({ position }) => -getDistance(position, point)) ??
+    findClosestItem(hands, ({ position }) => getDistance(position, point)) ??
     (node && { nodeId: node.id, handle: null })
   );
 }

@@ -8,8 +8,8 @@ import {
   drawOutline,
 } from '../../../components/stage/draw-handles';
 import { transformPoint } from '../../../geometry/matrix';
-import { interpolatePoint, type Point } from '../../../geometry/point';
-import { getRectCorners } from '../../../geometry/rect';
+import { interpolatePoint } from '../../../geometry/point';
+import { convertToRect, transformCorners } from '../../../geometry/rect';
 import { getById } from '../../../project/list-operations';
 import { getCharacter } from '../../../project/node-operations';
 import { getSceneSize } from '../../../project/scene-size';
@@ -99,11 +99,10 @@ function drawThirdsGrid(
   canvas: SkCanvas,
   { evaluatedScene, frameMatrix }: StageModel,
 ): void {
-  const [topLeft, topRight, bottomRight, bottomLeft] = getRectCorners({
-    x: 0,
-    y: 0,
-    ...getSceneSize(evaluatedScene.aspect),
-  }).map(corner => transformPoint(frameMatrix, corner));
+  const [topLeft, topRight, bottomRight, bottomLeft] = transformCorners(
+    frameMatrix,
+    convertToRect(getSceneSize(evaluatedScene.aspect)),
+  );
   const style = { color: DARK_COLORS.onFill, opacity: 0.7, strokeWidth: 1 };
   for (const t of [1 / 3, 2 / 3]) {
     drawLine(

@@ -5,6 +5,7 @@ import { getDistance, type Point } from '../../../geometry/point';
 import { getById } from '../../../project/list-operations';
 import type { Bone } from '../../../project/schema/bone';
 import type { Character } from '../../../project/schema/character';
+import { findClosestItem } from '../../../rig/find-best';
 import {
   computeBoneMatrices,
   getParentIndices,
@@ -83,13 +84,11 @@ export function findHandleAt(
   character: Character,
   point: Point,
 ): StageHandle | undefined {
-  return listStageHandles(model, character)
-    .filter(({ position }) => getDistance(position, point) <= TOUCH_RADIUS)
-    .sort(
-      (first, second) =>
-        getDistance(first.position, point) -
-        getDistance(second.position, point),
-    )[0];
+  return findClosestItem(
+    listStageHandles(model, character),
+    ({ position }) => getDistance(position, point),
+    TOUCH_RADIUS,
+  );
 }
 
 export function isSameHandle(

@@ -12,12 +12,14 @@ import {
 } from '../../../geometry/matrix';
 import type { Point } from '../../../geometry/point';
 import {
+  clampPoint,
   containsPoint,
+  convertToRect,
   fitRect,
-  getRectCorners,
+  insetRect,
   type Size,
+  transformCorners,
 } from '../../../geometry/rect';
-import { clampNumber } from '../../../geometry/scalar';
 import { getSceneSize } from '../../../project/scene-size';
 import type { Scene, SceneNode } from '../../../project/schema/scene';
 import { getNodeBounds } from '../../../render/node-bounds';
@@ -112,25 +114,14 @@ export function getNodeOutline(
   model: StageModel,
   node: EvaluatedNode,
 ): Point[] {
-  const matrix = getNodeViewMatrix(model, node);
-  return getRectCorners(getNodeBounds(node)).map(corner =>
-    transformPoint(matrix, corner),
-  );
+  return transformCorners(getNodeViewMatrix(model, node), getNodeBounds(node));
 }
 
 /** Returns the handle that scales and rotates the node: a corner, kept inside the stage. */
 export function getResizeHandle(model: StageModel, node: EvaluatedNode): Point {
   const [, , corner] = getNodeOutline(model, node);
-  return {
-    x: clampNumber(
-      corner.x,
-      RESIZE_HANDLE_INSET,
-      model.size.width - RESIZE_HANDLE_INSET,
-    ),
-    y: clampNumber(
-      corner.y,
-      RESIZE_HANDLE_INSET,
-      model.size.height - RESIZE_HANDLE_INSET,
-    ),
-  };
+  return clampPoint(
+    corner,
+    insetRect(convertToRect(model.size), RESIZE_HANDLE_INSET),
+  );
 }

@@ -3,6 +3,7 @@ import type { Point } from '../../../geometry/point';
 import { findKeyframeIndex } from '../../../project/keyframe-search';
 import type { FrameRange } from '../../../project/schema/track';
 import { containsFrame } from '../../../project/track-operations';
+import { findClosestItem } from '../../../rig/find-best';
 import {
   getFrameAt,
   getFrameX,
@@ -37,16 +38,6 @@ export function findRowAt(
   );
 }
 
-function findClosest<Item>(
-  items: readonly Item[],
-  getDistance: (item: Item) => number,
-  maxDistance: number,
-): Item | undefined {
-  return items
-    .filter(item => getDistance(item) <= maxDistance)
-    .sort((first, second) => getDistance(first) - getDistance(second))[0];
-}
-
 /** Lists the frames of the keyframes on both sides of `frame`, except those inside a block. */
 function listAdjacentKeyframes(
   model: TimelineModel,
@@ -68,7 +59,7 @@ function listAdjacentKeyframes(
 export type RowItem =
   { kind: 'keyframe'; frame: number } | { kind: 'span'; span: Span };
 
-/** Returns the closest keyframe or span within a finger's reach of `x`. */
+/** Returns the closest keyframe or span within `TOUCH_RADIUS` of `x`. */
 export function findRowItemAt(
   model: TimelineModel,
   row: TimelineRow,
@@ -87,7 +78,7 @@ export function findRowItemAt(
     const [left, right] = getSpanEdges(model, item.span.range);
     return Math.max(0, left - x, x - right);
   };
-  return findClosest(items, getItemDistance, TOUCH_RADIUS);
+  return findClosestItem(items, getItemDistance, TOUCH_RADIUS);
 }
 
 /** Returns the end of the span whose trim handle is at `x`. The middle of a short span still moves it. */
@@ -115,7 +106,7 @@ export function findSnapFrame(
     ...listAdjacentKeyframes(model, row, frame),
     ...row.spans.flatMap(({ range }) => [range.startFrame, range.endFrame + 1]),
   ]);
-  return findClosest(
+  return findClosestItem(
     [...extraFrames, ...candidates],
     candidate => Math.abs(candidate - frame) * model.pixelsPerFrame,
     SNAP_RADIUS,
