@@ -4,11 +4,11 @@ import {
   type Point,
   subtractPoints,
 } from '../../geometry/point';
-import { getRectCorners, type Rect } from '../../geometry/rect';
-import { clampNumber } from '../../geometry/scalar';
+import { clampPoint, getRectCorners, type Rect } from '../../geometry/rect';
 import { moveBubble, resizeBubble } from '../../project/bubble-operations';
 import type { Bubble } from '../../project/schema/bubble';
 import { getTailPoint } from '../../render/bubble-outline';
+import { findClosestItem } from '../../rig/find-best';
 
 interface DragHandle {
   position: Point;
@@ -45,18 +45,14 @@ export function createBubbleDrag(
     position: bubble.bounds,
     moveTo: position => moveBubble(bubble, position, area),
   };
-  const [handle = bodyHandle] = listDragHandles(bubble)
-    .filter(({ position }) => getDistance(position, start) <= touchRadius)
-    .sort(
-      (first, second) =>
-        getDistance(first.position, start) -
-        getDistance(second.position, start),
-    );
+  const handle =
+    findClosestItem(
+      listDragHandles(bubble),
+      ({ position }) => getDistance(position, start),
+      touchRadius,
+    ) ?? bodyHandle;
   return point => {
-    const { x, y } = addPoints(handle.position, subtractPoints(point, start));
-    return handle.moveTo({
-      x: clampNumber(x, area.x, area.x + area.width),
-      y: clampNumber(y, area.y, area.y + area.height),
-    });
+    const position = addPoints(handle.position, subtractPoints(point, start));
+    return handle.moveTo(clampPoint(position, area));
   };
 }

@@ -3,13 +3,14 @@ import {
   evaluateScene,
 } from '../../animation/evaluate-scene';
 import { DEFAULT_SWATCHES } from '../../components/ColorSwatches';
-import { invertMatrix, transformPoint } from '../../geometry/matrix';
+import { invertMatrix } from '../../geometry/matrix';
 import {
+  convertToRect,
   getBoundingRect,
   getRectCenter,
-  getRectCorners,
   insetRect,
   type Rect,
+  transformCorners,
 } from '../../geometry/rect';
 import { moveBubble } from '../../project/bubble-operations';
 import { createId } from '../../project/create-id';
@@ -28,9 +29,11 @@ const MARGIN_FRACTION = 0.03;
 
 /** Returns the part of scene space that the camera shows. */
 export function getVisibleArea({ aspect, cameraMatrix }: EvaluatedScene): Rect {
-  const corners = getRectCorners({ x: 0, y: 0, ...getSceneSize(aspect) });
   return getBoundingRect(
-    corners.map(corner => transformPoint(invertMatrix(cameraMatrix), corner)),
+    transformCorners(
+      invertMatrix(cameraMatrix),
+      convertToRect(getSceneSize(aspect)),
+    ),
   );
 }
 
@@ -84,9 +87,7 @@ export function createBubble(
     return bubble;
   }
   const body = getBoundingRect(
-    getRectCorners(getNodeBounds(speaker)).map(corner =>
-      transformPoint(speaker.matrix, corner),
-    ),
+    transformCorners(speaker.matrix, getNodeBounds(speaker)),
   );
   const side = getRectCenter(body).x > center.x + 1 ? -1 : 1;
   const tailX = getRectCenter(body).x + side * body.width * 0.42;
