@@ -4,9 +4,9 @@ import {
 } from '../animation/evaluate-character';
 import type { EvaluatedNode } from '../animation/evaluate-scene';
 import { getPuppet } from '../catalog/puppets';
-import { type Matrix, transformPoint } from '../geometry/matrix';
+import { transformPoint } from '../geometry/matrix';
 import type { Point } from '../geometry/point';
-import { getBoundingRect, getRectCorners, type Rect } from '../geometry/rect';
+import { getBoundingRect, type Rect, transformCorners } from '../geometry/rect';
 import { createRestPose } from '../project/create-track';
 import { memoizeByReference } from '../project/memoize-by-reference';
 import type { Character } from '../project/schema/character';
@@ -15,24 +15,20 @@ import { getBoneMatrix } from './draw-drawn-character';
 import { getPartMatrix, getPartSprite } from './draw-puppet';
 import { getLayerArtwork } from './draw-scene';
 
-function transformCorners(rect: Rect, matrix: Matrix): Point[] {
-  return getRectCorners(rect).map(corner => transformPoint(matrix, corner));
-}
-
 function listArtworkCorners(state: CharacterState): Point[] {
   const { puppetId, layers } = state.character;
   if (puppetId === null) {
     return layers.flatMap(({ bitmap, boneId, visible }) =>
       visible && bitmap !== null
-        ? transformCorners(bitmap.bounds, getBoneMatrix(state, boneId))
+        ? transformCorners(getBoneMatrix(state, boneId), bitmap.bounds)
         : [],
     );
   }
   const puppet = getPuppet(puppetId);
   return puppet.parts.flatMap(part =>
     transformCorners(
-      getPartSprite(part, state).bounds,
       getPartMatrix(puppet, part.boneId, state),
+      getPartSprite(part, state).bounds,
     ),
   );
 }

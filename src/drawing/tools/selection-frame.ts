@@ -1,13 +1,13 @@
 'worklet';
 
 import { getPolarPoint } from '../../geometry/angle';
-import {
-  composeMatrix,
-  type Matrix,
-  transformPoint,
-} from '../../geometry/matrix';
+import { composeMatrix, type Matrix } from '../../geometry/matrix';
 import type { Point } from '../../geometry/point';
-import { getRectCenter, getRectCorners, type Rect } from '../../geometry/rect';
+import {
+  getRectCenter,
+  type Rect,
+  transformCorners,
+} from '../../geometry/rect';
 
 /** Where selected pixels are shown, relative to where they were lifted. */
 export interface SelectionFrame {
@@ -64,9 +64,7 @@ export function getFrameCorners(
   margin: number,
 ): Point[] {
   const matrix = getFrameMatrix(frame);
-  return getRectCorners(getPaddedBounds(frame, margin)).map(corner =>
-    transformPoint(matrix, corner),
-  );
+  return transformCorners(matrix, getPaddedBounds(frame, margin));
 }
 
 /** Returns the point that is `margin` canvas pixels outside the middle of an edge. */

@@ -9,12 +9,12 @@ import { Spinner } from '../../../components/Spinner';
 import { PictureCanvas } from '../../../components/stage/PictureCanvas';
 import type { DrawFunction } from '../../../components/stage/usePublishedPicture';
 import { useSceneResources } from '../../../components/stage/useSceneResources';
-import { multiplyMatrices, transformPoint } from '../../../geometry/matrix';
+import { multiplyMatrices } from '../../../geometry/matrix';
 import {
   getBoundingRect,
-  getRectCorners,
   type Rect,
   type Size,
+  transformCorners,
 } from '../../../geometry/rect';
 import { getById } from '../../../project/list-operations';
 import { getCharacter } from '../../../project/node-operations';
@@ -63,9 +63,7 @@ function projectBounds(
   bounds: Rect,
 ): Rect {
   const matrix = multiplyMatrices(cameraMatrix, getById(nodes, nodeId).matrix);
-  return getBoundingRect(
-    getRectCorners(bounds).map(corner => transformPoint(matrix, corner)),
-  );
+  return getBoundingRect(transformCorners(matrix, bounds));
 }
 
 /** Shows the scene, cropped around one character. */
