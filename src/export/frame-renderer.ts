@@ -9,7 +9,7 @@ import {
   getPosterFrame,
   locateCartoonFrame,
 } from '../animation/locate-cartoon-frame';
-import { getImageInfo, readPixels } from '../render/surface';
+import { createImage, readPixels } from '../render/surface';
 import type { Size } from '../geometry/rect';
 import { getSceneSize } from '../project/scene-size';
 import type { Project } from '../project/schema/project';
@@ -89,17 +89,6 @@ export class FrameRenderer {
   }
 }
 
-/** Copies a rendered frame into a raster image, which the caller disposes. */
-export function createFrameImage(rgba: Uint8Array, size: Size): SkImage {
-  const data = Skia.Data.fromBytes(rgba);
-  const image = Skia.Image.MakeImage(getImageInfo(size), data, size.width * 4);
-  data.dispose();
-  if (image === null) {
-    throw new Error(`cannot allocate a ${size.width}x${size.height} image`);
-  }
-  return image;
-}
-
 /** Renders the frame that stands for `cartoon`. The caller disposes the image. */
 export async function renderPoster(
   context: RenderContext,
@@ -109,7 +98,7 @@ export async function renderPoster(
   const renderer = new FrameRenderer(context, cartoon, options);
   try {
     const rgba = await renderer.renderFrame(getPosterFrame(cartoon));
-    return createFrameImage(rgba, options.size);
+    return createImage(rgba, options.size);
   } finally {
     renderer.dispose();
   }

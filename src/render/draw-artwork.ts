@@ -1,13 +1,8 @@
-import {
-  FilterMode,
-  MipmapMode,
-  type SkCanvas,
-  type SkImage,
-  type SkPaint,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 import type { Sprite } from '../catalog/artwork-types';
 import { convertToRowMajor, type Matrix } from '../geometry/matrix';
 import type { Bitmap } from '../project/schema/layer';
+import { drawImageInRect } from './draw-image';
 import { getImageId, type LoadedImages } from './render-resources';
 
 export function findArtworkImage(
@@ -28,21 +23,7 @@ export function drawArtwork(
 ): void {
   const image = findArtworkImage(artwork, images);
   if (image !== undefined) {
-    const sourceRect = {
-      x: 0,
-      y: 0,
-      width: image.width(),
-      height: image.height(),
-    };
-    canvas.drawImageRectOptions(
-      image,
-      sourceRect,
-      artwork.bounds,
-      FilterMode.Linear,
-      MipmapMode.Nearest,
-      // The native binding rejects undefined here.
-      paint ?? null,
-    );
+    drawImageInRect(canvas, image, artwork.bounds, paint);
   }
 }
 

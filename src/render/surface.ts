@@ -12,8 +12,8 @@ import {
   type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import type { Point } from '../../geometry/point';
-import type { Rect, Size } from '../../geometry/rect';
+import type { Point } from '../geometry/point';
+import type { Rect, Size } from '../geometry/rect';
 
 /** Returns a transparent CPU surface whose canvas covers `bounds`. The caller disposes it. */
 export function createSurface({ x, y, width, height }: Rect): SkSurface {
@@ -32,6 +32,17 @@ export function getImageInfo({ width, height }: Size): ImageInfo {
     colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Premul,
   };
+}
+
+/** Copies premultiplied RGBA into a raster image, which the caller disposes. */
+export function createImage(rgba: Uint8Array, size: Size): SkImage {
+  const data = Skia.Data.fromBytes(rgba);
+  const image = Skia.Image.MakeImage(getImageInfo(size), data, size.width * 4);
+  data.dispose();
+  if (image === null) {
+    throw new Error(`cannot allocate a ${size.width}x${size.height} image`);
+  }
+  return image;
 }
 
 /** Returns premultiplied pixels, each packed as 0xAABBGGRR. */

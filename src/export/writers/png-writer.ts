@@ -1,4 +1,4 @@
-import { createFrameImage } from '../frame-renderer';
+import { createImage } from '../../render/surface';
 import { ZipWriter } from '../zip-archive';
 import type { FrameWriter, WriterOptions } from './frame-writer';
 
@@ -17,7 +17,7 @@ export async function openPngWriter({
   let frameIndex = 0;
   return {
     async appendFrame(rgba) {
-      const image = createFrameImage(rgba, plan.size);
+      const image = createImage(rgba, plan.size);
       const bytes = await services.imageCodec
         .encodeImage(image, 'png')
         .finally(() => image.dispose());
