@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { MAX_CHROME_FONT_SCALE, MAX_FONT_SCALE } from '../theme/typography';
 import { joinClassNames } from './class-names';
 import { type Tone, useToneColor } from './tone';
 
@@ -46,8 +47,8 @@ const VARIANTS = {
   tool: { className: 'text-tool', weight: 'medium', tone: 'secondary' },
 } satisfies Record<string, { className: string; weight: Weight; tone: Tone }>;
 
-/** The largest system text scale that a subtree follows; undefined is unlimited. */
-export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+/** The largest system text scale that a subtree follows. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -70,7 +71,12 @@ export function AppText({
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      // Display text is large already.
+      maxFontSizeMultiplier={
+        variant === 'display' || variant === 'wordmark'
+          ? MAX_CHROME_FONT_SCALE
+          : maxFontScale
+      }
       className={joinClassNames(
         VARIANTS[variant].className,
         WEIGHT_CLASSES[weight],

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { joinClassNames } from './class-names';
 import { ControlText } from './ControlText';
 import { Icon } from './Icon';
+import { SelectionLayer } from './SelectionLayer';
 import { useControlFill } from './surface';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -51,9 +52,13 @@ export function Chip({
         className={joinClassNames(
           'flex-row items-center rounded-full',
           SIZE_CLASSES[size],
-          isSelected ? 'bg-accent-fill' : unselectedFill,
+          unselectedFill,
         )}
       >
+        <SelectionLayer
+          isSelected={isSelected}
+          className="rounded-full bg-accent-fill"
+        />
         {leading}
         {icon && <Icon icon={icon} size={15} tone={tone} />}
         <ControlText

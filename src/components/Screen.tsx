@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { MAX_CHROME_FONT_SCALE } from '../theme/typography';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { MAX_CHROME_FONT_SCALE, MAX_FONT_SCALE } from '../theme/typography';
 import { useLayout } from '../theme/useLayout';
 import { MaxFontScaleContext } from './AppText';
 import { joinClassNames } from './class-names';
+import { Footer } from './Footer';
+import { FormScrollView } from './FormScrollView';
 import { useScreenInsets } from './useScreenInsets';
 
 interface ScreenProps {
@@ -52,34 +49,28 @@ export function Screen({
   };
   return (
     <MaxFontScaleContext
-      value={variant === 'editor' ? MAX_CHROME_FONT_SCALE : undefined}
+      value={variant === 'editor' ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE}
     >
       <View className="flex-1 bg-background" style={insetStyle}>
         {/* Android does not resize an edge-to-edge window for the keyboard, so both platforms pad. */}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           {header}
           {variant === 'form' ? (
-            <ScrollView
-              className="flex-1"
-              contentContainerClassName="grow"
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
+              contentClassName={joinClassNames('grow pb-3', columnClassName)}
+              contentStyle={marginStyle}
             >
-              <View
-                className={joinClassNames('grow pb-3', columnClassName)}
-                style={marginStyle}
-              >
-                {children}
-              </View>
-            </ScrollView>
+              {children}
+            </FormScrollView>
           ) : (
             <View className="flex-1">{children}</View>
           )}
           {footer ? (
             <View
-              className={joinClassNames('gap-2 pb-1.5 pt-2', columnClassName)}
+              className={joinClassNames(columnClassName)}
               style={marginStyle}
             >
-              {footer}
+              <Footer>{footer}</Footer>
             </View>
           ) : null}
         </KeyboardAvoidingView>

@@ -4,6 +4,7 @@ import { useThemeName } from '../theme/theme-context';
 import { joinClassNames } from './class-names';
 import { ControlText } from './ControlText';
 import { Icon } from './Icon';
+import { SelectionLayer } from './SelectionLayer';
 import { useControlFill } from './surface';
 import { Touchable } from './Touchable';
 
@@ -68,13 +69,17 @@ export function SegmentedControl<Value extends string | number>({
               className={joinClassNames(
                 'grow flex-row items-center justify-center gap-1.5 rounded-full',
                 option.icon ? 'px-1.5' : 'px-2.5',
-                isSelected ? 'bg-control-selected' : 'bg-transparent',
               )}
             >
+              <SelectionLayer
+                isSelected={isSelected}
+                className="rounded-full bg-control-selected"
+              />
               {option.icon && (
                 <Icon icon={option.icon} size={isLarge ? 18 : 16} tone={tone} />
               )}
               <ControlText
+                adjustsFontSizeToFit
                 variant={isLarge ? 'label' : 'footnote'}
                 weight="semibold"
                 tone={tone}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLayout } from '../theme/useLayout';
+import { Footer } from './Footer';
 import { Screen } from './Screen';
 
 interface SplitScreenProps {
@@ -11,25 +12,14 @@ interface SplitScreenProps {
   children: ReactNode;
 }
 
-/** A form with a picture. On a tablet it is centred as a whole. */
+/** A form with a picture. */
 export function SplitScreen({
   header,
   artwork,
   footer,
   children,
 }: SplitScreenProps): React.JSX.Element {
-  const { isLandscape, isTablet, margin } = useLayout();
-  if (isTablet) {
-    return (
-      <Screen variant="form" header={header}>
-        <View className="grow justify-center">
-          {artwork}
-          <View>{children}</View>
-          <View className="gap-2 pt-6">{footer}</View>
-        </View>
-      </Screen>
-    );
-  }
+  const { isLandscape, margin } = useLayout();
   if (!isLandscape) {
     return (
       <Screen variant="form" header={header} footer={footer}>
@@ -54,7 +44,7 @@ export function SplitScreen({
           <ScrollView contentContainerClassName="grow justify-center pb-1">
             {children}
           </ScrollView>
-          <View className="gap-2 pb-1.5 pt-2">{footer}</View>
+          <Footer>{footer}</Footer>
         </View>
       </View>
     </Screen>

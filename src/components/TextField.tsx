@@ -1,11 +1,11 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { type Ref, useState } from 'react';
+import { type Ref, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { countCodePoints } from '../project/text';
 import { useThemeName } from '../theme/theme-context';
 import { useColors } from '../theme/useColors';
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { joinClassNames } from './class-names';
 import { IconButton } from './IconButton';
 import { InlineMessage } from './InlineMessage';
@@ -47,6 +47,7 @@ export function TextField({
   const colors = useColors();
   const theme = useThemeName();
   const controlFill = useControlFill();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(value);
   const hasCounter =
@@ -70,6 +71,7 @@ export function TextField({
           aria-label={label}
           value={value}
           multiline={multiline}
+          maxFontSizeMultiplier={maxFontScale}
           keyboardAppearance={theme}
           placeholderTextColor={colors.secondary}
           textAlignVertical={multiline ? 'top' : 'center'}

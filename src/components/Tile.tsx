@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { joinClassNames } from './class-names';
+import { SelectionLayer } from './SelectionLayer';
 import { useControlFill } from './surface';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -25,15 +25,17 @@ export function Tile({
       aria-checked={isSelected}
       className={joinClassNames(
         'min-h-11 overflow-hidden rounded-card',
-        isSelected ? 'bg-accent-tint' : controlFill,
+        controlFill,
         className,
       )}
       {...touchableProps}
     >
+      <SelectionLayer isSelected={isSelected} className="bg-accent-tint" />
       {children}
-      {isSelected && (
-        <View className="pointer-events-none absolute inset-0 rounded-card border-2 border-accent-text" />
-      )}
+      <SelectionLayer
+        isSelected={isSelected}
+        className="rounded-card border-2 border-accent-text"
+      />
     </Touchable>
   );
 }

@@ -10,7 +10,6 @@ import { joinClassNames } from './class-names';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { NAVIGATION_BAR_HEIGHT } from './NavigationBar';
-import { useAnnouncement } from './useAnnouncement';
 import { useScreenInsets } from './useScreenInsets';
 
 const KIND_ICONS = {
@@ -42,7 +41,6 @@ export function Toast({
   const { t } = useTranslation();
   const insets = useScreenInsets();
   const isInteractive = isPersistent || action !== undefined;
-  useAnnouncement(message);
   return (
     <View
       role="alert"

@@ -1,6 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
+import { Modal } from 'react-native';
 import { renderComponent } from '../../test/components/render-component';
+import { Button } from './Button';
+import { AppModal } from './modal/AppModal';
 import type { ToastContent } from './Toast';
 import { ToastProvider } from './ToastProvider';
 import { useToast } from './useToast';
@@ -43,4 +46,38 @@ test('pressing the action dismisses the toast', () => {
   });
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(screen.queryByText('Not saved')).toBeNull();
+});
+
+describe('a toast shown from a modal', () => {
+  function ModalSender() {
+    const { showToast } = useToast();
+    const [isVisible, setIsVisible] = useState(true);
+    const closeModal = () => setIsVisible(false);
+    return (
+      <AppModal isVisible={isVisible} onClose={closeModal}>
+        <Button label="Copy" onPress={() => showToast({ message: 'Copied' })} />
+        <Button label="Close" onPress={closeModal} />
+      </AppModal>
+    );
+  }
+
+  beforeEach(() => {
+    renderComponent(
+      <ToastProvider>
+        <ModalSender />
+      </ToastProvider>,
+    );
+    fireEvent.press(screen.getByText('Copy'));
+  });
+
+  test('appears inside that modal', () => {
+    const modal = within(screen.UNSAFE_getByType(Modal));
+    expect(modal.getByText('Copied')).toBeOnTheScreen();
+  });
+
+  test('remains after that modal closes', () => {
+    fireEvent.press(screen.getByText('Close'));
+    act(() => jest.advanceTimersByTime(1000));
+    expect(screen.getByText('Copied')).toBeOnTheScreen();
+  });
 });

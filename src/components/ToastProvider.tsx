@@ -1,11 +1,11 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import {
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
-import { Toast, type ToastContent } from './Toast';
+  listOutletIds,
+  ToastOutlet,
+  type VisibleToast,
+  VisibleToastContext,
+} from './ToastOutlet';
+import { useAnnouncement } from './useAnnouncement';
 import { ToastContext, type ToastControls } from './useToast';
 
 const MESSAGE_TIMEOUT_MS = 4000;
@@ -19,45 +19,48 @@ interface ToastProviderProps {
 export function ToastProvider({
   children,
 }: ToastProviderProps): React.JSX.Element {
-  const [toasts, setToasts] = useState<ToastContent[]>([]);
+  const [toasts, setToasts] = useState<VisibleToast[]>([]);
   const visibleToast = toasts.at(-1);
+  useAnnouncement(visibleToast?.content.message);
 
-  const dismissToast = useCallback(
-    (dismissed: ToastContent) =>
-      setToasts(current => current.filter(toast => toast !== dismissed)),
-    [],
-  );
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: content => {
+        const outletIds = listOutletIds();
+        const dismissToast = (): void =>
+          setToasts(current =>
+            current.filter(toast => toast.content !== content),
+          );
         setToasts(current => [
           ...current.filter(
-            toast => toast.isPersistent && toast.message !== content.message,
+            toast =>
+              toast.content.isPersistent &&
+              toast.content.message !== content.message,
           ),
-          content,
+          { content, outletIds, dismissToast },
         ]);
-        return () => dismissToast(content);
+        return dismissToast;
       },
     }),
-    [dismissToast],
+    [],
   );
 
   useEffect(() => {
-    if (visibleToast && !visibleToast.isPersistent) {
+    if (visibleToast && !visibleToast.content.isPersistent) {
       const timer = setTimeout(
-        () => dismissToast(visibleToast),
-        visibleToast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+        visibleToast.dismissToast,
+        visibleToast.content.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
       );
       return () => clearTimeout(timer);
     }
-  }, [dismissToast, visibleToast]);
+  }, [visibleToast]);
 
   return (
     <ToastContext value={controls}>
-      {children}
-      {visibleToast && (
-        <Toast {...visibleToast} onDismiss={() => dismissToast(visibleToast)} />
-      )}
+      <VisibleToastContext value={visibleToast}>
+        {children}
+        <ToastOutlet />
+      </VisibleToastContext>
     </ToastContext>
   );
 }

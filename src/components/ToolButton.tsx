@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { joinClassNames } from './class-names';
 import { ControlText } from './ControlText';
 import { Icon } from './Icon';
+import { SelectionLayer } from './SelectionLayer';
 import { useControlFill } from './surface';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -42,11 +43,16 @@ export function ToolButton({
       aria-selected={isSelected}
       className={joinClassNames(
         'min-h-14 min-w-11 items-center justify-center gap-1 rounded-card px-0.5',
-        isButtonFilled && 'bg-accent-fill',
         className,
       )}
       {...touchableProps}
     >
+      {variant === 'plain' && (
+        <SelectionLayer
+          isSelected={isSelected}
+          className="rounded-card bg-accent-fill"
+        />
+      )}
       <View
         className={joinClassNames(
           'items-center justify-center',
@@ -65,6 +71,7 @@ export function ToolButton({
         )}
       </View>
       <ControlText
+        adjustsFontSizeToFit
         variant="tool"
         tone={isButtonFilled ? 'onFill' : labelTone}
         weight={isButtonFilled ? 'semibold' : 'medium'}

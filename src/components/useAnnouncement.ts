@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader speak `message` on mount and on each change. iOS has no live regions. */
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message !== undefined) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

@@ -15,5 +15,8 @@ export const TYPE_SCALE = {
   tool: { fontSize: 11, lineHeight: 14 },
 };
 
+/** The text enlargement that WCAG requires. iOS offers more, at which single words exceed a phone's width. */
+export const MAX_FONT_SCALE = 2;
+
 /** Caps the system text size in bars and editors, where text competes with the canvas. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

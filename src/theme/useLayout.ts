@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { DialogSizeContext } from './dialog-size-context';
 
 const MIN_TABLET_SIDE = 600;
 const MIN_REGULAR_WIDTH = 375;
@@ -38,7 +40,9 @@ export function computeLayout(width: number, height: number): Layout {
   };
 }
 
+/** Returns the layout of the window. Inside a tablet dialog, it is that of an upright phone of the dialog's size. */
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
+  const { width, height } = useContext(DialogSizeContext) ?? windowSize;
   return computeLayout(width, height);
 }

@@ -22,8 +22,8 @@ function listClassNames(generatedNames: string[]) {
     .filter(path => path.endsWith('.tsx'))
     .map(path => readFileSync(`src/${path}`, 'utf8'))
     .join('\n')
-    // The style value 'tabular-nums' is also the name of a class.
-    .replace(/fontVariant: .*/g, '');
+    // The style values 'tabular-nums' and 'ease-out' are also names of classes.
+    .replace(/(fontVariant|transitionTimingFunction): .*/g, '');
   const splitMatches = (pattern: RegExp) =>
     [...source.matchAll(pattern)].map(match => match[1].split(' '));
   const classLists = splitMatches(/'([^'\n]*-[^'\n]*)'/g).filter(words =>

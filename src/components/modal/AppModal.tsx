@@ -2,15 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
-import {
-  REDUCED_MOTION_FADE_MS,
-  SELECTION_DURATION_MS,
-} from '../../theme/motion';
+import { DialogSizeContext } from '../../theme/dialog-size-context';
 import { useThemeName } from '../../theme/theme-context';
 import { ThemeScope } from '../../theme/ThemeScope';
+import { useFadeDuration } from '../../theme/useFadeDuration';
 import { joinClassNames } from '../class-names';
 import { SurfaceContext } from '../surface';
+import { ToastOutlet } from '../ToastOutlet';
 import {
   createModalQueue,
   ModalQueueContext,
@@ -36,9 +34,7 @@ export function AppModal({
   children,
 }: AppModalProps): React.JSX.Element | null {
   const theme = useThemeName();
-  const fadeDuration = useReducedMotion()
-    ? REDUCED_MOTION_FADE_MS
-    : SELECTION_DURATION_MS;
+  const fadeDuration = useFadeDuration();
   const { isPresented, endPresentation } = useModalPresentation(isVisible);
   const [nestedQueue] = useState(createModalQueue);
   // Callers clear their state on close; the last visible content stays for the fade-out.
@@ -90,9 +86,12 @@ export function AppModal({
           />
           <KeyboardAvoidingView behavior="padding" style={styles.content}>
             <ModalQueueContext value={nestedQueue}>
-              <SurfaceContext value="card">{content}</SurfaceContext>
+              <DialogSizeContext value={null}>
+                <SurfaceContext value="card">{content}</SurfaceContext>
+              </DialogSizeContext>
             </ModalQueueContext>
           </KeyboardAvoidingView>
+          {isVisible && <ToastOutlet />}
           {/* Blocks a second press during the fade-out. */}
           {!isVisible && (
             <View collapsable={false} className="absolute inset-0" />

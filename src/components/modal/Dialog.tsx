@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { FormScrollView } from '../FormScrollView';
 import { useScreenInsets } from '../useScreenInsets';
 
 export interface DialogProps {
@@ -39,11 +40,7 @@ export function Dialog({
       className="w-[88%] max-w-[380px] shrink self-center rounded-sheet bg-card"
       style={{ marginTop: insets.top, marginBottom: insets.bottom }}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-3 p-5"
-      >
+      <FormScrollView contentClassName="gap-3 p-5">
         <AppText role="heading" variant="title">
           {title}
         </AppText>
@@ -69,7 +66,7 @@ export function Dialog({
             />
           </View>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { Footer } from '../Footer';
+import { FormScrollView } from '../FormScrollView';
 
 export interface SheetBodyProps {
   /** False omits the scroll view and its margins, for content that is itself a list. */
@@ -17,17 +19,15 @@ export function SheetBody({
   return (
     <>
       {isScrollable ? (
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="px-4 pb-2"
-        >
-          {children}
-        </ScrollView>
+        <FormScrollView contentClassName="px-4 pb-2">{children}</FormScrollView>
       ) : (
         children
       )}
-      {footer ? <View className="gap-2 px-4 pb-1.5 pt-2">{footer}</View> : null}
+      {footer ? (
+        <View className="px-4">
+          <Footer>{footer}</Footer>
+        </View>
+      ) : null}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { ThemeProvider } from '../../theme/ThemeProvider';
 /** Matches the launch screen until the preferences have loaded. */
 const STARTUP_PREFERENCES = createStore<
   Pick<Preferences, 'theme' | 'language'>
->(() => ({ theme: 'dark', language: 'system' }));
+>(() => ({ theme: 'system', language: 'system' }));
 
 interface AppearanceProviderProps {
   application: Application | null;

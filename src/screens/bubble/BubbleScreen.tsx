@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useProjectFormat } from '../../app/useEditor';
 import { Button } from '../../components/Button';
 import { joinClassNames } from '../../components/class-names';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { FormScrollView } from '../../components/FormScrollView';
 import { IconButton } from '../../components/IconButton';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
@@ -91,12 +92,9 @@ export function BubbleScreen({
             isLandscape ? 'flex-1' : 'w-full max-w-[520px] flex-1 self-center'
           }
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingHorizontal: margin }}
-          >
+          <FormScrollView contentStyle={{ paddingHorizontal: margin }}>
             <BubbleFields form={form} isTyping={isTyping} />
-          </ScrollView>
+          </FormScrollView>
           {!(isTyping && isLandscape) && (
             <View className="pb-1.5 pt-2" style={{ paddingHorizontal: margin }}>
               <Button

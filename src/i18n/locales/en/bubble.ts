@@ -25,6 +25,7 @@ export const bubble = {
   'bubble.style.text': 'Text only',
   'bubble.style.thought': 'Thought',
   'bubble.style.whisper': 'Whisper',
+  'bubble.tail': 'Tail',
   'bubble.text': 'Text',
   'bubble.timing': 'Timing',
   'bubble.type': 'Type',

@@ -16,6 +16,10 @@ import { PictureCanvas } from '../../../components/stage/PictureCanvas';
 import { useSceneResources } from '../../../components/stage/useSceneResources';
 import { useTouchGesture } from '../../../components/stage/useTouchGesture';
 import {
+  type NudgeTarget,
+  useNudgeActions,
+} from '../../../components/useNudgeActions';
+import {
   getMatrixScale,
   IDENTITY_MATRIX,
   invertMatrix,
@@ -23,7 +27,12 @@ import {
   multiplyMatrices,
   transformPoint,
 } from '../../../geometry/matrix';
-import { getRectCorners, type Size } from '../../../geometry/rect';
+import { addPoints, type Point } from '../../../geometry/point';
+import {
+  getRectCenter,
+  getRectCorners,
+  type Size,
+} from '../../../geometry/rect';
 import { saveBubble } from '../../../project/bubble-operations';
 import { getSceneSize } from '../../../project/scene-size';
 import type { Bubble } from '../../../project/schema/bubble';
@@ -84,19 +93,45 @@ export function BubbleStage({
     };
   }, [scene, bubble.startFrame, format, width]);
 
+  /** Like `createBubbleDrag`, in logical pixels. */
+  function createViewDrag(
+    startPoint: Point,
+    touchRadius: number,
+  ): (point: Point) => Bubble {
+    const toScene = invertMatrix(sceneMatrix);
+    const dragTo = createBubbleDrag(
+      bubble,
+      transformPoint(toScene, startPoint),
+      touchRadius * getMatrixScale(toScene),
+      getVisibleArea(evaluatedScene),
+    );
+    return point => dragTo(transformPoint(toScene, point));
+  }
+
+  function createNudgeTarget(label: string, scenePoint: Point): NudgeTarget {
+    const point = transformPoint(sceneMatrix, scenePoint);
+    return {
+      label,
+      onNudge: offset =>
+        onChange(createViewDrag(point, 1)(addPoints(point, offset))),
+    };
+  }
+
+  const center = getRectCenter(bubble.bounds);
+  const nudgeProps = useNudgeActions(
+    bubble.style === 'text'
+      ? [createNudgeTarget(t('bubble.plain.title'), center)]
+      : [
+          createNudgeTarget(t('bubble.shaped.title'), center),
+          createNudgeTarget(t('bubble.tail'), getTailPoint(bubble)),
+        ],
+  );
+
   const gesture = useTouchGesture({
     beginDrag: startPoint => {
-      const toScene = invertMatrix(sceneMatrix);
-      const touchRadius = TOUCH_RADIUS * getMatrixScale(toScene);
-      const dragTo = createBubbleDrag(
-        bubble,
-        transformPoint(toScene, startPoint),
-        touchRadius,
-        getVisibleArea(evaluatedScene),
-      );
+      const dragTo = createViewDrag(startPoint, TOUCH_RADIUS);
       return {
-        update: point =>
-          draft.setState(dragTo(transformPoint(toScene, point)), true),
+        update: point => draft.setState(dragTo(point), true),
         end: () => {
           onChange(draft.getState() ?? bubble);
           draft.setState(null, true);
@@ -133,6 +168,7 @@ export function BubbleStage({
         aria-label={t('bubble.stage')}
         aria-busy={resources === null}
         collapsable={false}
+        {...nudgeProps}
       >
         <PictureCanvas
           width={width}

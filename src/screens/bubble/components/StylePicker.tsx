@@ -84,8 +84,15 @@ export function StylePicker({
             className="items-center gap-1 px-0.5 py-2.5"
             onPress={() => onChange(style)}
           >
-            <StyleIcon style={style} />
-            <ControlText variant="tool" tone="primary" weight="semibold">
+            <View aria-hidden>
+              <StyleIcon style={style} />
+            </View>
+            <ControlText
+              adjustsFontSizeToFit
+              variant="tool"
+              tone="primary"
+              weight="semibold"
+            >
               {t(`bubble.style.${style}`)}
             </ControlText>
           </Tile>

@@ -58,21 +58,28 @@ export function EasingPicker({
               className="items-center gap-0.5 px-1 py-1.5"
               onPress={() => onChange(easing)}
             >
-              <Svg
-                width={VIEW_BOX[2]}
-                height={VIEW_BOX[3]}
-                viewBox={VIEW_BOX.join(' ')}
+              <View aria-hidden>
+                <Svg
+                  width={VIEW_BOX[2]}
+                  height={VIEW_BOX[3]}
+                  viewBox={VIEW_BOX.join(' ')}
+                >
+                  <Polyline
+                    points={getCurvePoints(easing)}
+                    fill="none"
+                    stroke={color}
+                    strokeWidth={2}
+                  />
+                  <Circle cx={0} cy={CURVE_HEIGHT} r={3.5} fill={color} />
+                  <Circle cx={CURVE_WIDTH} cy={0} r={3.5} fill={color} />
+                </Svg>
+              </View>
+              <ControlText
+                adjustsFontSizeToFit
+                variant="tool"
+                tone="primary"
+                weight="semibold"
               >
-                <Polyline
-                  points={getCurvePoints(easing)}
-                  fill="none"
-                  stroke={color}
-                  strokeWidth={2}
-                />
-                <Circle cx={0} cy={CURVE_HEIGHT} r={3.5} fill={color} />
-                <Circle cx={CURVE_WIDTH} cy={0} r={3.5} fill={color} />
-              </Svg>
-              <ControlText variant="tool" tone="primary" weight="semibold">
                 {label}
               </ControlText>
             </Tile>

@@ -21,8 +21,8 @@ export function SuccessStep({ film }: SuccessStepProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatBytes } = useFormatters();
-  const { height, isLandscape, isTablet } = useLayout();
-  const hasMascot = isLandscape || isTablet || film.width > film.height;
+  const { height, isLandscape } = useLayout();
+  const hasMascot = isLandscape || film.width > film.height;
   useAnnouncement(t('export.success.heading'));
 
   return (

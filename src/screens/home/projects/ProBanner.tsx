@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
 import { AppText } from '../../../components/AppText';
+import { CappedFontScale } from '../../../components/CappedFontScale';
 import { Felt } from '../../../components/Felt';
 import { Icon } from '../../../components/Icon';
 import { Illustration } from '../../../components/Illustration';
@@ -30,25 +31,32 @@ export function ProBanner(): React.JSX.Element | null {
         className="min-h-[88px] flex-row items-center rounded-card"
       >
         <View className="absolute inset-[5px] rounded-[9px] border-[1.5px] border-dashed border-[#B9A9F099]" />
-        <View className="flex-1 py-3 pl-[18px]">
-          <AppText variant="displaySmall" tone="onFill">
-            {t('home.pro.title')}
-          </AppText>
-          <AppText variant="footnote" tone="onFill">
-            {t('home.pro.benefits')}
-          </AppText>
-          <View className="flex-row items-center gap-0.5">
-            <AppText
-              variant="footnote"
-              weight="semibold"
-              tone="pro"
-              className="shrink"
-            >
-              {t('home.pro.trial')}
+        <CappedFontScale>
+          <View className="flex-1 py-3 pl-[18px]">
+            <AppText variant="displaySmall" tone="onFill">
+              {t('home.pro.title')}
             </AppText>
-            <Icon icon={ChevronRight} size={15} strokeWidth={2.5} tone="pro" />
+            <AppText variant="footnote" tone="onFill">
+              {t('home.pro.benefits')}
+            </AppText>
+            <View className="flex-row items-center gap-0.5">
+              <AppText
+                variant="footnote"
+                weight="semibold"
+                tone="pro"
+                className="shrink"
+              >
+                {t('home.pro.trial')}
+              </AppText>
+              <Icon
+                icon={ChevronRight}
+                size={15}
+                strokeWidth={2.5}
+                tone="pro"
+              />
+            </View>
           </View>
-        </View>
+        </CappedFontScale>
         <Illustration
           source={ILLUSTRATIONS.proBanner}
           className="mr-2 h-[85px] w-[153px] self-end"

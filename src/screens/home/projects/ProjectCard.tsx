@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { joinClassNames } from '../../../components/class-names';
+import { ControlText } from '../../../components/ControlText';
 import { Icon } from '../../../components/Icon';
 import { MediaThumbnail } from '../../../components/MediaThumbnail';
 import { Touchable } from '../../../components/Touchable';
@@ -74,11 +75,11 @@ export const ProjectCard = memo(function ProjectCardContent({
             {title}
           </AppText>
           <View className="flex-row items-center gap-1">
-            <AppText variant="caption" numberOfLines={1} className="flex-1">
+            <ControlText variant="caption" className="flex-1">
               {availability === 'damaged'
                 ? t('home.project.unknownDate')
                 : detail}
-            </AppText>
+            </ControlText>
             {badgeKind && <SyncBadge kind={badgeKind} />}
           </View>
         </View>

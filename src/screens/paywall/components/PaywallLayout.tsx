@@ -30,7 +30,7 @@ export function PaywallLayout({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useScreenInsets();
-  const { isCompact, isLandscape, isTablet, margin } = useLayout();
+  const { isCompact, isLandscape, margin } = useLayout();
   const hero = (
     <>
       <Illustration
@@ -52,17 +52,12 @@ export function PaywallLayout({
     </>
   );
 
-  if (isLandscape || isTablet) {
+  if (isLandscape) {
     return (
       <SplitScreen
         artwork={
           <>
-            <View
-              className={joinClassNames(
-                'overflow-hidden rounded-sheet pt-1.5',
-                isTablet ? 'h-[340px]' : 'flex-1',
-              )}
-            >
+            <View className="flex-1 overflow-hidden rounded-sheet pt-1.5">
               {hero}
             </View>
             <Benefits />

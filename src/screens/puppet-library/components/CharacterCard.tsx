@@ -73,7 +73,7 @@ export function CharacterCard({
         </View>
       </Felt>
       <View className="h-[35px] flex-row items-center justify-between gap-2 px-3">
-        <ControlText variant="label" className="max-w-full">
+        <ControlText variant="label" className="max-w-full shrink-0">
           {character.name}
         </ControlText>
         <ControlText variant="caption" className="shrink">

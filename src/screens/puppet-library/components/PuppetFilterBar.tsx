@@ -19,14 +19,11 @@ export function PuppetFilterBar({
   const { margin } = useLayout();
   return (
     <View
-      className="flex-row items-center gap-2 pb-1.5"
+      className="flex-row flex-wrap gap-x-2 pb-1.5"
       style={{ paddingHorizontal: margin }}
     >
       {FILTERS.map(option => (
-        <View
-          key={option}
-          className={option === 'mine' ? 'shrink' : 'min-w-14'}
-        >
+        <View key={option} className="min-w-14">
           <Chip
             label={t(`puppetLibrary.filter.${option}`)}
             isSelected={option === filter}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useApplication } from '../../../app/useApplication';
 import { ActionSheet } from '../../../components/ActionSheet';
+import { CappedFontScale } from '../../../components/CappedFontScale';
 import { Card } from '../../../components/Card';
 import { ControlText } from '../../../components/ControlText';
 import { Row } from '../../../components/Row';
@@ -26,48 +27,50 @@ export function PreferencesSection(): React.JSX.Element {
   return (
     <>
       <SectionHeading title={t('settings.preferences')} />
-      <Card hasSeparators>
-        <Row
-          title={t('settings.theme')}
-          icon={SunMoon}
-          iconBackground={ICON_BACKGROUNDS.blue}
-          trailing={
-            <SegmentedControl
-              label={t('settings.theme')}
-              options={THEME_OPTIONS.map(value => ({
-                value,
-                label: t(`settings.theme.${value}`),
-              }))}
-              value={theme}
-              onChange={value => preferences.setState({ theme: value })}
-            />
-          }
-        />
-        <Row
-          title={t('settings.language')}
-          icon={Languages}
-          iconBackground={ICON_BACKGROUNDS.teal}
-          trailing={
-            <ControlText tone="secondary">
-              {t(`settings.language.${language}`)}
-            </ControlText>
-          }
-          hasChevron
-          onPress={() => setIsChoosingLanguage(true)}
-        />
-        <Row
-          title={t('settings.haptics')}
-          icon={Vibrate}
-          iconBackground={ICON_BACKGROUNDS.orange}
-          trailing={
-            <Switch
-              label={t('settings.haptics')}
-              value={hasHaptics}
-              onChange={value => preferences.setState({ hasHaptics: value })}
-            />
-          }
-        />
-      </Card>
+      <CappedFontScale>
+        <Card hasSeparators>
+          <Row
+            title={t('settings.theme')}
+            icon={SunMoon}
+            iconBackground={ICON_BACKGROUNDS.blue}
+            trailing={
+              <SegmentedControl
+                label={t('settings.theme')}
+                options={THEME_OPTIONS.map(value => ({
+                  value,
+                  label: t(`settings.theme.${value}`),
+                }))}
+                value={theme}
+                onChange={value => preferences.setState({ theme: value })}
+              />
+            }
+          />
+          <Row
+            title={t('settings.language')}
+            icon={Languages}
+            iconBackground={ICON_BACKGROUNDS.teal}
+            trailing={
+              <ControlText tone="secondary">
+                {t(`settings.language.${language}`)}
+              </ControlText>
+            }
+            hasChevron
+            onPress={() => setIsChoosingLanguage(true)}
+          />
+          <Row
+            title={t('settings.haptics')}
+            icon={Vibrate}
+            iconBackground={ICON_BACKGROUNDS.orange}
+            trailing={
+              <Switch
+                label={t('settings.haptics')}
+                value={hasHaptics}
+                onChange={value => preferences.setState({ hasHaptics: value })}
+              />
+            }
+          />
+        </Card>
+      </CappedFontScale>
       <ActionSheet
         isVisible={isChoosingLanguage}
         title={t('settings.language')}

@@ -1,4 +1,4 @@
 <resources>
     <color name="icon_background">#0070EB</color>
-    <color name="launch_background">#1C1C1E</color>
+    <color name="launch_background">#F2F2F7</color>
 </resources>
