@@ -34,7 +34,7 @@ export const account: Translations<typeof english> = {
     'Bobbin ist nicht erreichbar. Prüfe deine Verbindung.',
   'account.error.deviceFull':
     'Nicht genug Speicher. Schaffe zuerst etwas Platz.',
-  'account.error.failed': 'Das hat nicht geklappt. Versuche es noch einmal.',
+  'account.error.failed': 'Das hat nicht geklappt. Versuch es noch einmal.',
   'account.addWork.navigationTitle': 'Zum Konto hinzufügen',
   'account.addWork.title': 'Nimm deine Werke mit',
   'account.addWork.message':

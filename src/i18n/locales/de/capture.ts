@@ -31,7 +31,7 @@ export const capture: Translations<typeof english> = {
   'capture.interrupted': 'Wir haben deine Aufnahme gespeichert',
   'capture.limitReached': 'Länger kann diese Aufnahme nicht werden',
   'capture.nobodyRecorded':
-    'Wir haben niemanden gesehen. Stell dich ins Bild und versuch es noch mal.',
+    'Wir haben niemanden gesehen. Stell dich ins Bild und versuch es noch einmal.',
   'capture.discard.title': 'Aufnahme verwerfen?',
   'capture.discard.message': 'Deine aufgenommenen Bewegungen gehen verloren.',
   'capture.permission.title': 'Bobbin braucht die Kamera',
@@ -46,10 +46,10 @@ export const capture: Translations<typeof english> = {
   'capture.backToEditor': 'Zurück zum Editor',
   'capture.cameraFailed.title': 'Die Kamera reagiert nicht',
   'capture.cameraFailed.message':
-    'Vielleicht nutzt sie eine andere App. Schließe diese App und versuch es noch mal.',
+    'Vielleicht nutzt sie eine andere App. Schließe diese App und versuch es noch einmal.',
   'capture.modelFailed.title': 'Die Erkennung startet nicht',
   'capture.modelFailed.message':
-    'Schließe andere Apps oder gib Speicher frei und versuch es dann noch mal.',
+    'Schließe andere Apps oder gib Speicher frei und versuch es dann noch einmal.',
   'capture.noCharacter.title': 'Füge zuerst eine Figur hinzu',
   'capture.noCharacter.message':
     'In dieser Szene fehlt noch jemand, der dich nachmacht.',

@@ -49,18 +49,18 @@ export const editor: Translations<typeof english> = {
   'editor.hint.add':
     'Tippe auf das Plus, um eine Puppe, Zeichnung oder Requisite zu holen.',
   'editor.hint.camera':
-    'Ziehe zum Schwenken, zoome und drehe mit zwei Fingern. Tippe dann auf Key.',
+    'Zieh zum Schwenken, zoome und drehe mit zwei Fingern. Tippe dann auf Key.',
   'editor.hint.editKeys':
-    'Tippe auf einen Key, um ihn zu ändern. Halte und ziehe, um mehrere zu wählen.',
-  'editor.hint.pose': 'Ziehe an einem Punkt. Zoome mit zwei Fingern heran.',
+    'Tippe auf einen Key, um ihn zu ändern. Halte und zieh, um mehrere zu wählen.',
+  'editor.hint.pose': 'Zieh an einem Punkt. Zoome mit zwei Fingern heran.',
   'editor.hint.secondKey':
     'Verschiebe jetzt den Abspielkopf und ändere etwas. Bobbin ergänzt den Rest.',
   'editor.hint.transform':
-    'Ziehe zum Verschieben. An der Ecke änderst du Größe und Drehung.',
+    'Zieh zum Verschieben. An der Ecke änderst du Größe und Drehung.',
   'editor.imagesFailed': 'Einige Bilder konnten nicht geladen werden.',
   'editor.keepEditing': 'Weiter bearbeiten',
   'editor.key': 'Key',
-  'editor.loop': 'Wiederholen',
+  'editor.loop': 'Schleife',
   'editor.mode': 'Bühnenmodus',
   'editor.mode.camera': 'Kamera',
   'editor.mode.move': 'Position',
@@ -73,14 +73,14 @@ export const editor: Translations<typeof english> = {
   'editor.resetZoom': 'Herauszoomen',
   'editor.save.failed': 'Deine Änderungen konnten nicht gespeichert werden.',
   'editor.save.storageFull':
-    'Nicht genug Speicher zum Sichern. Schaffe etwas Platz.',
+    'Nicht genug Speicher für deine Änderungen. Schaffe etwas Platz.',
   'editor.stage': 'Bühne',
   'editor.unsavedMessage':
-    'Deine letzten Änderungen konnten nicht gespeichert werden. Schaffe Platz und versuche es erneut, oder verwirf sie.',
+    'Deine letzten Änderungen konnten nicht gespeichert werden. Schaffe Platz und versuch es noch einmal, oder verwirf sie.',
   'editor.unsavedTitle': 'Ohne Speichern verlassen?',
   'joint.angle': 'Winkel',
   'joint.next': 'Nächstes Gelenk',
-  'joint.pin': 'Festpinnen',
+  'joint.pin': 'Fixieren',
   'joint.previous': 'Vorheriges Gelenk',
   'keys.copied': 'Kopiert. Verschiebe den Abspielkopf und tippe auf Einfügen.',
   'keys.copy': 'Kopieren',
@@ -103,7 +103,7 @@ export const editor: Translations<typeof english> = {
   'limit.sceneCount': 'Ein Trickfilm kann höchstens 50 Szenen haben.',
   'node.backward': 'Nach hinten',
   'node.draw': 'Zeichnen',
-  'node.flip': 'Umdrehen',
+  'node.flip': 'Spiegeln',
   'node.forward': 'Nach vorn',
   'node.opacity': 'Deckkraft',
   'node.reset': 'Zurücksetzen',
@@ -121,7 +121,7 @@ export const editor: Translations<typeof english> = {
   'scenes.shorter': 'Eine Sekunde kürzer',
   'scenes.title': 'Szenen',
   'startup.failedMessage':
-    'Bobbin konnte seinen Speicher nicht öffnen. Schaffe etwas Platz und versuche es erneut.',
+    'Bobbin konnte seinen Speicher nicht öffnen. Schaffe etwas Platz und versuch es noch einmal.',
   'startup.failedTitle': 'Bobbin konnte nicht starten',
   'timeline.empty': 'Bring deine Figur in Pose und tippe auf Key',
   'timeline.frame': 'Bild {{frame}}',

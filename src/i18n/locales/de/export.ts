@@ -13,7 +13,7 @@ export const exporting: Translations<typeof english> = {
   'export.format.mp4': 'Mit Ton',
   'export.format.gif': 'Endlos, {{fps}} fps',
   'export.format.png': 'Transparent',
-  'export.keepBackground': 'Hintergrund behalten',
+  'export.keepBackground': 'Kulisse behalten',
   'export.keepBackgroundDetail': 'Nummerierte Bilder in einer ZIP-Datei',
   'export.resolution': 'Auflösung',
   'export.resolution.locked': '{{name}}, nur mit Pro',
@@ -23,7 +23,7 @@ export const exporting: Translations<typeof english> = {
   'export.watermark': 'Gratis-Exporte haben ein Wasserzeichen',
   'export.removeWatermark': 'Mit Pro entfernen',
   'export.proItems': 'Du brauchst Pro für {{names}}',
-  'export.notEnoughStorage': 'Nicht genug Speicherplatz',
+  'export.notEnoughStorage': 'Nicht genug Speicher',
   'export.start': '{{format}} exportieren',
   'export.progress.title': 'Export läuft',
   'export.progress.heading': 'Dein Film wird genäht',
@@ -43,7 +43,7 @@ export const exporting: Translations<typeof english> = {
   'export.failure.unknown.title': 'Der Export hat nicht geklappt',
   'export.failure.unknown.message':
     'Dein Projekt ist sicher. Lass Bobbin beim Exportieren geöffnet und versuch es noch einmal.',
-  'export.failure.storageFull.title': 'Nicht genug Speicherplatz',
+  'export.failure.storageFull.title': 'Nicht genug Speicher',
   'export.failure.storageFull.message':
     'Gib Speicher frei oder wähle eine kleinere Auflösung und versuch es noch einmal.',
   'export.failure.unsupportedSize.title': 'Zu groß für dieses Gerät',

@@ -20,7 +20,7 @@ export const home: Translations<typeof english> = {
     'Zeichne selbst oder wähle eine Filzpuppe und lass sie laufen und sprechen.',
   'home.empty.signIn': 'Anmelden und synchronisieren',
   'home.project.tooNew': 'Zum Öffnen Bobbin aktualisieren',
-  'home.project.damagedTitle': 'Defektes Projekt',
+  'home.project.damagedTitle': 'Projekt beschädigt',
   'home.project.damaged': 'Dateien nicht lesbar',
   'home.rename.title': 'Projekt umbenennen',
   'home.copySuffix': ' (Kopie)',

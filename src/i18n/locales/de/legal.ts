@@ -22,7 +22,7 @@ export const legal: Translations<typeof english> = {
     'Nutze dein Konto nicht für rechtswidrige Inhalte und störe den Dienst nicht. Sonst dürfen wir das Konto schließen. Kinder brauchen für ein Konto oder ein Abo die Erlaubnis ihrer Eltern.',
   'legal.availability.heading': 'Verfügbarkeit',
   'legal.availability.body':
-    'Der Abgleich kann ausfallen und ist keine Datensicherung. Speichere daher die Filme, die dir wichtig sind. Deine gesetzlichen Verbraucherrechte bleiben unberührt.',
+    'Die Synchronisierung kann ausfallen und ist keine Datensicherung. Speichere daher die Filme, die dir wichtig sind. Deine gesetzlichen Verbraucherrechte bleiben unberührt.',
   'legal.privacy.title': 'Datenschutzerklärung',
   'legal.privacy.summary':
     'Bobbin hat keine Werbung und kein Tracking. Ohne Konto erhalten wir keines deiner Werke.',

@@ -3,9 +3,9 @@ import type { music as english } from '../en/music';
 
 export const music: Translations<typeof english> = {
   'music.title': 'Musik',
-  'music.subtitle': 'Läuft im ganzen Cartoon',
+  'music.subtitle': 'Läuft im ganzen Trickfilm',
   'music.none': 'Keine Musik',
-  'music.tracks': 'Soundtrack',
+  'music.tracks': 'Filmmusik',
   'music.play': '{{name}} anhören',
   'music.stop': '{{name}} stoppen',
   'music.locked': '{{name}}, nur mit Pro',

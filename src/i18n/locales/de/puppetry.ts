@@ -22,7 +22,7 @@ export const puppetry: Translations<typeof english> = {
   'puppetry.status.recording': 'Aufnahme',
   'puppetry.status.saving': 'Der Mund wird angepasst',
   'puppetry.outcome.user': 'Eingefügt. Die nächste Aufnahme kommt dazu.',
-  'puppetry.outcome.interruption': 'Wir haben deine Aufnahme gesichert',
+  'puppetry.outcome.interruption': 'Wir haben deine Aufnahme gespeichert',
   'puppetry.outcome.limit': 'Eingefügt. Länger kann die Aufnahme nicht sein.',
   'puppetry.outcome.silent':
     'Wir haben nichts gehört und nur die Bewegung eingefügt.',

@@ -12,5 +12,6 @@ export const sounds: Translations<typeof english> = {
   'sounds.volumeValue': '{{percent}} %',
   'sounds.playbackFailed':
     'Der Ton lässt sich nicht abspielen. Versuch es noch einmal.',
-  'sounds.storageFull': 'Zu wenig Speicher für den Ton. Gib etwas Platz frei.',
+  'sounds.storageFull':
+    'Nicht genug Speicher für den Ton. Schaffe etwas Platz.',
 };

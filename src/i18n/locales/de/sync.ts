@@ -6,10 +6,10 @@ export const sync: Translations<typeof english> = {
   'sync.account.expired': 'Abgemeldet',
   'sync.account.online': 'Online',
   'sync.account.offline': 'Offline',
-  'sync.now': 'Abgleichen',
+  'sync.now': 'Sync starten',
   'sync.status.synced': 'Alles aktuell',
   'sync.status.syncedAt': 'Zuletzt: {{date}}',
-  'sync.status.syncing': 'Abgleich läuft …',
+  'sync.status.syncing': 'Sync läuft …',
   'sync.status.offline': 'Du bist offline',
   'sync.status.failed': 'Nicht synchronisiert',
   'sync.status.pending_one': '{{count}} Änderung wartet',
@@ -40,7 +40,7 @@ export const sync: Translations<typeof english> = {
   'sync.badge.otherAccount': 'Anderes Konto',
   'sync.details.synced.title': 'Synchronisiert',
   'sync.details.synced.message':
-    '„{{title}}“ ist in deinem Konto gesichert und erscheint auf deinen anderen Geräten.',
+    '„{{title}}“ ist in deinem Konto gespeichert und erscheint auf deinen anderen Geräten.',
   'sync.details.syncing.title': 'Wird synchronisiert',
   'sync.details.syncing.message':
     'Deine letzten Änderungen an „{{title}}“ sind auf dem Weg in dein Konto.',

@@ -38,11 +38,11 @@ export const voice: Translations<typeof english> = {
   'voice.interrupted': 'Wir haben deine Aufnahme gespeichert',
   'voice.limitReached': 'Länger kann dieser Satz nicht werden',
   'voice.silent':
-    'Wir haben nichts gehört. Geh näher ran und nimm noch mal auf.',
+    'Wir haben nichts gehört. Geh näher ran und nimm noch einmal auf.',
   'voice.failure.microphone':
     'Das Mikrofon startet nicht. Vielleicht nutzt es eine andere App.',
   'voice.failure.storageFull':
-    'Zu wenig Speicher für die Aufnahme. Gib etwas Platz frei.',
+    'Nicht genug Speicher für die Aufnahme. Schaffe etwas Platz.',
   'voice.failure.tooShort':
     'Das war zu kurz. Tippe einmal, sprich und tippe dann wieder.',
   'voice.failure.decoding':

@@ -10,7 +10,7 @@ export const exporting = {
   'export.format.mp4': 'With sound',
   'export.format.gif': 'Loops, {{fps}} fps',
   'export.format.png': 'Transparent',
-  'export.keepBackground': 'Keep the background',
+  'export.keepBackground': 'Keep the backdrop',
   'export.keepBackgroundDetail': 'Numbered pictures in one ZIP file',
   'export.resolution': 'Resolution',
   'export.resolution.locked': '{{name}}, needs Pro',

@@ -23,7 +23,7 @@ export const home = {
   'home.copySuffix': ' copy',
   'home.delete.title': 'Delete “{{title}}”?',
   'home.delete.message':
-    'You can restore it from Recently deleted in Settings for 30 days. Its films stay.',
+    'You can restore it from Recently Deleted in Settings for 30 days. Its films stay.',
   'home.openFailed': 'We couldn’t open this project.',
   'home.changeFailed': 'We couldn’t save that change.',
   'home.storageFull': 'Not enough storage. Free up some space first.',

@@ -42,7 +42,7 @@ export const settings = {
   'settings.privacy': 'Privacy',
   'settings.version': 'Bobbin {{version}}',
   'settings.linkFailed': 'We couldn’t open that page.',
-  'deleted.title': 'Recently deleted',
+  'deleted.title': 'Recently Deleted',
   'deleted.emptyTitle': 'Nothing deleted',
   'deleted.message':
     'Deleted projects stay on this device for {{dayCount}} days, in case you change your mind.',
