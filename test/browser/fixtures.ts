@@ -1,8 +1,14 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import type { EdgeInsets } from 'react-native-safe-area-context';
 import { createI18n } from '../../src/i18n/create-i18n';
 import { resolveLanguage } from '../../src/i18n/language';
 import { collectPageErrors } from './page-errors';
+
+export interface DeviceOptions {
+  /** The parts of the viewport under the status bar, the notch and the home indicator. */
+  safeAreaInsets: Partial<EdgeInsets>;
+}
 
 interface Fixtures {
   /** The test fails unless this is empty at its end. Remove an expected error with `splice`. */
@@ -13,7 +19,15 @@ interface Fixtures {
   t: TFunction;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<DeviceOptions & Fixtures>({
+  safeAreaInsets: [{}, { option: true }],
+  page: async ({ context, page, safeAreaInsets }, provide) => {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: safeAreaInsets,
+    });
+    await provide(page);
+  },
   pageErrors: [
     async ({ context }, provide) => {
       const errors: string[] = [];

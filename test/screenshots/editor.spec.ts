@@ -73,6 +73,23 @@ test('vertical editor', async ({ page, t }) => {
   await captureScreen(page, 'editor-joint');
 });
 
+for (const [name, aspect] of [
+  ['square', '1:1'],
+  ['portrait', '4:5'],
+] as const) {
+  test(`a ${name} scene`, async ({ page, t }) => {
+    await openApp(page);
+    await createPuppetProject(page, { aspect, puppetName: 'Bruno' });
+    await getStage(page);
+    await captureScreen(page, `editor-${name}`);
+    await getButton(page, t('editor.action.bubble')).tap();
+    await captureScreen(page, `bubble-${name}`);
+    await getButton(page, t('common.close')).tap();
+    await getButton(page, t('editor.export')).tap();
+    await captureScreen(page, `export-${name}`);
+  });
+}
+
 test('editor sheets', async ({ page, t }) => {
   const closeSheet = () =>
     page

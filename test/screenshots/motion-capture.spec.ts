@@ -88,6 +88,13 @@ test('a vertical project', async ({ page }) => {
   await captureScreen(page, 'motion-capture-vertical');
 });
 
+test('a scene without a character', async ({ page }) => {
+  await openScene(page, buildScene());
+  await captureScreen(page, 'editor-no-character');
+  await openMotionCapture(page);
+  await captureScreen(page, 'motion-capture-no-character');
+});
+
 test('missing prerequisites', async ({ page, t }) => {
   await openScene(
     page,

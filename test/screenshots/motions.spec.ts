@@ -21,6 +21,7 @@ import {
 import { openApp } from '../browser/preview';
 import { createPuppetProject } from '../browser/project-flows';
 import { openMyCharacters, seedStickFigure } from '../browser/seed-characters';
+import { seedProjects } from '../browser/seed-projects';
 import { dispatchTouch } from '../browser/touch';
 import { buildCharacter, buildProject, buildScene } from '../builders/scenes';
 import { buildArm } from '../builders/skeletons';
@@ -94,6 +95,30 @@ test('My Characters, empty', async ({ page, t }) => {
     page.getByText(t('puppetLibrary.mine.emptyTitle')),
   ).toBeVisible();
   await captureScreen(page, 'my-characters-empty');
+});
+
+test('My Characters, loading and failed', async ({ page, t }) => {
+  await openApp(page);
+  const character = await seedStickFigure(page, 'Ruby', '#E5484D');
+  await seedProjects(page, [
+    { ...buildProject(buildScene({ nodes: [character] })), title: 'Cast' },
+  ]);
+  await openScene(page, buildScene());
+  await chooseAddOption(page, t('add.puppet'));
+  const pendingRead = await page.evaluateHandle(() => {
+    const controller = new AbortController();
+    const bytes = new Promise<never>((_, reject) => {
+      controller.signal.onabort = () => reject(new Error('EIO'));
+    });
+    const { fileSystem } = window.bobbinPreview;
+    fileSystem.readText = fileSystem.readBytes = () => bytes;
+    return controller;
+  });
+  await getButton(page, t('puppetLibrary.filter.mine')).tap();
+  await captureScreen(page, 'my-characters-loading');
+  await pendingRead.evaluate(controller => controller.abort());
+  await expect(page.getByText(t('puppetLibrary.mine.failed'))).toBeVisible();
+  await captureScreen(page, 'my-characters-failed');
 });
 
 test('My Characters at the layer limit', async ({ page }) => {
