@@ -15,6 +15,7 @@ import {
   submitEmail,
   tapButton,
 } from '../browser/account-flows';
+import { setFreeBytes } from '../browser/device-state';
 import { openApp } from '../browser/preview';
 import { expect, test } from '../browser/server-fixtures';
 
@@ -181,7 +182,7 @@ test('deleting projects for good frees a full disk', async ({
 }) => {
   await openAppWithProjects(page, memoryServer.url, ['Picnic', 'Moon']);
   await expect(page.getByText('Picnic')).toBeVisible();
-  await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(0));
+  await setFreeBytes(page, 0);
   await deleteProject(page, 'Picnic');
   await deleteProject(page, 'Moon');
   await tapButton(page, t('home.settings'));

@@ -7,6 +7,7 @@ import { listCharacters } from '../../src/project/node-operations';
 import { getSceneCanvasSize } from '../../src/project/scene-size';
 import type { Bitmap } from '../../src/project/schema/layer';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { setFreeBytes } from '../browser/device-state';
 import {
   ARM_JOINTS,
   drawArm,
@@ -226,14 +227,12 @@ test.describe('a new character', () => {
     page,
     t,
   }) => {
-    await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(0));
+    await setFreeBytes(page, 0);
     await drawStroke(page, LINE);
     await getButton(page, t('common.back')).tap();
     await page.getByText(t('draw.leave.title')).waitFor();
     await getButton(page, t('common.cancel')).tap();
-    await page.evaluate(() =>
-      window.bobbinPreview.fileSystem.setFreeBytes(1e9),
-    );
+    await setFreeBytes(page, 1e9);
     await getButton(page, t('common.retry')).tap();
     await expect.poll(() => readSavedLayers(page)).toHaveLength(1);
     await expect(page.getByText(t('draw.save.storageFull'))).toBeHidden();

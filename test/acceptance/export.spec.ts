@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { createPropLayer } from '../../src/project/create-node';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { setFreeBytes } from '../browser/device-state';
 import { getButton, getStage, scrubToFrame } from '../browser/editor-flows';
 import {
   exportScene,
@@ -200,11 +201,11 @@ test('too little storage disables Export until space is freed', async ({
   page,
 }) => {
   await openWhiteScene(page, 2400);
-  await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(1e6));
+  await setFreeBytes(page, 1e6);
   await openExport(page);
   await expect(page.getByRole('alert')).toHaveText('Not enough storage');
   await expect(getButton(page, 'Export MP4')).toBeDisabled();
-  await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(1e9));
+  await setFreeBytes(page, 1e9);
   await expect(getButton(page, 'Export MP4')).toBeEnabled();
 });
 

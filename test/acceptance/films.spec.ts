@@ -1,5 +1,6 @@
 import '../browser/register-assets';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getOpenSettingsCount } from '../browser/device-state';
 import { getButton } from '../browser/editor-flows';
 import {
   downloadFile,
@@ -70,11 +71,7 @@ test('a denied gallery permission links to the system settings', async ({
   await getButton(page, 'More for Picnic').tap();
   await getButton(page, 'Save to Gallery').tap();
   await getButton(page, 'Open Settings').tap();
-  expect(
-    await page.evaluate(
-      () => window.bobbinPreview.permissions.openSettingsCount,
-    ),
-  ).toBe(1);
+  expect(await getOpenSettingsCount(page)).toBe(1);
 });
 
 test('deleting a film asks first and removes its file', async ({ page }) => {

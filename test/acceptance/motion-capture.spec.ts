@@ -10,6 +10,11 @@ import {
   stopMotion,
 } from '../browser/capture-flows';
 import {
+  getOpenSettingsCount,
+  grantPermissionInSettings,
+  setPermissionStatus,
+} from '../browser/device-state';
+import {
   getButton,
   openScene,
   readSavedScene,
@@ -39,25 +44,15 @@ test('check 5: a denied camera shows the reason and a link to settings, and reco
   t,
 }) => {
   await openRiggedScene(page);
-  await page.evaluate(
-    () => (window.bobbinPreview.permissions.statuses.camera = 'denied'),
-  );
+  await setPermissionStatus(page, 'camera', 'denied');
   await openMotionCapture(page);
 
   await expect(page.getByText(t('capture.permission.blocked'))).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
   await getButton(page, t('common.openSettings')).tap();
-  expect(
-    await page.evaluate(
-      () => window.bobbinPreview.permissions.openSettingsCount,
-    ),
-  ).toBe(1);
+  expect(await getOpenSettingsCount(page)).toBe(1);
 
-  await setAppState(page, 'background');
-  await page.evaluate(
-    () => (window.bobbinPreview.permissions.statuses.camera = 'granted'),
-  );
-  await setAppState(page, 'active');
+  await grantPermissionInSettings(page, 'camera');
   await expect(getButton(page, t('capture.start'))).toBeEnabled();
 });
 

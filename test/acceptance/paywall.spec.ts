@@ -1,5 +1,6 @@
 import '../browser/register-assets';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { setOnline } from '../browser/device-state';
 import { getButton } from '../browser/editor-flows';
 import {
   grantPro,
@@ -38,7 +39,7 @@ test('check 11: prices retry 3 times, and Try again loads them once online', asy
 }) => {
   await openApp(page);
   await expect(getProBanner(page)).toBeVisible();
-  await page.evaluate(() => window.bobbinPreview.connectivity.setOnline(false));
+  await setOnline(page, false);
   await getProBanner(page).tap();
   await expect(
     page.getByRole('progressbar', { name: 'Loading prices' }),
@@ -48,7 +49,7 @@ test('check 11: prices retry 3 times, and Try again loads them once online', asy
   await expect(getButton(page, 'Try again')).toBeVisible({ timeout: 40_000 });
   expect(await getPriceRequestTimes(page)).toHaveLength(4);
 
-  await page.evaluate(() => window.bobbinPreview.connectivity.setOnline(true));
+  await setOnline(page, true);
   await getButton(page, 'Try again').tap();
   await expect(
     page.getByRole('radio', { name: 'Yearly, $29.99' }),

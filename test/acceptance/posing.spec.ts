@@ -1,5 +1,6 @@
 import { getDirectionAngle, getPolarPoint } from '../../src/geometry/angle';
 import { addPoints, getDistance } from '../../src/geometry/point';
+import { setFreeBytes } from '../browser/device-state';
 import {
   addKeyAtFrame,
   expectPlayheadFrame,
@@ -113,11 +114,11 @@ test('a cancelled drag and a zoom are not edits', async ({ page }) => {
 });
 
 test('S2: Retry saves the edits that a full disk refused', async ({ page }) => {
-  await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(0));
+  await setFreeBytes(page, 0);
   await getButton(page, 'Key').tap();
   await getButton(page, 'Back').tap();
   await getButton(page, 'Keep editing').tap();
-  await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(1e9));
+  await setFreeBytes(page, 1e9);
   await getButton(page, 'Retry').tap();
 
   expect(

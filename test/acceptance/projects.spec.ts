@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { setFreeBytes } from '../browser/device-state';
 import { expect, test } from '../browser/fixtures';
 import { listPreviewFiles, openApp, readPreviewFile } from '../browser/preview';
 import {
@@ -67,7 +68,7 @@ test('a full device shows an error and keeps the typed title', async ({
   page,
 }) => {
   await fillNewProjectForm(page, { title: 'Moon' });
-  await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(0));
+  await setFreeBytes(page, 0);
   await getButton(page, 'Puppet Library').tap();
   await expect(page.getByRole('alert')).toContainText('Not enough storage');
   await expect(page.getByRole('textbox')).toHaveValue('Moon');
@@ -186,14 +187,12 @@ test.describe('the project menu', () => {
   });
 
   test('retries a failed rename with the typed title', async ({ page }) => {
-    await page.evaluate(() => window.bobbinPreview.fileSystem.setFreeBytes(0));
+    await setFreeBytes(page, 0);
     await getButton(page, 'Rename').tap();
     await page.getByRole('textbox').fill('Moon');
     await getButton(page, 'Save').tap();
     await expect(page.getByRole('alert')).toContainText('Not enough storage');
-    await page.evaluate(() =>
-      window.bobbinPreview.fileSystem.setFreeBytes(1e9),
-    );
+    await setFreeBytes(page, 1e9);
     await getButton(page, 'Retry').tap();
     await expect(getButton(page, 'Moon')).toBeVisible();
   });

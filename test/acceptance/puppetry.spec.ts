@@ -2,6 +2,7 @@ import '../browser/register-assets';
 import { getPuppet } from '../../src/catalog/puppets';
 import { createPuppetCharacter } from '../../src/project/create-node';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { setPermissionStatus } from '../browser/device-state';
 import {
   getButton,
   getJointPosition,
@@ -115,9 +116,7 @@ test('a take continues when the phone is rotated', async ({ page }) => {
 test('a blocked microphone leaves the voice off and leads to Settings', async ({
   page,
 }) => {
-  await page.evaluate(
-    () => (window.bobbinPreview.permissions.statuses.microphone = 'blocked'),
-  );
+  await setPermissionStatus(page, 'microphone', 'blocked');
   await page.getByRole('switch').tap();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await expect(page.getByRole('switch')).not.toBeChecked();

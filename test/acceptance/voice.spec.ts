@@ -2,6 +2,11 @@ import { sampleMouthKeyframes } from '../../src/audio/lip-sync';
 import { getFrameAfterClip } from '../../src/project/audio-clip-operations';
 import { listAccessibilityFaults } from '../browser/accessibility';
 import {
+  getOpenSettingsCount,
+  grantPermissionInSettings,
+  setPermissionStatus,
+} from '../browser/device-state';
+import {
   getButton,
   getStage,
   openScene,
@@ -157,22 +162,12 @@ test('a blocked microphone leads to Settings, and works on return', async ({
   page,
 }) => {
   await openScene(page, buildMouthScene());
-  await page.evaluate(
-    () => (window.bobbinPreview.permissions.statuses.microphone = 'blocked'),
-  );
+  await setPermissionStatus(page, 'microphone', 'blocked');
   await openVoiceRecord(page);
   await getButton(page, 'Open Settings').tap();
-  expect(
-    await page.evaluate(
-      () => window.bobbinPreview.permissions.openSettingsCount,
-    ),
-  ).toBe(1);
+  expect(await getOpenSettingsCount(page)).toBe(1);
 
-  await setAppState(page, 'background');
-  await page.evaluate(
-    () => (window.bobbinPreview.permissions.statuses.microphone = 'granted'),
-  );
-  await setAppState(page, 'active');
+  await grantPermissionInSettings(page, 'microphone');
   await expect(getButton(page, 'Start recording')).toBeEnabled();
 });
 
