@@ -10,6 +10,7 @@ import {
 import { createLaunchOptions } from './chromium';
 import { getButton, getStage } from './editor-flows';
 import { getTranslator } from './project-flows';
+import { waitForRecordedSeconds } from './recording-timer';
 
 const CAMERA_VIDEO_PATH = resolve('build/fixtures/waving-performer.mjpeg');
 const WAVING_FRAMES = buildSequence(1, buildWavingPerformer);
@@ -56,15 +57,7 @@ export async function recordMotion(page: Page, seconds: number): Promise<void> {
   const t = await getTranslator(page);
   await getButton(page, t('capture.start')).tap();
   await expect(getButton(page, t('capture.stop'))).toBeVisible();
-  await page.waitForFunction(
-    minSeconds =>
-      Number(
-        document
-          .querySelector('[role=timer]')
-          ?.textContent?.match(/:(\d+)/)?.[1],
-      ) >= minSeconds,
-    seconds,
-  );
+  await waitForRecordedSeconds(page, seconds);
 }
 
 export async function stopMotion(page: Page): Promise<void> {

@@ -5,6 +5,7 @@ import { createLaunchOptions } from './chromium';
 import { getButton } from './editor-flows';
 import type { DecodedFrame } from './ffmpeg';
 import { getTranslator } from './project-flows';
+import { waitForRecordedSeconds } from './recording-timer';
 
 /** Each recording hears the WAV file at `wavPath` from its start, repeated. */
 export function createMicrophoneOptions(wavPath: string) {
@@ -29,13 +30,7 @@ export async function recordVoice(page: Page, seconds: number): Promise<void> {
   const t = await getTranslator(page);
   await getButton(page, t('voice.start')).tap();
   await expect(getButton(page, t('voice.stop'))).toBeVisible();
-  await page.waitForFunction(
-    minSeconds =>
-      Number(
-        document.querySelector('[role=timer]')?.textContent?.split(':')[1],
-      ) >= minSeconds,
-    seconds,
-  );
+  await waitForRecordedSeconds(page, seconds);
 }
 
 export async function saveVoice(page: Page): Promise<void> {
