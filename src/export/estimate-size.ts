@@ -1,4 +1,5 @@
 import { MIX_SAMPLE_RATE } from '../audio/mix-plan';
+import { MIX_CHANNEL_COUNT } from '../audio/mix-signal';
 import { getWavByteLength } from '../audio/wav';
 import { listScenes } from '../project/cartoon-operations';
 import type { ExportPlan } from './export-plan';
@@ -54,7 +55,7 @@ export function estimateRequiredBytes(plan: ExportPlan): number {
   const mixBytes = plan.mix
     ? getWavByteLength({
         sampleRate: MIX_SAMPLE_RATE,
-        channelCount: 2,
+        channelCount: MIX_CHANNEL_COUNT,
         sampleCount: plan.mix.sampleCount,
       })
     : 0;

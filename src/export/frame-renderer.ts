@@ -1,15 +1,13 @@
 import {
   type SkCanvas,
   Skia,
-  type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';
 import {
   type CartoonPosition,
-  getPosterFrame,
   locateCartoonFrame,
 } from '../animation/locate-cartoon-frame';
-import { createImage, readPixels } from '../render/surface';
+import { readPixels } from '../render/surface';
 import type { Size } from '../geometry/rect';
 import { getSceneSize } from '../project/scene-size';
 import type { Project } from '../project/schema/project';
@@ -30,7 +28,7 @@ export interface RenderContext {
   fonts: FontLibrary;
 }
 
-interface FrameOptions extends FrameStyle {
+export interface FrameOptions extends FrameStyle {
   size: Size;
 }
 
@@ -86,20 +84,5 @@ export class FrameRenderer {
       this.lease = { ...lease, itemRange };
     }
     return this.lease.images;
-  }
-}
-
-/** Renders the frame that stands for `cartoon`. The caller disposes the image. */
-export async function renderPoster(
-  context: RenderContext,
-  cartoon: Project,
-  options: FrameOptions,
-): Promise<SkImage> {
-  const renderer = new FrameRenderer(context, cartoon, options);
-  try {
-    const rgba = await renderer.renderFrame(getPosterFrame(cartoon));
-    return createImage(rgba, options.size);
-  } finally {
-    renderer.dispose();
   }
 }

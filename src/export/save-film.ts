@@ -6,7 +6,8 @@ import type { Services } from '../services/services';
 import type { Storage } from '../storage/storage';
 import { assertNotAborted } from './export-errors';
 import type { ExportPlan } from './export-plan';
-import { type RenderContext, renderPoster } from './frame-renderer';
+import type { RenderContext } from './frame-renderer';
+import { renderPoster } from './render-poster';
 
 const THUMBNAIL_SHORT_SIDE = 540;
 const FILE_TYPES: Record<FilmFormat, MediaType> = {

@@ -2,7 +2,7 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { createStore } from 'zustand/vanilla';
 import type { Size } from '../geometry/rect';
 import type { Services } from '../services/services';
-import { listZipEntries, type ZipEntry } from './zip-archive';
+import { listZipEntries, type ZipEntry } from './zip/list-zip-entries';
 
 interface DecodedFrame {
   frameIndex: number;

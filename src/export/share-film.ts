@@ -4,7 +4,7 @@ import { normalizeLine, truncateText } from '../project/text';
 import type { Services } from '../services/services';
 import type { Storage } from '../storage/storage';
 import { getFrameFileName } from './writers/png-writer';
-import { listZipEntries } from './zip-archive';
+import { listZipEntries } from './zip/list-zip-entries';
 
 export const MAX_GALLERY_FRAME_COUNT = 300;
 /** At 4 bytes per code point, a name with its suffix stays under the 255 bytes that file systems allow. */

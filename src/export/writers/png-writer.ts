@@ -1,5 +1,5 @@
 import { createImage } from '../../render/surface';
-import { ZipWriter } from '../zip-archive';
+import { ZipWriter } from '../zip/zip-writer';
 import type { FrameWriter, WriterOptions } from './frame-writer';
 
 /** Five digits hold the 18,000 frames of the longest scene. */

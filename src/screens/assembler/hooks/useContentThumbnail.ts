@@ -2,7 +2,7 @@ import { ImageFormat } from '@shopify/react-native-skia';
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApplication } from '../../../app/useApplication';
-import { renderPoster } from '../../../export/frame-renderer';
+import { renderPoster } from '../../../export/render-poster';
 import {
   type CartoonContent,
   isolateContent,

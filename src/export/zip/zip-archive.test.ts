@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { MemoryFileSystem } from '../../test/fakes/memory-file-system';
-import { listZipEntries, ZipWriter } from './zip-archive';
+import { MemoryFileSystem } from '../../../test/fakes/memory-file-system';
+import { listZipEntries } from './list-zip-entries';
+import { ZipWriter } from './zip-writer';
 
 const PATH = '/cache/archive.zip';
 

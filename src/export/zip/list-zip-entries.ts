@@ -1,5 +1,4 @@
-import { Zip, ZipPassThrough } from 'fflate';
-import type { FileSystem } from '../services/file-system';
+import type { FileSystem } from '../../services/file-system';
 
 // Record sizes of the ZIP format, without names and extra fields.
 const LOCAL_HEADER_BYTES = 30;
@@ -12,40 +11,6 @@ const END_SIGNATURE = 0x06054b50;
 const ZIP64_END_SIGNATURE = 0x06064b50;
 /** Stands for a size that is in the entry's ZIP64 extra field. */
 const ZIP64_MARKER = 0xffffffff;
-
-/** Streams files into an archive without compressing them. */
-export class ZipWriter {
-  private readonly chunks: Uint8Array[] = [];
-  private readonly zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-    this.chunks.push(chunk);
-  });
-
-  constructor(
-    private readonly fileSystem: Pick<FileSystem, 'appendBytes'>,
-    private readonly path: string,
-  ) {}
-
-  appendFile(name: string, bytes: Uint8Array): Promise<void> {
-    const file = new ZipPassThrough(name);
-    this.zip.add(file);
-    file.push(bytes, true);
-    return this.flushChunks();
-  }
-
-  finishArchive(): Promise<void> {
-    this.zip.end();
-    return this.flushChunks();
-  }
-
-  private async flushChunks(): Promise<void> {
-    for (const chunk of this.chunks.splice(0)) {
-      await this.fileSystem.appendBytes(this.path, chunk);
-    }
-  }
-}
 
 /** The location of one file's bytes in an archive. */
 export interface ZipEntry {
