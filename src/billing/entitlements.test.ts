@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../test/fakes/create-fake-services';
 import { openStorage } from '../storage/storage';
 import { openEntitlements } from './entitlements';
-import { STORE_TIMEOUT_MS } from './store-request';
+import { STORE_TIMEOUT_MS } from './store-timeout';
 
 let services;
 let entitlements;

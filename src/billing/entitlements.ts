@@ -10,7 +10,7 @@ import type {
 import { StorageFullError } from '../services/file-system';
 import type { JsonStore } from '../storage/json-store';
 import type { Storage } from '../storage/storage';
-import { limitStoreRequest } from './store-request';
+import { applyStoreTimeout } from './store-timeout';
 
 const entitlementSchema: z.ZodType<Entitlement> = z.object({
   isPro: z.boolean(),
@@ -50,7 +50,7 @@ export class Entitlements {
   /** Asks the store, and falls back to the last known entitlement if it does not answer. */
   async refreshEntitlement(): Promise<Entitlement> {
     const { transactionCount } = this;
-    const entitlement = await limitStoreRequest(
+    const entitlement = await applyStoreTimeout(
       this.billing.getEntitlement(),
     ).catch(() => applyExpiry(this.store.getState()));
     // Closing the payment sheet starts a refresh whose answer can predate the purchase.

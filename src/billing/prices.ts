@@ -4,7 +4,7 @@ import {
   type Price,
   StoreUnavailableError,
 } from '../services/billing';
-import { limitStoreRequest } from './store-request';
+import { applyStoreTimeout } from './store-timeout';
 
 const RETRY_DELAYS_MS = [2000, 4000, 8000];
 
@@ -13,7 +13,7 @@ export function getMonthlyAmount({ plan, amount }: Price): number {
   return plan === 'yearly' ? amount / 12 : amount;
 }
 
-/** Returns how much cheaper per month `price` is than the dearest of `prices`, in whole percent. */
+/** Returns how much cheaper per month `price` is than the most expensive of `prices`, in whole percent. */
 export function getSavingPercent(
   price: Price,
   prices: readonly Price[],
@@ -24,7 +24,7 @@ export function getSavingPercent(
 
 /** Resolves to at least one price, the cheapest per month first. */
 async function loadPrices(billing: Billing): Promise<Price[]> {
-  const prices = await limitStoreRequest(billing.getPrices());
+  const prices = await applyStoreTimeout(billing.getPrices());
   if (prices.length === 0) {
     throw new Error('the store returned no prices');
   }

@@ -75,8 +75,8 @@ export function isBelowFrame(
   );
 }
 
-/** From the shoulders on, each left landmark has an odd index and precedes its right twin. */
-export function exchangeSides(frame: LandmarkFrame): LandmarkFrame {
+/** From the shoulders on, each left landmark has an odd index and precedes its right counterpart. */
+export function swapSides(frame: LandmarkFrame): LandmarkFrame {
   const landmarks = frame.landmarks.map((landmark, index) =>
     index < JOINT_INDICES.shoulder.left
       ? landmark
@@ -92,7 +92,7 @@ export function mirrorLandmarks(frame: LandmarkFrame): LandmarkFrame {
     y,
     confidence,
   }));
-  return exchangeSides({ ...frame, landmarks });
+  return swapSides({ ...frame, landmarks });
 }
 
 /** Assumes that the person faces the camera. The model sometimes decides otherwise, and exchanges the sides. */
@@ -110,5 +110,5 @@ export function normalizeSides(frame: LandmarkFrame): LandmarkFrame {
       : subtractPoints(hips, interpolatePoint(left, right, 0.5));
   const signedWidth =
     (across.x * down.y - across.y * down.x) / (down.x ** 2 + down.y ** 2);
-  return signedWidth < -MIN_FRONTAL_WIDTH ? exchangeSides(frame) : frame;
+  return signedWidth < -MIN_FRONTAL_WIDTH ? swapSides(frame) : frame;
 }

@@ -12,7 +12,7 @@ import {
   MODEL_POINT_COUNT,
   VALUES_PER_POINT,
 } from './decode-landmarks';
-import { createEmptyLandmarks, exchangeSides } from './landmarks';
+import { createEmptyLandmarks, swapSides } from './landmarks';
 import { measureAngles } from './measure-angles';
 import { createPoseTracker, prepareInput, readOutputs } from './pose-tracker';
 
@@ -55,7 +55,7 @@ test.each(LAYOUTS)('C2: gives equal angles for %j', layout => {
 });
 
 test('restores sides that the model has exchanged', () => {
-  expect(detectLandmarks(buildMarkerFrame(exchangeSides(PERFORMER)))).toEqual(
+  expect(detectLandmarks(buildMarkerFrame(swapSides(PERFORMER)))).toEqual(
     detectLandmarks(FRAME),
   );
 });

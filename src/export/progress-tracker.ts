@@ -1,9 +1,9 @@
 import type { ExportProgress } from './export-film';
 import type { ExportPlan } from './export-plan';
 
-// Typical parts of an export's time.
-const MIXING_SHARE = 0.1;
-const SAVING_SHARE = 0.02;
+// Typical fractions of an export's duration.
+const MIXING_WEIGHT = 0.1;
+const SAVING_WEIGHT = 0.02;
 const MIN_MEASURED_MS = 500;
 
 export interface ProgressSummary extends ExportProgress {
@@ -15,21 +15,21 @@ export interface ProgressSummary extends ExportProgress {
 
 /** Derives the overall progress and the remaining time from the reports of one export. */
 export class ProgressTracker {
-  private readonly mixingShare: number;
+  private readonly mixingWeight: number;
   /** Speed is measured from the first frame, because loading images delays that one. */
   private firstFrame: { timeMs: number; fraction: number } | null = null;
 
   constructor({ mix }: Pick<ExportPlan, 'mix'>) {
-    this.mixingShare = mix === null ? 0 : MIXING_SHARE;
+    this.mixingWeight = mix === null ? 0 : MIXING_WEIGHT;
   }
 
   summarizeProgress(progress: ExportProgress, timeMs: number): ProgressSummary {
     const { stage, fraction } = progress;
-    const { mixingShare } = this;
+    const { mixingWeight } = this;
     const totalFractions = {
-      mixing: fraction * mixingShare,
-      drawing: mixingShare + fraction * (1 - mixingShare - SAVING_SHARE),
-      saving: 1 - SAVING_SHARE,
+      mixing: fraction * mixingWeight,
+      drawing: mixingWeight + fraction * (1 - mixingWeight - SAVING_WEIGHT),
+      saving: 1 - SAVING_WEIGHT,
     };
     return {
       ...progress,

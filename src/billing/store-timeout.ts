@@ -1,7 +1,7 @@
 export const STORE_TIMEOUT_MS = 10_000;
 
 /** Rejects if `request` is still pending after `STORE_TIMEOUT_MS`. Not for requests that wait for the user. */
-export function limitStoreRequest<Result>(
+export function applyStoreTimeout<Result>(
   request: Promise<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
