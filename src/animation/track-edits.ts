@@ -1,6 +1,6 @@
 // Track edits that need the values between keyframes.
 import { findKeyframeIndex } from '../project/keyframe-search';
-import { listLinkedAccessors } from '../project/node-movement';
+import { listLinkedAccessors } from '../project/linked-blocks';
 import { getCharacter } from '../project/node-operations';
 import { roundPose, roundTransform } from '../project/round-values';
 import { getSceneSize } from '../project/scene-size';

@@ -1,9 +1,9 @@
 import { getRemainingFrameCount } from '../project/cartoon-duration';
 import { MAX_MOTION_TAKE_MS } from '../project/limits';
-import { addMotionBlock, createPoseAccessor } from '../project/scene-tracks';
+import { addNodeMovement } from '../project/node-movement';
 import type { Project } from '../project/schema/project';
 import type { Scene } from '../project/schema/scene';
-import type { FrameRange, Keyframe, Pose } from '../project/schema/track';
+import type { FrameRange, Pose } from '../project/schema/track';
 
 export interface Take {
   characterId: string;
@@ -32,20 +32,13 @@ export function addTake(
   { characterId, startFrame, poses, keptRange }: Take,
   name: string,
 ): Scene {
-  const keyframes = poses
-    .slice(
+  return addNodeMovement(scene, name, {
+    nodeId: characterId,
+    startFrame: keptRange.startFrame,
+    poses: poses.slice(
       keptRange.startFrame - startFrame,
       keptRange.endFrame - startFrame + 1,
-    )
-    .map((value, index): Keyframe<Pose> => ({
-      frame: keptRange.startFrame + index,
-      value,
-      easing: 'linear',
-    }));
-  return addMotionBlock(
-    scene,
-    createPoseAccessor(characterId),
-    name,
-    keyframes,
-  );
+    ),
+    transforms: [],
+  });
 }

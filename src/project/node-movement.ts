@@ -1,9 +1,14 @@
-import { listCharacters } from './node-operations';
+import {
+  groupWalk,
+  joinLaterBlocks,
+  pauseWalks,
+  uniteWalks,
+} from './linked-blocks';
 import {
   addMotionBlock,
   createPoseAccessor,
   createTransformAccessor,
-  type TrackAccessor,
+  updateTrack,
 } from './scene-tracks';
 import type { Scene } from './schema/scene';
 import type { FrameRange, Keyframe, Pose, Transform } from './schema/track';
@@ -27,53 +32,63 @@ function createKeyframes<Value>(
   }));
 }
 
-/** Adds a block called `name` to each track that the movement affects. */
-export function addNodeMovement(
+function addPoseBlock(
   scene: Scene,
   name: string,
-  { nodeId, startFrame, poses, transforms }: NodeMovement,
+  { nodeId, startFrame, poses }: NodeMovement,
 ): Scene {
-  const posedScene =
-    poses.length > 0
-      ? addMotionBlock(
-          scene,
-          createPoseAccessor(nodeId),
-          name,
-          createKeyframes(poses, startFrame),
-        )
-      : scene;
-  return transforms.length > 0
+  return poses.length > 0
     ? addMotionBlock(
-        posedScene,
-        createTransformAccessor(nodeId),
+        scene,
+        createPoseAccessor(nodeId),
         name,
-        createKeyframes(transforms, startFrame),
+        createKeyframes(poses, startFrame),
       )
-    : posedScene;
+    : scene;
+}
+
+export function getMovementRange({
+  startFrame,
+  poses,
+  transforms,
+}: NodeMovement): FrameRange {
+  const frameCount = Math.max(poses.length, transforms.length);
+  return { startFrame, endFrame: startFrame + frameCount - 1 };
 }
 
 /**
- * Lists the tracks that an edit of the block at `range` applies to. A walk is a
- * pose block and a position block with the same range, which stay together.
+ * Adds a block called `name` to each track that the movement affects. Later
+ * walks continue from where it leaves the node.
  */
-export function listLinkedAccessors(
+export function addNodeMovement(
   scene: Scene,
-  accessor: TrackAccessor<Pose | Transform>,
-  range: FrameRange,
-): TrackAccessor<Pose | Transform>[] {
-  const character = listCharacters(scene).find(
-    ({ id }) => id === accessor.nodeId,
+  name: string,
+  movement: NodeMovement,
+): Scene {
+  const { nodeId, startFrame, transforms } = movement;
+  const range = getMovementRange(movement);
+  if (transforms.length === 0) {
+    return addPoseBlock(pauseWalks(scene, nodeId, range), name, movement);
+  }
+  const accessor = createTransformAccessor(nodeId);
+  const movedScene = addMotionBlock(
+    addPoseBlock(scene, name, movement),
+    accessor,
+    name,
+    createKeyframes(transforms, startFrame),
   );
-  const isLinked =
-    character !== undefined &&
-    [character.poseTrack, character.transformTrack].every(({ blocks }) =>
-      blocks.some(
-        block =>
-          block.startFrame === range.startFrame &&
-          block.endFrame === range.endFrame,
-      ),
-    );
-  return isLinked
-    ? [createPoseAccessor(character.id), createTransformAccessor(character.id)]
-    : [accessor];
+  return updateTrack(movedScene, accessor, track =>
+    joinLaterBlocks(track, range.endFrame, transforms[transforms.length - 1]),
+  );
+}
+
+/** Adds poses that contain the character's existing steps, so they become part of the walks that they overlap. */
+export function addLayeredPoses(
+  scene: Scene,
+  name: string,
+  movement: NodeMovement,
+): Scene {
+  const walk = uniteWalks(scene, movement.nodeId, getMovementRange(movement));
+  const posedScene = addPoseBlock(scene, name, movement);
+  return walk ? groupWalk(posedScene, movement.nodeId, walk) : posedScene;
 }

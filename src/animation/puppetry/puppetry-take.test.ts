@@ -195,3 +195,23 @@ test('a walk keeps the arm of an earlier hand take', () => {
     samplePose(waving, 24).angles[LEFT_HAND.boneIndex],
   );
 });
+
+test('a hand take becomes part of the walk under it', () => {
+  const walker = recordDrag(BIPED, createLinePath(9));
+  const { poseTrack, transformTrack } = recordDrag(walker, getRaisingPointer, {
+    handle: LEFT_HAND,
+    releaseFrame: 12,
+  });
+  expect(poseTrack.blocks).toEqual(transformTrack.blocks);
+});
+
+test('a shorter retake ends where the finger leaves the character', () => {
+  const walker = recordDrag(BIPED, createLinePath(9));
+  const { transformTrack } = recordDrag(walker, createLinePath(2), {
+    releaseFrame: 10,
+  });
+  expect(sampleTransform(transformTrack, END_FRAME).x).toBeCloseTo(
+    BIPED.transformTrack.constantValue.x + 20,
+    0,
+  );
+});

@@ -1,5 +1,10 @@
 import type { Point } from '../../geometry/point';
-import { addNodeMovement } from '../../project/node-movement';
+import { truncatePath } from '../../project/linked-blocks';
+import {
+  addLayeredPoses,
+  addNodeMovement,
+  getMovementRange,
+} from '../../project/node-movement';
 import type { ProjectFormat } from '../../project/schema/project';
 import type { Scene } from '../../project/schema/scene';
 import type { FrameRange } from '../../project/schema/track';
@@ -28,15 +33,26 @@ export class PuppetryTake {
     this.frame = options.range.startFrame;
   }
 
-  /** Returns the scene with the movement so far. */
+  /** Returns the scene with the movement so far. A retake of a path also replaces the rest of the old path. */
   getScene(): Scene {
-    return this.drag
-      ? addNodeMovement(
-          this.scene,
-          this.options.blockName,
-          this.drag.recording.movement,
-        )
-      : this.scene;
+    const {
+      scene,
+      drag,
+      options: { blockName },
+    } = this;
+    if (drag === null) {
+      return scene;
+    }
+    const { movement } = drag.recording;
+    if (movement.transforms.length === 0) {
+      return addLayeredPoses(scene, blockName, movement);
+    }
+    const range = getMovementRange(movement);
+    return addNodeMovement(
+      truncatePath(scene, movement.nodeId, range),
+      blockName,
+      movement,
+    );
   }
 
   advanceToFrame(frame: number): void {

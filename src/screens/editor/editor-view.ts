@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { TrackValue } from '../../animation/track-edits';
 import type { Point } from '../../geometry/point';
-import type { TrackFragment } from '../../project/keyframe-edits';
 import type { Scene } from '../../project/schema/scene';
 import type { FrameRange } from '../../project/schema/track';
 import type { PoseHandle } from '../../rig/pose-handles';
+import type { TrackClipboard } from './inspectors/track-clipboard';
 
 export type StageMode = 'pose' | 'move' | 'camera';
 
@@ -23,10 +22,7 @@ export interface ViewState {
   /** Replaces the timeline while the stage stays live. */
   panel: 'motions' | 'puppetry' | null;
   sheet: 'add' | 'props' | 'background' | 'sounds' | 'scenes' | null;
-  clipboard: {
-    valueSignature: string;
-    fragment: TrackFragment<TrackValue>;
-  } | null;
+  clipboard: TrackClipboard | null;
   isLooping: boolean;
   hasOnionSkin: boolean;
   isFullScreen: boolean;

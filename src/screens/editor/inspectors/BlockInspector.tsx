@@ -1,7 +1,7 @@
 import Diamond from 'lucide-react-native/icons/diamond';
 import { useTranslation } from 'react-i18next';
 import { deleteRange, openBlock } from '../../../project/keyframe-edits';
-import { listLinkedAccessors } from '../../../project/node-movement';
+import { listLinkedAccessors } from '../../../project/linked-blocks';
 import { updateTrack } from '../../../project/scene-tracks';
 import { InspectorPanel } from '../components/InspectorPanel';
 import { useEditorContext } from '../editor-context';

@@ -10,32 +10,20 @@ import {
 } from '../../../animation/track-edits';
 import { useEditorState } from '../../../app/useEditor';
 import { useToast } from '../../../components/useToast';
-import { copyRange, pasteFragment } from '../../../project/keyframe-edits';
-import { getCharacter } from '../../../project/node-operations';
-import { extendScene, updateTrack } from '../../../project/scene-tracks';
-import type { Scene } from '../../../project/schema/scene';
 import type { FrameRange } from '../../../project/schema/track';
 import { useEditorContext, useViewState } from '../editor-context';
 import { useLiveValue } from '../hooks/useLiveValue';
 import type { Tool } from './ToolRow';
+import {
+  copyKeyframes,
+  listPasteTargets,
+  pasteKeyframes,
+} from './track-clipboard';
 
 interface TrackTools {
   pasteTool: Tool;
   cutTool: Tool;
   listRangeTools: (range: FrameRange) => Tool[];
-}
-
-/** Keyframes can be pasted between tracks with the same signature. Poses need the same bones and limits. */
-function getValueSignature(
-  scene: Scene,
-  { targetType, nodeId }: AnyTrackAccessor,
-): string {
-  if (targetType !== 'pose' || nodeId === null) {
-    return targetType;
-  }
-  return getCharacter(scene, nodeId)
-    .bones.map(({ id, minAngle, maxAngle }) => [id, minAngle, maxAngle])
-    .join();
 }
 
 export function useTrackTools(accessor: AnyTrackAccessor): TrackTools {
@@ -45,39 +33,22 @@ export function useTrackTools(accessor: AnyTrackAccessor): TrackTools {
   const scene = useEditorState(state => state.scene);
   const clipboard = useViewState(state => state.clipboard);
   const isAtStart = useLiveValue((_, frame) => frame === 0);
-  const valueSignature = getValueSignature(scene, accessor);
+  const pasteTargets = listPasteTargets(scene, accessor, clipboard);
 
-  function copyKeyframes(range: FrameRange): void {
-    view.store.setState({
-      clipboard: {
-        valueSignature,
-        fragment: copyRange(accessor.getTrack(scene), range),
-      },
-    });
+  function copyToClipboard(range: FrameRange): void {
+    view.store.setState({ clipboard: copyKeyframes(scene, accessor, range) });
     showToast({ message: t('keys.copied') });
-  }
-
-  function pasteKeyframes(): void {
-    const frame = editor.playhead.getFrame();
-    if (clipboard !== null) {
-      const extendedScene = extendScene(
-        scene,
-        frame + clipboard.fragment.lastFrame,
-      );
-      editScene(() =>
-        updateTrack(extendedScene, accessor, track =>
-          pasteFragment(track, clipboard.fragment, frame),
-        ),
-      );
-    }
   }
 
   return {
     pasteTool: {
       label: t('keys.paste'),
       icon: ClipboardPaste,
-      isHidden: clipboard?.valueSignature !== valueSignature,
-      onPress: pasteKeyframes,
+      isHidden: pasteTargets.length === 0,
+      onPress: () =>
+        editScene(() =>
+          pasteKeyframes(scene, pasteTargets, editor.playhead.getFrame()),
+        ),
     },
     cutTool: {
       label: t('keys.cutHere'),
@@ -92,7 +63,7 @@ export function useTrackTools(accessor: AnyTrackAccessor): TrackTools {
       {
         label: t('keys.copy'),
         icon: Copy,
-        onPress: () => copyKeyframes(range),
+        onPress: () => copyToClipboard(range),
       },
       {
         label: t('keys.mirror'),

@@ -6,7 +6,10 @@ import { clampNumber } from '../../../geometry/scalar';
 import { getClipRange } from '../../../project/clip-range';
 import { moveRange, shiftRange } from '../../../project/keyframe-edits';
 import { updateById } from '../../../project/list-operations';
-import { listLinkedAccessors } from '../../../project/node-movement';
+import {
+  listLinkedAccessors,
+  pauseWalks,
+} from '../../../project/linked-blocks';
 import { updateAudioClip } from '../../../project/audio-clip-operations';
 import { extendScene, updateTrack } from '../../../project/scene-tracks';
 import type { AudioClip } from '../../../project/schema/audio-clip';
@@ -89,6 +92,26 @@ function setBubbleRange(
   };
 }
 
+/** A pose block that lands on a walk pauses it. */
+function moveBlock(
+  scene: Scene,
+  accessor: AnyTrackAccessor,
+  range: FrameRange,
+  frameOffset: number,
+): Scene {
+  const { targetType, nodeId } = accessor;
+  const accessors = listLinkedAccessors(scene, accessor, range);
+  return accessors.reduce(
+    (result, linkedAccessor) =>
+      updateTrack(result, linkedAccessor, track =>
+        moveRange(track, range, frameOffset),
+      ),
+    accessors.length === 1 && targetType === 'pose' && nodeId !== null
+      ? pauseWalks(scene, nodeId, shiftRange(range, frameOffset))
+      : scene,
+  );
+}
+
 /** Moves the span to `startFrame`, and extends the scene to its end. */
 export function moveSpan(scene: Scene, span: Span, startFrame: number): Scene {
   const frameOffset = startFrame - span.range.startFrame;
@@ -99,13 +122,7 @@ export function moveSpan(scene: Scene, span: Span, startFrame: number): Scene {
   const extendedScene = extendScene(scene, range.endFrame);
   switch (span.kind) {
     case 'block':
-      return listLinkedAccessors(scene, span.accessor, span.range).reduce(
-        (result, accessor) =>
-          updateTrack(result, accessor, track =>
-            moveRange(track, span.range, frameOffset),
-          ),
-        extendedScene,
-      );
+      return moveBlock(extendedScene, span.accessor, span.range, frameOffset);
     case 'clip':
       return updateAudioClip(extendedScene, span.id, clip => ({
         ...clip,
