@@ -12,7 +12,11 @@ import {
   ProjectThumbnail,
   type ThumbnailHandle,
 } from './components/ProjectThumbnail';
-import { EditorContextProvider, useViewState } from './editor-context';
+import {
+  EditorContextProvider,
+  useEditorContext,
+  useViewState,
+} from './editor-context';
 import { createEditorView } from './editor-view';
 import { useEditorLifecycle } from './hooks/useEditorLifecycle';
 import { useSaveFailureToast } from './hooks/useSaveFailureToast';
@@ -20,21 +24,29 @@ import {
   PuppetryProvider,
   useCreatePuppetry,
 } from './puppetry/puppetry-context';
+import { UnsavedSpeechDialog } from './puppetry/UnsavedSpeechDialog';
 import { EditorSheets } from './sheets/EditorSheets';
 
 const PHONE_PIXELS_PER_SECOND = 53;
 const TABLET_PIXELS_PER_SECOND = 106;
 
 function EditorContent(): React.JSX.Element {
+  const { view } = useEditorContext();
   const isFullScreen = useViewState(state => state.isFullScreen);
   const thumbnail = useRef<ThumbnailHandle>(null);
   const puppetry = useCreatePuppetry();
   useEditorLifecycle();
   useSaveFailureToast();
 
-  async function prepareToClose(): Promise<void> {
+  async function prepareToClose(): Promise<boolean> {
     await puppetry.session.finishTake('user');
+    if (puppetry.session.hasUnsavedSpeech()) {
+      // Closing the panel shows UnsavedSpeechDialog.
+      view.store.setState({ panel: null });
+      return false;
+    }
     await thumbnail.current?.updateThumbnail();
+    return true;
   }
 
   return (
@@ -47,6 +59,7 @@ function EditorContent(): React.JSX.Element {
       <View className="flex-1 bg-background">
         <PuppetryProvider value={puppetry}>
           <EditorLayout />
+          <UnsavedSpeechDialog />
         </PuppetryProvider>
       </View>
       <EditorSheets />

@@ -9,7 +9,8 @@ import { useApplication } from '../../../app/useApplication';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 
 interface CloseGuardProps {
-  onBeforeClose: () => Promise<void> | undefined;
+  /** The editor stays open if it resolves to false. */
+  onBeforeClose: () => Promise<boolean>;
 }
 
 /** Saves and closes the project before the editor leaves the stack, and asks if the save fails. */
@@ -29,8 +30,9 @@ export function CloseGuard({
       return;
     }
     isClosing.current = true;
-    await onBeforeClose();
-    if (await workspace.closeSavedProject()) {
+    if (!(await onBeforeClose())) {
+      isClosing.current = false;
+    } else if (await workspace.closeSavedProject()) {
       navigation.dispatch(action);
     } else {
       isClosing.current = false;

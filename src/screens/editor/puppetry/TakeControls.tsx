@@ -15,7 +15,7 @@ import { TakeStatus } from './TakeStatus';
 export function TakeControls(): React.JSX.Element {
   const { t } = useTranslation();
   const { editor } = useEditorContext();
-  const { session } = usePuppetry();
+  const { session, failure } = usePuppetry();
   const { phase, takeCount } = usePuppetryState();
   const startAudio = useMixedAudio('scene');
   const isRecording = phase === 'recording';
@@ -38,7 +38,10 @@ export function TakeControls(): React.JSX.Element {
         <RecordButton
           label={t(isRecording ? 'puppetry.stop' : 'puppetry.start')}
           isRecording={isRecording}
-          isDisabled={!isRecording && (isBusy || !canFitTake(editor))}
+          isDisabled={
+            !isRecording &&
+            (isBusy || failure === 'decoding' || !canFitTake(editor))
+          }
           onPress={() =>
             isRecording
               ? session.finishTake('user')

@@ -48,12 +48,20 @@ export function TakeStatus(): React.JSX.Element {
           className="shrink"
         />
         {failure === 'decoding' && (
-          <Button
-            variant="link"
-            size="small"
-            label={t('common.retry')}
-            onPress={() => session.retrySpeech()}
-          />
+          <>
+            <Button
+              variant="link"
+              size="small"
+              label={t('common.discard')}
+              onPress={() => session.discardSpeech()}
+            />
+            <Button
+              variant="link"
+              size="small"
+              label={t('common.retry')}
+              onPress={() => session.retrySpeech()}
+            />
+          </>
         )}
       </>
     );

@@ -124,18 +124,29 @@ test('an interrupted microphone ends the take and keeps it', async () => {
   });
 });
 
-test('a recording that failed to decode is added by a retry', async () => {
-  const { session, microphone, audioDecoder, getScene } = await createFixture({
-    hasVoice: true,
+describe('a recording that failed to decode', () => {
+  async function createFailedFixture() {
+    const fixture = await createFixture({ hasVoice: true });
+    jest
+      .spyOn(fixture.audioDecoder, 'decodeAudio')
+      .mockRejectedValueOnce(new Error('decoder failure'));
+    await performDrag(fixture.session);
+    fixture.microphone.reportProgress({ positionMs: 1000, level: 0.5 });
+    await fixture.session.finishTake('user');
+    return fixture;
+  }
+
+  test('is added by a retry', async () => {
+    const { session, getScene } = await createFailedFixture();
+    await session.retrySpeech();
+    expect(getScene().audioClips).toHaveLength(1);
   });
-  jest
-    .spyOn(audioDecoder, 'decodeAudio')
-    .mockRejectedValueOnce(new Error('decoder failure'));
-  await performDrag(session);
-  microphone.reportProgress({ positionMs: 1000, level: 0.5 });
-  await session.finishTake('user');
-  await session.retrySpeech();
-  expect(getScene().audioClips).toHaveLength(1);
+
+  test('is kept when the panel closes', async () => {
+    const { session } = await createFailedFixture();
+    await session.resetSession();
+    expect(session.hasUnsavedSpeech()).toBe(true);
+  });
 });
 
 test('no audio plays while the microphone records', async () => {

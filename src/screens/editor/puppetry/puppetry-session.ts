@@ -9,7 +9,7 @@ import type {
 } from '../../../components/audio/voice-recorder';
 import { type PlayOptions, startSilentClock } from '../../../editor/playhead';
 import { addAudioClip } from '../../../project/audio-clip-operations';
-import { updateScene } from '../../../project/cartoon-operations';
+import { listScenes, updateScene } from '../../../project/cartoon-operations';
 import { createId } from '../../../project/create-id';
 import type { EditorContext } from '../editor-context';
 import { NO_DRAFT } from '../editor-view';
@@ -122,6 +122,16 @@ export class PuppetrySession {
     return this.pendingSpeech;
   }
 
+  /** Whether a recording failed to decode and awaits `retrySpeech` or `discardSpeech`. */
+  hasUnsavedSpeech(): boolean {
+    const state = this.recorder.store.getState();
+    return state.phase === 'failed' && state.failure === 'decoding';
+  }
+
+  discardSpeech(): Promise<void> {
+    return this.recorder.discardTake();
+  }
+
   undoTake(): void {
     const { takeCount } = this.store.getState();
     if (takeCount > 0) {
@@ -156,7 +166,9 @@ export class PuppetrySession {
   /** Keeps a running take, and forgets the earlier ones: other edits can follow them in the undo history. */
   async resetSession(): Promise<void> {
     await this.finishTake('user');
-    await this.recorder.discardTake();
+    if (!this.hasUnsavedSpeech()) {
+      await this.recorder.discardTake();
+    }
     this.store.setState({ takeCount: 0, outcome: null });
   }
 
@@ -240,6 +252,11 @@ export class PuppetrySession {
     }
     const { mergeId, sceneId, hasMovement, ...placement } = this.finishedTake;
     const clip = { ...voiceTake.clip, ...placement };
+    const { project } = editor.store.getState();
+    // The scene can be deleted in the assembler before a retry.
+    if (!listScenes(project).some(({ id }) => id === sceneId)) {
+      return;
+    }
     if (!hasSpeech(clip)) {
       this.store.setState({ outcome: hasMovement ? 'silent' : 'empty' });
     } else if (
