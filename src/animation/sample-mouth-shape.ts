@@ -1,15 +1,24 @@
 import { getClipRange } from '../project/clip-range';
 import { findKeyframeIndex } from '../project/keyframe-search';
-import type { AudioClip, VoiceClip } from '../project/schema/audio-clip';
+import type {
+  AudioClip,
+  MouthKeyframe,
+  VoiceClip,
+} from '../project/schema/audio-clip';
 import type { MouthShape } from '../project/schema/character';
 import { containsFrame } from '../project/track-operations';
 
+/** `frame` counts from the start of the recording. */
+export function sampleMouthKeyframes(
+  keyframes: readonly MouthKeyframe[],
+  frame: number,
+): MouthShape {
+  return keyframes[findKeyframeIndex(keyframes, frame)]?.shape ?? 'closed';
+}
+
 function sampleClipShape(clip: VoiceClip, frame: number): MouthShape {
   const recordingFrame = frame - clip.startFrame + clip.trimStartFrames;
-  return (
-    clip.mouthKeyframes[findKeyframeIndex(clip.mouthKeyframes, recordingFrame)]
-      ?.shape ?? 'closed'
-  );
+  return sampleMouthKeyframes(clip.mouthKeyframes, recordingFrame);
 }
 
 /** Returns the widest shape among the character's clips that play at `frame`. */

@@ -5,9 +5,9 @@ import {
   readSpeechWav,
 } from '../../test/builders/audio-signals';
 import { decodeSamples } from '../../test/browser/ffmpeg';
+import { sampleMouthKeyframes } from '../animation/sample-mouth-shape';
 import { getUntrimmedFrameCount } from '../project/clip-range';
 import { analyzeSpeech, hasSpeech } from './analyze-speech';
-import { sampleMouthKeyframes } from './lip-sync';
 
 const FPS = 24;
 

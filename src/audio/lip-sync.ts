@@ -1,5 +1,4 @@
 import { clampNumber } from '../geometry/scalar';
-import { findKeyframeIndex } from '../project/keyframe-search';
 import type { MouthKeyframe } from '../project/schema/audio-clip';
 import type { MouthShape } from '../project/schema/character';
 
@@ -76,12 +75,4 @@ export function createMouthKeyframes(
   return frameShapes
     .map((shape, frame) => ({ frame, shape }))
     .filter(({ frame, shape }) => shape !== frameShapes[frame - 1]);
-}
-
-/** `frame` counts from the start of the recording. */
-export function sampleMouthKeyframes(
-  keyframes: readonly MouthKeyframe[],
-  frame: number,
-): MouthShape {
-  return keyframes[findKeyframeIndex(keyframes, frame)].shape;
 }

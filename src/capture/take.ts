@@ -1,4 +1,4 @@
-import { getRemainingFrameCount } from '../project/cartoon-duration';
+import { getAvailableFrameCount } from '../project/cartoon-duration';
 import { MAX_MOTION_TAKE_MS } from '../project/limits';
 import { addNodeMovement } from '../project/node-movement';
 import type { Project } from '../project/schema/project';
@@ -22,7 +22,7 @@ export function getMaxTakeFrameCount(
 ): number {
   return Math.min(
     (MAX_MOTION_TAKE_MS * project.fps) / 1000,
-    scene.durationFrames - startFrame + getRemainingFrameCount(project),
+    getAvailableFrameCount(project, scene, startFrame),
   );
 }
 

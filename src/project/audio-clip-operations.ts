@@ -1,8 +1,9 @@
-import { getRemainingFrameCount } from './cartoon-duration';
+import { getAvailableFrameCount } from './cartoon-duration';
 import { getClipRange } from './clip-range';
 import { createId } from './create-id';
 import { MAX_AUDIO_CLIP_MS } from './limits';
 import { removeById, updateById } from './list-operations';
+import { extendScene } from './scene-tracks';
 import type { AudioClip, EffectClip, VoiceClip } from './schema/audio-clip';
 import type { Project } from './schema/project';
 import type { Scene } from './schema/scene';
@@ -41,22 +42,15 @@ export function createVoiceClip(
   };
 }
 
-function ensureDuration(scene: Scene, minFrameCount: number): Scene {
-  return {
-    ...scene,
-    durationFrames: Math.max(scene.durationFrames, minFrameCount),
-  };
-}
-
 /** Extends the scene if the clip runs past its end. */
 export function addAudioClip(
   scene: Scene,
   clip: AudioClip,
   fps: number,
 ): Scene {
-  return ensureDuration(
+  return extendScene(
     { ...scene, audioClips: [...scene.audioClips, clip] },
-    getFrameAfterClip(clip, fps),
+    getClipRange(clip, fps).endFrame,
   );
 }
 
@@ -78,8 +72,7 @@ export function getMaxClipMs(
   scene: Scene,
   startFrame: number,
 ): number {
-  const frameCount =
-    scene.durationFrames - startFrame + getRemainingFrameCount(project);
+  const frameCount = getAvailableFrameCount(project, scene, startFrame);
   return Math.min(
     MAX_AUDIO_CLIP_MS,
     Math.floor((frameCount * 1000) / project.fps),
@@ -96,8 +89,8 @@ export function addDialogueLine(
   clip: VoiceClip,
   fps: number,
 ): Scene {
-  return ensureDuration(
+  return extendScene(
     addAudioClip(scene, clip, fps),
-    getFrameAfterClip(clip, fps) + 1,
+    getFrameAfterClip(clip, fps),
   );
 }

@@ -1,7 +1,7 @@
 import type { Point } from '../geometry/point';
 import type { Rect, Size } from '../geometry/rect';
 import { clampNumber } from '../geometry/scalar';
-import { updateById } from './list-operations';
+import { removeById, updateById } from './list-operations';
 import type { Bubble } from './schema/bubble';
 import type { Scene } from './schema/scene';
 
@@ -16,6 +16,10 @@ export function saveBubble(scene: Scene, bubble: Bubble): Scene {
       ? [...scene.bubbles, bubble]
       : updateById(scene.bubbles, bubble.id, () => bubble),
   };
+}
+
+export function removeBubble(scene: Scene, bubbleId: string): Scene {
+  return { ...scene, bubbles: removeById(scene.bubbles, bubbleId) };
 }
 
 /** Moves the body's top-left corner toward `position`, keeping the body inside `area`. The tail point stays. */

@@ -1,5 +1,6 @@
 import { MAX_CARTOON_SECONDS } from './limits';
 import type { CartoonItem, Project } from './schema/project';
+import type { Scene } from './schema/scene';
 
 export function getContentFrameCount(
   content: CartoonItem['content'],
@@ -34,4 +35,13 @@ export function getCartoonFrameCount(project: Project): number {
 /** Returns the frames that can be added before the cartoon reaches its limit. */
 export function getRemainingFrameCount(project: Project): number {
   return MAX_CARTOON_SECONDS * project.fps - getCartoonFrameCount(project);
+}
+
+/** Returns the frames from `startFrame` to the end of `scene`, if it were extended to the cartoon's limit. */
+export function getAvailableFrameCount(
+  project: Project,
+  scene: Scene,
+  startFrame: number,
+): number {
+  return scene.durationFrames - startFrame + getRemainingFrameCount(project);
 }

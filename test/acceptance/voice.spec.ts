@@ -1,4 +1,4 @@
-import { sampleMouthKeyframes } from '../../src/audio/lip-sync';
+import { sampleMouthKeyframes } from '../../src/animation/sample-mouth-shape';
 import { getFrameAfterClip } from '../../src/project/audio-clip-operations';
 import { listAccessibilityFaults } from '../browser/accessibility';
 import {

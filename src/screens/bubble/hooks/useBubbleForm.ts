@@ -7,8 +7,8 @@ import {
 } from '../../../components/ink-pad/useInkPad';
 import { useEdit } from '../../../components/useEdit';
 import { useToast } from '../../../components/useToast';
-import { saveBubble } from '../../../project/bubble-operations';
-import { getById, removeById } from '../../../project/list-operations';
+import { removeBubble, saveBubble } from '../../../project/bubble-operations';
+import { getById } from '../../../project/list-operations';
 import type { Bubble } from '../../../project/schema/bubble';
 import type { Bitmap } from '../../../project/schema/layer';
 import { normalizeLines } from '../../../project/text';
@@ -101,11 +101,6 @@ export function useBubbleForm(
     storeInk,
     submitBubble,
     deleteBubble: () =>
-      setIsFinished(
-        editScene(scene => ({
-          ...scene,
-          bubbles: removeById(scene.bubbles, fields.id),
-        })),
-      ),
+      setIsFinished(editScene(scene => removeBubble(scene, fields.id))),
   };
 }

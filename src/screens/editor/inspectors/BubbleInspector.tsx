@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { removeById } from '../../../project/list-operations';
+import { removeBubble } from '../../../project/bubble-operations';
 import { InspectorPanel } from '../components/InspectorPanel';
 import { useEditorContext } from '../editor-context';
 import type { Span } from '../timeline/timeline-spans';
@@ -37,12 +37,7 @@ export function BubbleInspector({
       )}
       subtitle={formatRange(span.range, format.fps)}
       actions={
-        <DeleteButton
-          deleteSelection={scene => ({
-            ...scene,
-            bubbles: removeById(scene.bubbles, span.id),
-          })}
-        />
+        <DeleteButton deleteSelection={scene => removeBubble(scene, span.id)} />
       }
       onClose={onClose}
     >

@@ -11,7 +11,7 @@ import { Button } from '../../../components/Button';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { formatTimecode } from '../../../i18n/format-time';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { getRemainingFrameCount } from '../../../project/cartoon-duration';
+import { getAvailableFrameCount } from '../../../project/cartoon-duration';
 import { addNodeMovement } from '../../../project/node-movement';
 import type { Character } from '../../../project/schema/character';
 import { useLayout } from '../../../theme/useLayout';
@@ -45,8 +45,8 @@ export function MotionPicker({
   );
   const isTooLong = useEditorState(
     ({ project, scene }) =>
-      startFrame + movement.poses.length >
-      scene.durationFrames + getRemainingFrameCount(project),
+      movement.poses.length >
+      getAvailableFrameCount(project, scene, startFrame),
   );
   useMotionPreview(movement);
 

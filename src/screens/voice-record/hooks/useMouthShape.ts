@@ -1,8 +1,6 @@
 import { useStore } from 'zustand';
-import {
-  getLiveMouthShape,
-  sampleMouthKeyframes,
-} from '../../../audio/lip-sync';
+import { sampleMouthKeyframes } from '../../../animation/sample-mouth-shape';
+import { getLiveMouthShape } from '../../../audio/lip-sync';
 import type { MouthShape } from '../../../project/schema/character';
 import type { VoiceSession } from './useVoiceSession';
 
