@@ -1,10 +1,10 @@
 // Stores the result of a gesture. Angles interpolate along the shortest arc, so a
 // rotation of more than 180° from the previous keyframe needs keyframes in between.
 import { normalizeAngle } from '../geometry/angle';
-import { findKeyframeIndex } from '../project/keyframe-search';
+import { findPreviousKeyframe } from '../project/keyframe-search';
 import { roundPose, roundTransform } from '../project/round-values';
 import type { Bone } from '../project/schema/bone';
-import type { Keyframe, Pose, Track, Transform } from '../project/schema/track';
+import type { Pose, Track, Transform } from '../project/schema/track';
 import { setKeyframe, setTrackValue } from '../project/track-operations';
 import { interpolatePose, samplePose } from './sample-pose';
 import { interpolateTransform, sampleTransform } from './sample-transform';
@@ -39,13 +39,6 @@ function addSpinKeyframes<Value>(
   return result;
 }
 
-function findPreviousKeyframe<Value>(
-  { keyframes }: Track<Value>,
-  frame: number,
-): Keyframe<Value> | undefined {
-  return keyframes[findKeyframeIndex(keyframes, frame - 1)];
-}
-
 /** Returns the arc from the previous keyframe to the gesture's start, plus the gesture's own rotation. */
 function getTotalRotation(
   keyedAngle: number,
@@ -62,7 +55,7 @@ export function storeTransform(
   transform: Transform,
 ): Track<Transform> {
   const editedTrack = setTrackValue(track, frame, roundTransform(transform));
-  const previous = findPreviousKeyframe(track, frame);
+  const previous = findPreviousKeyframe(track.keyframes, frame);
   if (previous === undefined) {
     return editedTrack;
   }
@@ -91,7 +84,7 @@ export function storePose(
   pose: Pose,
 ): Track<Pose> {
   const editedTrack = setTrackValue(poseTrack, frame, roundPose(pose));
-  const previous = findPreviousKeyframe(poseTrack, frame);
+  const previous = findPreviousKeyframe(poseTrack.keyframes, frame);
   if (previous === undefined) {
     return editedTrack;
   }

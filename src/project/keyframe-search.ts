@@ -15,3 +15,19 @@ export function findKeyframeIndex(
   }
   return low - 1;
 }
+
+/** Returns the last keyframe before `frame`, which is an integer. */
+export function findPreviousKeyframe<Item extends { frame: number }>(
+  keyframes: readonly Item[],
+  frame: number,
+): Item | undefined {
+  return keyframes[findKeyframeIndex(keyframes, frame - 1)];
+}
+
+/** Returns the first keyframe after `frame`. */
+export function findNextKeyframe<Item extends { frame: number }>(
+  keyframes: readonly Item[],
+  frame: number,
+): Item | undefined {
+  return keyframes[findKeyframeIndex(keyframes, frame) + 1];
+}

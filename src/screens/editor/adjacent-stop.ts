@@ -1,4 +1,7 @@
-import { findKeyframeIndex } from '../../project/keyframe-search';
+import {
+  findNextKeyframe,
+  findPreviousKeyframe,
+} from '../../project/keyframe-search';
 import type { Track } from '../../project/schema/track';
 import { containsFrame } from '../../project/track-operations';
 
@@ -14,9 +17,8 @@ export function findAdjacentStop(
 ): number {
   const stopFrame =
     direction < 0
-      ? (keyframes[findKeyframeIndex(keyframes, frame - 1)]?.frame ?? 0)
-      : (keyframes[findKeyframeIndex(keyframes, frame) + 1]?.frame ??
-        lastFrame);
+      ? (findPreviousKeyframe(keyframes, frame)?.frame ?? 0)
+      : (findNextKeyframe(keyframes, frame)?.frame ?? lastFrame);
   const block = blocks.find(
     candidate =>
       containsFrame(candidate, frame) && containsFrame(candidate, stopFrame),

@@ -8,7 +8,10 @@ import type {
 } from '../../../animation/track-edits';
 import { useEditorState } from '../../../app/useEditor';
 import { deleteRange, shiftRange } from '../../../project/keyframe-edits';
-import { findKeyframeIndex } from '../../../project/keyframe-search';
+import {
+  findNextKeyframe,
+  findPreviousKeyframe,
+} from '../../../project/keyframe-search';
 import { updateTrack } from '../../../project/scene-tracks';
 import type { Keyframe } from '../../../project/schema/track';
 import {
@@ -46,11 +49,9 @@ export function KeyframeInspector({
   const [{ easing }] = keyframes;
   const trackKeyframes = accessor.getTrack(scene).keyframes;
   const previousFrame =
-    trackKeyframes[findKeyframeIndex(trackKeyframes, range.startFrame - 1)]
-      ?.frame ?? -1;
+    findPreviousKeyframe(trackKeyframes, range.startFrame)?.frame ?? -1;
   const nextFrame =
-    trackKeyframes[findKeyframeIndex(trackKeyframes, range.endFrame) + 1]
-      ?.frame ?? Infinity;
+    findNextKeyframe(trackKeyframes, range.endFrame)?.frame ?? Infinity;
 
   function nudgeKeyframes(frameOffset: number): void {
     if (

@@ -6,7 +6,10 @@ import {
 } from '@shopify/react-native-skia';
 import { evaluateNode } from '../../../animation/evaluate-scene';
 import type { AnyTrackAccessor } from '../../../animation/track-edits';
-import { findKeyframeIndex } from '../../../project/keyframe-search';
+import {
+  findNextKeyframe,
+  findPreviousKeyframe,
+} from '../../../project/keyframe-search';
 import { getSceneSize } from '../../../project/scene-size';
 import { drawWithMatrix } from '../../../render/draw-artwork';
 import { drawNode, drawScene } from '../../../render/draw-scene';
@@ -41,11 +44,11 @@ function drawGhosts(
   const { keyframes } = accessor.getTrack(scene);
   const ghosts = [
     {
-      keyframe: keyframes[findKeyframeIndex(keyframes, frame - 1)],
+      keyframe: findPreviousKeyframe(keyframes, frame),
       tint: PREVIOUS_GHOST_TINT,
     },
     {
-      keyframe: keyframes[findKeyframeIndex(keyframes, frame) + 1],
+      keyframe: findNextKeyframe(keyframes, frame),
       tint: NEXT_GHOST_TINT,
     },
   ];
