@@ -49,6 +49,21 @@ export function composeMatrix({
   };
 }
 
+/** Returns the transform that maps `pivot` to `position`, and scales both axes about it. */
+export function createScaleMatrix(
+  pivot: Point,
+  position: Point,
+  scale: number,
+): Matrix {
+  return composeMatrix({
+    pivot,
+    position,
+    rotation: 0,
+    scaleX: scale,
+    scaleY: scale,
+  });
+}
+
 /** Returns the transform that applies `inner` and then `outer`. */
 export function multiplyMatrices(outer: Matrix, inner: Matrix): Matrix {
   return {

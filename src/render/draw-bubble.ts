@@ -6,7 +6,7 @@ import {
   TextAlign,
 } from '@shopify/react-native-skia';
 import type { EvaluatedBubble } from '../animation/evaluate-bubble';
-import { composeMatrix } from '../geometry/matrix';
+import { createScaleMatrix } from '../geometry/matrix';
 import { addPoints, type Point } from '../geometry/point';
 import { fitRect, getRectCenter, insetRect, type Rect } from '../geometry/rect';
 import { memoizeByReference } from '../project/memoize-by-reference';
@@ -177,13 +177,7 @@ export function drawBubble(
   const scale = getPopScale(popProgress);
   drawWithMatrix(
     canvas,
-    composeMatrix({
-      pivot,
-      position: addPoints(pivot, offset),
-      rotation: 0,
-      scaleX: scale,
-      scaleY: scale,
-    }),
+    createScaleMatrix(pivot, addPoints(pivot, offset), scale),
     () => {
       drawBody(canvas, bubble, look);
       drawContent(

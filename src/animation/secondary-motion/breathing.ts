@@ -1,5 +1,5 @@
 import {
-  composeMatrix,
+  createScaleMatrix,
   type Matrix,
   multiplyMatrices,
   transformPoint,
@@ -31,13 +31,7 @@ export function applyBreathing(
     1 +
     MAX_EXPANSION *
       Math.sin((Math.PI * seconds) / (MIN_BREATH_SECONDS + getPhase(id))) ** 2;
-  const expansion = composeMatrix({
-    pivot: torso,
-    position: torso,
-    rotation: 0,
-    scaleX: scale,
-    scaleY: scale,
-  });
+  const expansion = createScaleMatrix(torso, torso, scale);
   const torsoMatrix = multiplyMatrices(boneMatrices[torsoIndex], expansion);
 
   const parentIndices = getParentIndices(bones);

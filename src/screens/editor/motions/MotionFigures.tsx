@@ -10,19 +10,18 @@ import { MOTION_PRESETS } from '../../../catalog/motions';
 import { PictureCanvas } from '../../../components/stage/PictureCanvas';
 import { useImages } from '../../../components/stage/useImages';
 import type { DrawFunction } from '../../../components/stage/usePublishedPicture';
-import { composeMatrix } from '../../../geometry/matrix';
+import { createScaleMatrix } from '../../../geometry/matrix';
 import {
   fitRect,
   getRectCenter,
   type Rect,
   type Size,
 } from '../../../geometry/rect';
-import { createRestPose } from '../../../project/create-track';
 import type { Character } from '../../../project/schema/character';
 import { drawWithMatrix } from '../../../render/draw-artwork';
 import { drawCharacter } from '../../../render/draw-character';
 import { listCharacterImages } from '../../../render/list-image-requests';
-import { getCharacterBounds } from '../../../render/node-bounds';
+import { getCharacterBounds, getRestBounds } from '../../../render/node-bounds';
 
 /** The share of a tile's picture that the character fills at rest. */
 const FIGURE_FRACTION = 0.86;
@@ -39,9 +38,7 @@ export function MotionFigures({
   pictureRects,
   ...size
 }: MotionFiguresProps): React.JSX.Element {
-  const restBounds = getCharacterBounds(
-    createCharacterState(character, createRestPose(character.bones)),
-  );
+  const restBounds = getRestBounds(character);
   const scale =
     (FIGURE_FRACTION * fitRect(restBounds, pictureRects[0]).height) /
     restBounds.height;
@@ -63,13 +60,11 @@ export function MotionFigures({
           ),
           mouthShape: isMouthOpen ? 'open' : 'closed',
         };
-        const matrix = composeMatrix({
-          pivot: getRectCenter(getCharacterBounds(state)),
-          position: getRectCenter(pictureRects[index]),
-          rotation: 0,
-          scaleX: scale,
-          scaleY: scale,
-        });
+        const matrix = createScaleMatrix(
+          getRectCenter(getCharacterBounds(state)),
+          getRectCenter(pictureRects[index]),
+          scale,
+        );
         canvas.save();
         canvas.clipRect(pictureRects[index], ClipOp.Intersect, false);
         drawWithMatrix(canvas, matrix, () =>

@@ -1,7 +1,7 @@
 import { ClipOp } from '@shopify/react-native-skia';
 import { createCharacterState } from '../../../animation/evaluate-character';
 import { samplePose } from '../../../animation/sample-pose';
-import { composeMatrix } from '../../../geometry/matrix';
+import { createScaleMatrix } from '../../../geometry/matrix';
 import { getRectCenter } from '../../../geometry/rect';
 import type { Character } from '../../../project/schema/character';
 import { drawWithMatrix } from '../../../render/draw-artwork';
@@ -36,13 +36,11 @@ export function drawPoseThumbnails(
       x: 0,
       y: 0,
     });
-    const matrix = composeMatrix({
-      pivot: getRectCenter(bounds),
-      position: getRectCenter(rect),
-      rotation: 0,
-      scaleX: scale,
-      scaleY: scale,
-    });
+    const matrix = createScaleMatrix(
+      getRectCenter(bounds),
+      getRectCenter(rect),
+      scale,
+    );
     drawRoundedRect(canvas, rect, THUMBNAIL_RADIUS, { color: colors.paper });
     canvas.save();
     canvas.clipRect(rect, ClipOp.Intersect, false);

@@ -1,4 +1,4 @@
-import { composeMatrix, type Matrix } from '../../../geometry/matrix';
+import { createScaleMatrix, type Matrix } from '../../../geometry/matrix';
 import {
   fitRect,
   getRectCenter,
@@ -25,11 +25,9 @@ export function getFitMatrix(contentBounds: Rect, size: Size): Matrix {
     height: HEIGHT_FRACTION * freeHeight,
   });
   const scale = fitted.width / contentSize.width;
-  return composeMatrix({
-    pivot: getRectCenter(contentBounds),
-    position: { x: size.width / 2, y: freeHeight / 2 },
-    rotation: 0,
-    scaleX: scale,
-    scaleY: scale,
-  });
+  return createScaleMatrix(
+    getRectCenter(contentBounds),
+    { x: size.width / 2, y: freeHeight / 2 },
+    scale,
+  );
 }
