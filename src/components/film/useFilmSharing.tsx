@@ -5,7 +5,7 @@ import { useApplication } from '../../app/useApplication';
 import { saveFilmToGallery, shareFilm } from '../../export/share-film';
 import type { Film } from '../../project/schema/film';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { describeFailure } from '../describe-failure';
+import { useFailureToast } from '../useFailureToast';
 import { useToast } from '../useToast';
 
 export interface FilmSharing {
@@ -22,11 +22,8 @@ export function useFilmSharing(): FilmSharing {
   const application = useApplication();
   const { permissions } = application.services;
   const { showToast } = useToast();
+  const reportFailure = useFailureToast();
   const [isDenied, setIsDenied] = useState(false);
-
-  function reportFailure(error: unknown): void {
-    showToast({ message: describeFailure(error, t), kind: 'error' });
-  }
 
   async function saveIfPermitted(film: Film): Promise<void> {
     if ((await permissions.requestPermission('gallery')) !== 'granted') {

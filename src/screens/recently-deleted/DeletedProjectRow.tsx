@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useApplication } from '../../app/useApplication';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
-import { describeFailure } from '../../components/describe-failure';
 import { IconButton } from '../../components/IconButton';
 import { MediaThumbnail } from '../../components/MediaThumbnail';
+import { useFailureToast } from '../../components/useFailureToast';
 import { useToast } from '../../components/useToast';
 import type { ProjectSummary } from '../../storage/project-summary';
 import { DAY_MS } from '../../storage/record-state';
@@ -24,13 +24,13 @@ export function DeletedProjectRow({
   const { t } = useTranslation();
   const { projects } = useApplication().storage;
   const { showToast } = useToast();
+  const reportFailure = useFailureToast();
   const remainingMs =
     restorableUntil === null ? 0 : Date.parse(restorableUntil) - Date.now();
   const restoration = useMutation({
     mutationFn: () => projects.restoreProject(id),
     onSuccess: () => showToast({ message: t('deleted.restored', { title }) }),
-    onError: error =>
-      showToast({ message: describeFailure(error, t), kind: 'error' }),
+    onError: reportFailure,
   });
 
   return (

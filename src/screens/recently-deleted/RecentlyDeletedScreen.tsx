@@ -7,11 +7,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { describeFailure } from '../../components/describe-failure';
 import { EmptyState } from '../../components/EmptyState';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/useToast';
+import { useFailureToast } from '../../components/useFailureToast';
 import type { ProjectSummary } from '../../storage/project-summary';
 import { RESTORABLE_DAY_COUNT } from '../../storage/record-state';
 import type { ScreenProps } from '../../types/routes';
@@ -22,7 +21,7 @@ export function RecentlyDeletedScreen({
 }: ScreenProps<'RecentlyDeleted'>): React.JSX.Element {
   const { t } = useTranslation();
   const { storage, queryClient } = useApplication();
-  const { showToast } = useToast();
+  const reportFailure = useFailureToast();
   const projects = useStore(
     storage.projects.store,
     state => state.deletedSummaries,
@@ -41,8 +40,7 @@ export function RecentlyDeletedScreen({
     },
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: ['storageUsage'] }),
-    onError: error =>
-      showToast({ message: describeFailure(error, t), kind: 'error' }),
+    onError: reportFailure,
   });
 
   function confirmPurge(): void {

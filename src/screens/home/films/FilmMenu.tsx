@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../../app/useApplication';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { describeFailure } from '../../../components/describe-failure';
 import { describeFilm } from '../../../components/film/describe-film';
-import { useToast } from '../../../components/useToast';
+import { useFailureToast } from '../../../components/useFailureToast';
 import {
   canSaveToGallery,
   MAX_GALLERY_FRAME_COUNT,
@@ -32,13 +31,9 @@ export function FilmMenu({
 }: FilmMenuProps): React.JSX.Element {
   const { t } = useTranslation();
   const { films } = useApplication().storage;
-  const { showToast } = useToast();
+  const reportFailure = useFailureToast();
   const size = useFormatters().formatBytes(film.file.byteLength);
   const closeMenu = (): void => onStepChange('closed');
-
-  function reportFailure(error: unknown): void {
-    showToast({ message: describeFailure(error, t), kind: 'error' });
-  }
 
   const saveAction: SheetAction = {
     label: t('films.saveToGallery'),

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuthState } from '../../../app/useAccount';
 import { useApplication } from '../../../app/useApplication';
-import { describeFailure } from '../../../components/describe-failure';
+import { useFailureToast } from '../../../components/useFailureToast';
 import { useToast } from '../../../components/useToast';
 import type { StoredFilm } from '../../../storage/film-repository';
 
@@ -22,6 +22,7 @@ export function useFilmDownloads(): FilmDownloads {
   const { sync } = useApplication();
   const { session } = useAuthState();
   const { showToast } = useToast();
+  const reportFailure = useFailureToast();
   const [statesByFilmId, setStatesByFilmId] = useState<
     Record<string, DownloadState>
   >({});
@@ -52,7 +53,7 @@ export function useFilmDownloads(): FilmDownloads {
     } catch (error) {
       setDownloadState(filmId, signal.aborted ? undefined : 'failed');
       if (!signal.aborted) {
-        showToast({ message: describeFailure(error, t), kind: 'error' });
+        reportFailure(error);
       }
       return false;
     } finally {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../../app/useAccount';
 import { useApplication } from '../../../app/useApplication';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { describeFailure } from '../../../components/describe-failure';
-import { useToast } from '../../../components/useToast';
+import { useFailureToast } from '../../../components/useFailureToast';
 import type { ProjectSummary } from '../../../storage/project-summary';
 import { addToAccount } from '../../../sync/unowned-work';
 import { getProjectTitle } from './project-title';
@@ -30,7 +29,7 @@ export function SyncDetailsDialog({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { auth, storage, sync } = useApplication();
-  const { showToast } = useToast();
+  const reportFailure = useFailureToast();
   const kind = useBadgeKind(project);
   const isOnline = useSyncStatus(status => status.isOnline);
   if (kind === null) {
@@ -77,11 +76,7 @@ export function SyncDetailsDialog({
       onCancel={onClose}
       onConfirm={() => {
         onClose();
-        remedy
-          .applyRemedy()
-          .catch(error =>
-            showToast({ message: describeFailure(error, t), kind: 'error' }),
-          );
+        remedy.applyRemedy().catch(reportFailure);
       }}
     />
   );
