@@ -1,12 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { Application } from './create-application';
+import { useRequiredContext } from './useRequiredContext';
 
 export const ApplicationContext = createContext<Application | null>(null);
 
 export function useApplication(): Application {
-  const application = useContext(ApplicationContext);
-  if (application === null) {
-    throw new Error('useApplication requires an ApplicationContext ancestor');
-  }
-  return application;
+  return useRequiredContext(ApplicationContext, 'ApplicationContext');
 }

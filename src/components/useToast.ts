@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../app/useRequiredContext';
 import type { ToastContent } from './Toast';
 
 export interface ToastControls {
@@ -9,9 +10,5 @@ export interface ToastControls {
 export const ToastContext = createContext<ToastControls | null>(null);
 
 export function useToast(): ToastControls {
-  const controls = useContext(ToastContext);
-  if (!controls) {
-    throw new Error('useToast requires a ToastProvider ancestor');
-  }
-  return controls;
+  return useRequiredContext(ToastContext, 'ToastContext');
 }

@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { type StoreApi, useStore } from 'zustand';
+import { useRequiredContext } from '../../app/useRequiredContext';
 import type { DrawingActions } from '../../components/ink-pad/useDrawingActions';
 import type { DrawingDocument } from '../../drawing/document/drawing-document';
 import type { DrawingEditor } from '../../drawing/document/drawing-editor';
@@ -15,11 +16,7 @@ export interface DrawContextValue extends DrawingActions {
 export const DrawContext = createContext<DrawContextValue | null>(null);
 
 export function useDrawContext(): DrawContextValue {
-  const value = useContext(DrawContext);
-  if (value === null) {
-    throw new Error('useDrawContext requires a DrawContext ancestor');
-  }
-  return value;
+  return useRequiredContext(DrawContext, 'DrawContext');
 }
 
 export function useDrawing<Selected>(

@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
+import { useRequiredContext } from '../../app/useRequiredContext';
 import type { EditFunctions } from '../../components/useEdit';
 import type { Editor } from '../../editor/editor';
 import type { ProjectFormat } from '../../project/schema/project';
@@ -17,13 +18,7 @@ export interface EditorContext extends EditFunctions {
 export const EditorContextProvider = createContext<EditorContext | null>(null);
 
 export function useEditorContext(): EditorContext {
-  const context = useContext(EditorContextProvider);
-  if (context === null) {
-    throw new Error(
-      'useEditorContext requires an EditorContextProvider ancestor',
-    );
-  }
-  return context;
+  return useRequiredContext(EditorContextProvider, 'EditorContextProvider');
 }
 
 export function useViewState<Selected>(

@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { type StoreApi, useStore } from 'zustand';
+import { useRequiredContext } from '../../app/useRequiredContext';
 import type { Rect } from '../../geometry/rect';
 import type { Bone } from '../../project/schema/bone';
 import type { Character } from '../../project/schema/character';
@@ -23,11 +24,7 @@ export interface RigSession {
 export const RigContext = createContext<RigSession | null>(null);
 
 export function useRig(): RigSession {
-  const session = useContext(RigContext);
-  if (session === null) {
-    throw new Error('useRig requires a RigContext ancestor');
-  }
-  return session;
+  return useRequiredContext(RigContext, 'RigContext');
 }
 
 export function useRigView<Selected>(

@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import { useOnBackground } from '../../../app/useOnBackground';
+import { useRequiredContext } from '../../../app/useRequiredContext';
 import { useVoiceRecorder } from '../../../components/audio/useVoiceRecorder';
 import type { RecorderFailure } from '../../../components/audio/voice-recorder';
 import type { Permission } from '../../../components/usePermission';
@@ -40,11 +41,7 @@ export function useCreatePuppetry(): Puppetry {
 }
 
 export function usePuppetry(): Puppetry {
-  const puppetry = useContext(PuppetryProvider);
-  if (puppetry === null) {
-    throw new Error('usePuppetry requires a PuppetryProvider ancestor');
-  }
-  return puppetry;
+  return useRequiredContext(PuppetryProvider, 'PuppetryProvider');
 }
 
 export function usePuppetryState(): PuppetryState {
