@@ -1,16 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Rect } from '../geometry/rect';
 import type { Bitmap } from '../project/schema/layer';
-import type { Application } from './create-application';
+import { type ImageContext, storeImage } from '../storage/store-image';
 
 /** Stores a raster image as a layer's bitmap, and disposes the image. */
 export async function storeBitmap(
-  { services, storage }: Pick<Application, 'services' | 'storage'>,
+  context: ImageContext,
   image: SkImage,
   bounds: Rect,
 ): Promise<Bitmap> {
-  const bytes = await services.imageCodec
-    .encodeImage(image, 'png')
-    .finally(() => image.dispose());
-  return { file: await storage.blobs.putBytes(bytes, 'png'), bounds };
+  return { file: await storeImage(context, image, 'png'), bounds };
 }

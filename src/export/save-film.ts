@@ -4,6 +4,7 @@ import type { Film, FilmFormat } from '../project/schema/film';
 import type { MediaReference, MediaType } from '../project/schema/media';
 import type { Services } from '../services/services';
 import type { Storage } from '../storage/storage';
+import { storeImage } from '../storage/store-image';
 import { assertNotAborted } from './export-errors';
 import type { ExportPlan } from './export-plan';
 import type { RenderContext } from './frame-renderer';
@@ -36,10 +37,7 @@ async function saveThumbnail(
   const type = isTransparent ? 'png' : 'jpg';
   const size = getFrameSize(cartoon.aspect, THUMBNAIL_SHORT_SIDE);
   const image = await renderPoster(context, cartoon, { size, isTransparent });
-  const bytes = await context.services.imageCodec
-    .encodeImage(image, type)
-    .finally(() => image.dispose());
-  return context.storage.blobs.putBytes(bytes, type);
+  return storeImage(context, image, type);
 }
 
 /** An identical earlier export shares the file, and then keeps it. */

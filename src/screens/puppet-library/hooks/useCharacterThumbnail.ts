@@ -8,16 +8,17 @@ import type { Character } from '../../../project/schema/character';
 import type { MediaReference } from '../../../project/schema/media';
 import { listCharacterImages } from '../../../render/list-image-requests';
 import { renderImage } from '../../../render/surface';
+import { storeImage } from '../../../storage/store-image';
 import { drawCardCharacter, getCardScale } from '../draw-card-character';
 
 const THUMBNAIL_RECT = { x: 0, y: 0, width: 384, height: 384 };
 
 async function createThumbnail(
-  { imageCache, services, storage }: Application,
+  application: Application,
   character: Character,
 ): Promise<MediaReference> {
   const bounds = getArtworkBounds(character);
-  const { images, releaseImages } = await imageCache.acquireImages(
+  const { images, releaseImages } = await application.imageCache.acquireImages(
     listCharacterImages(character, getCardScale(bounds, THUMBNAIL_RECT)),
   );
   // Without bones, the rest pose needs no skin mesh.
@@ -29,14 +30,7 @@ async function createThumbnail(
     drawCardCharacter(canvas, THUMBNAIL_RECT, { state, bounds, images }),
   );
   releaseImages();
-  try {
-    return await storage.blobs.putBytes(
-      await services.imageCodec.encodeImage(image, 'png'),
-      'png',
-    );
-  } finally {
-    image.dispose();
-  }
+  return storeImage(application, image, 'png');
 }
 
 /** Returns null until the picture is ready. No project refers to it, so garbage collection removes it later. */
