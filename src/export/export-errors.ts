@@ -12,9 +12,3 @@ export class ProRequiredError extends Error {
 
 /** The device's video encoder refuses the frame size. */
 export class UnsupportedSizeError extends Error {}
-
-export function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new Error('signal aborted the export');
-  }
-}

@@ -2,15 +2,12 @@ import type { Entitlements } from '../billing/entitlements';
 import { getExportPermission } from '../billing/export-permission';
 import { TimeSlicer } from '../render/time-slicer';
 import type { Film } from '../project/schema/film';
+import { assertNotAborted } from '../services/cancellation';
 import { StorageFullError } from '../services/file-system';
 import type { Services } from '../services/services';
 import type { AudioMixer } from './audio/audio-mixer';
 import { estimateRequiredBytes } from './estimate-size';
-import {
-  assertNotAborted,
-  ProRequiredError,
-  UnsupportedSizeError,
-} from './export-errors';
+import { ProRequiredError, UnsupportedSizeError } from './export-errors';
 import { type ExportPlan, getCartoonFrame } from './export-plan';
 import { FrameRenderer } from './frame-renderer';
 import { type FilmContext, saveFilm } from './save-film';

@@ -2,12 +2,12 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../app/useApplication';
 import type { MixPlan } from '../../audio/mix-plan';
-import { MixCancelledError } from '../../export/audio/audio-mixer';
 import { MixPlayer } from '../../export/audio/mix-player';
 import type {
   AudioPlayback,
   PlaybackOptions,
 } from '../../services/audio-player';
+import { CancelledError } from '../../services/cancellation';
 import { StorageFullError } from '../../services/file-system';
 import { useToast } from '../useToast';
 
@@ -27,7 +27,7 @@ export function useMixPlayer(): PlayMix {
   return useCallback(
     async (plan, { startMs = 0, onEnd }) => {
       function reportError(error: unknown): null {
-        if (!(error instanceof MixCancelledError)) {
+        if (!(error instanceof CancelledError)) {
           const message = t(
             error instanceof StorageFullError
               ? 'sounds.storageFull'

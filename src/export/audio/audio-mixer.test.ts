@@ -1,7 +1,7 @@
 import { createMixerFixture } from '../../../test/builders/audio-mixer';
 import { decodeSamples } from '../../../test/browser/ffmpeg';
+import { CancelledError } from '../../services/cancellation';
 import { StorageFullError } from '../../services/file-system';
-import { MixCancelledError } from './audio-mixer';
 
 test('the file is exactly as long as the picture', async () => {
   const { mixer, planVoice, fileSystem } = await createMixerFixture();
@@ -79,7 +79,7 @@ test('a cancelled mix leaves no file', async () => {
     signal: controller.signal,
     onProgress: () => controller.abort(),
   });
-  await expect(pendingMix).rejects.toThrow(MixCancelledError);
+  await expect(pendingMix).rejects.toThrow(CancelledError);
   expect(fileSystem.listFilePaths()).toEqual(expectedPaths);
 });
 

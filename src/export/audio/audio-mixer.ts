@@ -6,11 +6,10 @@ import {
 import type { MixPlan } from '../../audio/mix-plan';
 import { createMixSignal } from '../../audio/mix-signal';
 import { encodePcm, encodeWavHeader } from '../../audio/wav';
+import { assertNotAborted } from '../../services/cancellation';
 import type { BlobStore } from '../../storage/blob-store';
 import { createTemporaryPath } from '../../storage/temporary-files';
 import { type DecodingServices, SourceCache } from './source-cache';
-
-export class MixCancelledError extends Error {}
 
 export interface MixOptions {
   /** The part of the plan to write. The default is all of it. */
@@ -33,7 +32,7 @@ export class AudioMixer {
 
   /**
    * Resolves to the path of a temporary stereo WAV file, which the caller
-   * deletes. Rejects with `MixCancelledError` when `signal` aborts. A rejected
+   * deletes. Rejects with `CancelledError` when `signal` aborts. A rejected
    * call leaves no file.
    */
   async writeMix(plan: MixPlan, options: MixOptions = {}): Promise<string> {
@@ -68,11 +67,7 @@ export class AudioMixer {
       startSample < mix.sampleCount;
       startSample += mix.sampleRate
     ) {
-      if (signal?.aborted) {
-        throw new MixCancelledError(
-          `signal aborted at sample ${startSample} of ${mix.sampleCount}`,
-        );
-      }
+      assertNotAborted(signal);
       const sampleCount = Math.min(
         mix.sampleRate,
         mix.sampleCount - startSample,

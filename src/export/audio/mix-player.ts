@@ -33,7 +33,7 @@ export class MixPlayer {
     private readonly services: Pick<Services, 'audioPlayer' | 'fileSystem'>,
   ) {}
 
-  /** Rejects with `MixCancelledError` if a later call or `releaseFiles` supersedes it. */
+  /** Rejects with `CancelledError` if a later call or `releaseFiles` supersedes it. */
   async playMix(
     plan: MixPlan,
     startMs: number,
