@@ -1,4 +1,4 @@
-import { Playhead } from '../../editor/playhead';
+import { Playhead, startSilentClock } from '../../editor/playhead';
 import type { FrameRange } from '../../project/schema/track';
 import type { AudioPlayback } from '../../services/audio-player';
 
@@ -53,10 +53,10 @@ export class TakePlayer {
         const audio = await startAudio(
           Math.round((1000 * startFrame) / fps) + startMs,
         );
-        const originMs = performance.now() - startMs;
+        const clock = startSilentClock(startMs);
         onStart?.();
         return {
-          getPositionMs: () => performance.now() - originMs,
+          ...clock,
           stopPlayback: async () => audio?.stopPlayback(),
         };
       },

@@ -11,7 +11,6 @@ import { VolumeSlider } from '../../../components/audio/VolumeSlider';
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useEdit } from '../../../components/useEdit';
-import { formatTimecode } from '../../../i18n/format-time';
 import { useLanguage } from '../../../i18n/useLanguage';
 import {
   removeAudioClip,
@@ -24,6 +23,7 @@ import {
   VOICE_EFFECTS,
 } from '../../../project/schema/audio-clip';
 import { InspectorPanel } from '../components/InspectorPanel';
+import { formatRange } from '../inspectors/format-range';
 
 interface AudioClipInspectorProps {
   clip: AudioClip;
@@ -41,7 +41,6 @@ export function AudioClipInspector({
   const { editScene } = useEdit();
   const { playingId, startPreview, stopPreview } = useAudioPreview();
   const isPlaying = playingId !== null;
-  const { startFrame, endFrame } = getClipRange(clip, fps);
 
   function replaceClip(changedClip: AudioClip): void {
     editScene(scene => updateAudioClip(scene, clip.id, () => changedClip));
@@ -64,7 +63,7 @@ export function AudioClipInspector({
           ? t('voice.clip')
           : getSound(clip.soundId).title[language]
       }
-      subtitle={`${formatTimecode(startFrame / fps)} – ${formatTimecode((endFrame + 1) / fps)}`}
+      subtitle={formatRange(getClipRange(clip, fps), fps)}
       actions={
         <>
           <IconButton

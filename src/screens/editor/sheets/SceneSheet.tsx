@@ -10,6 +10,7 @@ import { Grid } from '../../../components/Grid';
 import { PromptDialog } from '../../../components/PromptDialog';
 import { Sheet } from '../../../components/Sheet';
 import { ToolButton } from '../../../components/ToolButton';
+import { getContentName } from '../../../components/film/content-name';
 import {
   copyContent,
   insertContentAfter,
@@ -30,7 +31,8 @@ export function SceneSheet({
 }: EditorSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   const { editor, format, editProject, editScene } = useEditorContext();
-  const scenes = listScenes(useEditorState(state => state.project));
+  const project = useEditorState(state => state.project);
+  const scenes = listScenes(project);
   const activeScene = useEditorState(state => state.scene);
   const [isRenaming, setIsRenaming] = useState(false);
   const isAtLimit = scenes.length >= MAX_SCENE_COUNT;
@@ -42,7 +44,7 @@ export function SceneSheet({
 
   function addScene(scene: Scene): void {
     if (
-      editProject(project => insertContentAfter(project, activeScene.id, scene))
+      editProject(current => insertContentAfter(current, activeScene.id, scene))
     ) {
       editor.selectScene(scene.id);
     }
@@ -77,7 +79,7 @@ export function SceneSheet({
       icon: Trash,
       isDisabled: scenes.length === 1,
       onPress: () =>
-        editProject(project => removeContent(project, activeScene.id)),
+        editProject(current => removeContent(current, activeScene.id)),
     },
   ];
 
@@ -105,11 +107,11 @@ export function SceneSheet({
       }
     >
       <Grid columnCount={3} gap={8}>
-        {scenes.map((scene, index) => (
+        {scenes.map(scene => (
           <SceneTile
             key={scene.id}
             scene={scene}
-            sceneNumber={index + 1}
+            name={getContentName(project, scene, t)}
             fps={format.fps}
             isSelected={scene.id === activeScene.id}
             onPress={() => openScene(scene.id)}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getBackdrop } from '../../../catalog/backdrops';
 import { ControlText } from '../../../components/ControlText';
@@ -13,7 +12,7 @@ const MAX_PORTRAIT_COUNT = 3;
 
 interface SceneTileProps {
   scene: Scene;
-  sceneNumber: number;
+  name: string;
   fps: number;
   isSelected: boolean;
   onPress: () => void;
@@ -21,14 +20,13 @@ interface SceneTileProps {
 
 export function SceneTile({
   scene,
-  sceneNumber,
+  name,
   fps,
   isSelected,
   onPress,
 }: SceneTileProps): React.JSX.Element {
-  const { t } = useTranslation();
   const { background } = scene;
-  const name = scene.name || t('scenes.defaultName', { number: sceneNumber });
+
   return (
     <Tile label={name} isSelected={isSelected} onPress={onPress}>
       <View
