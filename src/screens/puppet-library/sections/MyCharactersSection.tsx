@@ -8,11 +8,12 @@ import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { InlineMessage } from '../../../components/InlineMessage';
+import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGrid } from '../../../components/SkeletonGrid';
 import { MAX_LAYER_COUNT } from '../../../project/limits';
 import { countLayers } from '../../../project/node-operations';
 import { instantiateCharacter } from '../../../project/reusable-characters';
 import { LibraryLayout } from '../components/LibraryLayout';
-import { LoadingCards } from '../components/LoadingCards';
 import { MyCharacterCard } from '../components/MyCharacterCard';
 import {
   PuppetFilterBar,
@@ -99,7 +100,13 @@ export function MyCharactersSection(
       )}
       {!selectedCharacter &&
         !hasFailed &&
-        (isLoading ? <LoadingCards /> : <NoCharacters />)}
+        (isLoading ? (
+          <SkeletonGrid rowCount={2}>
+            <Skeleton className="aspect-[173/186] rounded-card" />
+          </SkeletonGrid>
+        ) : (
+          <NoCharacters />
+        ))}
       {isOverLayerLimit && (
         <InlineMessage
           tone="warning"
