@@ -5,31 +5,33 @@ import { clampToLimits } from '../rig/angle-limits';
 import { getParentIndices } from '../rig/forward-kinematics';
 
 /** Returns the index of the same limb on the other side, or `index` for a bone without one. */
-function getTwinIndex(bones: readonly Bone[], index: number): number {
-  const twinRole = bones[index].role?.replace(/^left|^right/, side =>
+function getOppositeIndex(bones: readonly Bone[], index: number): number {
+  const oppositeRole = bones[index].role?.replace(/^left|^right/, side =>
     side === 'left' ? 'right' : 'left',
   );
-  const twinIndex = bones.findIndex(bone => bone.role === twinRole);
-  return twinIndex < 0 ? index : twinIndex;
+  const oppositeIndex = bones.findIndex(bone => bone.role === oppositeRole);
+  return oppositeIndex < 0 ? index : oppositeIndex;
 }
 
 /** Reflects a pose from left to right, also when the rest pose is not symmetric. */
 export function mirrorPose(bones: readonly Bone[], pose: Pose): Pose {
   const parentIndices = getParentIndices(bones);
-  const twinIndices = bones.map((_, index) => getTwinIndex(bones, index));
-  // The rotation that takes each bone from its own rest direction to its twin's reflected one.
-  const restOffsets = twinIndices.map((twinIndex, index) =>
-    twinIndex === index
+  const oppositeIndices = bones.map((_, index) =>
+    getOppositeIndex(bones, index),
+  );
+  // The rotation that takes each bone from its own rest direction to the opposite limb's reflected one.
+  const restOffsets = oppositeIndices.map((oppositeIndex, index) =>
+    oppositeIndex === index
       ? 0
-      : 180 - bones[twinIndex].restAngle - bones[index].restAngle,
+      : 180 - bones[oppositeIndex].restAngle - bones[index].restAngle,
   );
   const angles = bones.map((bone, index) => {
     const localOffset =
-      twinIndices[index] === index
+      oppositeIndices[index] === index
         ? 0
         : restOffsets[index] - (restOffsets[parentIndices[index]] ?? 0);
     return clampToLimits(
-      normalizeAngle(localOffset - pose.angles[twinIndices[index]]),
+      normalizeAngle(localOffset - pose.angles[oppositeIndices[index]]),
       bone,
     );
   });

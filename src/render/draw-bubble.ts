@@ -21,14 +21,14 @@ import { drawWithPaint } from './draw-shapes';
 import { fitParagraph } from './fit-paragraph';
 import type { RenderResources } from './render-resources';
 
-interface BubbleLook {
+interface BubbleAppearance {
   feltColor?: string;
   threadColor?: string;
   /** The margin around the content, as a fraction of each side. */
   paddingFraction: number;
 }
 
-const LOOKS: Record<BubbleStyle, BubbleLook> = {
+const APPEARANCES: Record<BubbleStyle, BubbleAppearance> = {
   speech: {
     feltColor: '#FFFBF2',
     threadColor: '#F2665A',
@@ -94,7 +94,7 @@ function drawSilhouette(
 function drawBody(
   canvas: SkCanvas,
   bubble: Bubble,
-  { feltColor, threadColor }: BubbleLook,
+  { feltColor, threadColor }: BubbleAppearance,
 ): void {
   // A shadow would show through a whisper's translucent felt.
   if (feltColor !== undefined && bubble.style !== 'whisper') {
@@ -172,21 +172,21 @@ export function drawBubble(
   resources: RenderResources,
 ): void {
   const { bounds } = bubble;
-  const look = LOOKS[bubble.style];
+  const appearance = APPEARANCES[bubble.style];
   const pivot = getRectCenter(bounds);
   const scale = getPopScale(popProgress);
   drawWithMatrix(
     canvas,
     createScaleMatrix(pivot, addPoints(pivot, offset), scale),
     () => {
-      drawBody(canvas, bubble, look);
+      drawBody(canvas, bubble, appearance);
       drawContent(
         canvas,
         bubble,
         insetRect(
           bounds,
-          bounds.width * look.paddingFraction,
-          bounds.height * look.paddingFraction,
+          bounds.width * appearance.paddingFraction,
+          bounds.height * appearance.paddingFraction,
         ),
         resources,
       );

@@ -66,7 +66,7 @@ export function mirrorControls(controls: Controls): Controls {
     torso: -torso,
     head: -head,
   };
-  for (const [side, twin] of [
+  for (const [side, oppositeSide] of [
     ['left', 'right'],
     ['right', 'left'],
   ] as const) {
@@ -77,10 +77,10 @@ export function mirrorControls(controls: Controls): Controls {
       'FootHeight',
       'FootTuck',
     ] as const) {
-      mirrored[`${side}${name}`] = controls[`${twin}${name}`];
+      mirrored[`${side}${name}`] = controls[`${oppositeSide}${name}`];
     }
-    mirrored[`${side}FootX`] = -controls[`${twin}FootX`];
-    mirrored[`${side}FootTilt`] = -controls[`${twin}FootTilt`];
+    mirrored[`${side}FootX`] = -controls[`${oppositeSide}FootX`];
+    mirrored[`${side}FootTilt`] = -controls[`${oppositeSide}FootTilt`];
   }
   return mirrored;
 }

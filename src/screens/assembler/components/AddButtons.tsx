@@ -11,7 +11,7 @@ import {
 import { createScene } from '../../../project/create-project';
 import type { Project, TitleCard } from '../../../project/schema/project';
 import type { Scene } from '../../../project/schema/scene';
-import { findLimit } from '../find-limit';
+import { findExceededLimit } from '../find-exceeded-limit';
 
 interface AddButtonsProps {
   project: Project;
@@ -28,7 +28,7 @@ export function AddButtons({
   const background = useEditorState(state => state.scene.background);
   const scene = createScene(project.fps, background);
   const card = createTitleCard(hasOpeningTitle(project) ? '' : project.title);
-  const sceneLimit = findLimit(project, scene);
+  const sceneLimit = findExceededLimit(project, scene);
   return (
     <View className="gap-2 pt-3">
       <View className="flex-row gap-2">
@@ -48,7 +48,7 @@ export function AddButtons({
           icon={Plus}
           variant="neutral"
           size="compact"
-          isDisabled={findLimit(project, card) !== null}
+          isDisabled={findExceededLimit(project, card) !== null}
           className="flex-1"
           onPress={() => onAddTitleCard(card)}
         />

@@ -16,7 +16,7 @@ import {
 } from '../../../project/cartoon-operations';
 import { MAX_NAME_LENGTH } from '../../../project/limits';
 import type { Project } from '../../../project/schema/project';
-import { findLimit } from '../find-limit';
+import { findExceededLimit } from '../find-exceeded-limit';
 
 export interface ItemMenuState {
   content: CartoonContent;
@@ -40,7 +40,7 @@ export function ItemMenu({
 }: ItemMenuProps): React.JSX.Element {
   const { t } = useTranslation();
   const { editProject } = useEdit();
-  const limit = findLimit(project, content);
+  const limit = findExceededLimit(project, content);
   const isOnlyScene = removeContent(project, content.id) === project;
   const closeMenu = (): void => onStepChange('closed');
 

@@ -22,7 +22,7 @@ import {
 import { getSceneSize } from '../../../project/scene-size';
 import type { Project, TitleCard } from '../../../project/schema/project';
 import { useLayout } from '../../../theme/useLayout';
-import { findLimit } from '../find-limit';
+import { findExceededLimit } from '../find-exceeded-limit';
 import { useSecondsFormatter } from '../hooks/useSecondsFormatter';
 
 interface TitleCardSheetProps {
@@ -47,7 +47,7 @@ export function TitleCardSheet({
   const formatSeconds = useSecondsFormatter();
   const [draft, setDraft] = useState(card);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const limit = findLimit(removeContent(project, card.id), draft);
+  const limit = findExceededLimit(removeContent(project, card.id), draft);
 
   function changeDraft(change: Partial<TitleCard>): void {
     setDraft(previous => ({ ...previous, ...change }));

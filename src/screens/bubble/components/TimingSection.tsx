@@ -8,7 +8,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { formatTimecode } from '../../../i18n/format-time';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { FrameRange } from '../../../project/schema/track';
-import { FilmStrip } from './FilmStrip';
+import { TimingTrack } from './TimingTrack';
 
 interface TimingSectionProps {
   range: FrameRange;
@@ -47,7 +47,7 @@ export function TimingSection({
           max={lastBoundary}
           value={[start, end]}
           formatValue={frame => formatTimecode(frame / fps)}
-          track={<FilmStrip range={range} />}
+          track={<TimingTrack range={range} />}
           onChange={handleChange}
         />
         <View className="flex-row justify-between px-1">

@@ -5,7 +5,7 @@ import { LimitExceededError, type LimitName } from '../../project/limits';
 import type { Project } from '../../project/schema/project';
 
 /** Returns the limit that adding `content` would exceed, or null. */
-export function findLimit(
+export function findExceededLimit(
   project: Project,
   content: CartoonContent,
 ): LimitName | null {

@@ -12,12 +12,12 @@ import { drawScene } from '../../../render/draw-scene';
 
 const STRIP_HEIGHT = 44;
 
-interface FilmStripProps {
+interface TimingTrackProps {
   range: FrameRange;
 }
 
 /** The scene's frames from start to end, dimmed outside `range`. */
-export function FilmStrip({ range }: FilmStripProps): React.JSX.Element {
+export function TimingTrack({ range }: TimingTrackProps): React.JSX.Element {
   const format = useProjectFormat();
   const scene = useEditorState(state => state.scene);
   const [size, handleLayout] = useMeasuredSize();
