@@ -1,9 +1,7 @@
 import type { Point } from '../../geometry/point';
 import type { Size } from '../../geometry/rect';
-import { getPixelDifference } from '../raster/pixel-color';
 import { getPixel, type Raster } from '../raster/raster';
 import {
-  appendSpan,
   createRegion,
   dilateRegion,
   invertRegion,
@@ -23,25 +21,52 @@ export interface FillArea {
   border: Region;
 }
 
-function findMatchingSpans(
-  row: Uint32Array,
+/** Returns the pixels of which no channel differs from `seedPixel` by more than `maxDifference`. */
+function findMatchingRegion(
+  { bounds, pixels }: Raster,
   seedPixel: number,
   maxDifference: number,
-): Spans {
-  const spans: number[] = [];
-  const width = row.length;
-  let x = 0;
-  while (x < width) {
-    const start = x;
-    const pixel = row[x];
-    do {
-      x++;
-    } while (x < width && row[x] === pixel);
-    if (getPixelDifference(pixel, seedPixel) <= maxDifference) {
-      appendSpan(spans, start, x);
+): Region {
+  // In grain, every pixel differs from its neighbour. Lookup tables avoid a function call for each.
+  const [redFlags, greenFlags, blueFlags, alphaFlags] = [0, 8, 16, 24].map(
+    shift =>
+      Uint8Array.from({ length: 256 }, (_, value) =>
+        Number(
+          Math.abs(value - ((seedPixel >>> shift) & 0xff)) <= maxDifference,
+        ),
+      ),
+  );
+  return createRegion(bounds, y => {
+    const { width } = bounds;
+    // Signed values stay integers in the interpreter, which speeds up the bit operations.
+    const row = new Int32Array(
+      pixels.buffer,
+      y * width * pixels.BYTES_PER_ELEMENT,
+      width,
+    );
+    const spans: number[] = [];
+    let previousFlag = 0;
+    let x = 0;
+    while (x < width) {
+      const pixel = row[x];
+      const flag =
+        alphaFlags[pixel >>> 24] &&
+        redFlags[pixel & 0xff] &&
+        greenFlags[(pixel >> 8) & 0xff] &&
+        blueFlags[(pixel >> 16) & 0xff];
+      if (flag !== previousFlag) {
+        spans.push(x);
+        previousFlag = flag;
+      }
+      do {
+        x++;
+      } while (x < width && row[x] === pixel);
     }
-  }
-  return spans;
+    if (previousFlag === 1) {
+      spans.push(width);
+    }
+    return spans;
+  });
 }
 
 /** Returns the index of the first span that ends after `x`. */
@@ -120,13 +145,7 @@ export async function findFillArea(
   const seedRegion = createRegion(size, y =>
     y === seed.y ? [seed.x, seed.x + 1] : [],
   );
-  const matching = createRegion(size, y =>
-    findMatchingSpans(
-      image.pixels.subarray(y * size.width, (y + 1) * size.width),
-      seedPixel,
-      maxDifference,
-    ),
-  );
+  const matching = findMatchingRegion(image, seedPixel, maxDifference);
   const squareCenters = invertRegion(
     size,
     dilateRegion(size, invertRegion(size, matching), GAP_RADIUS),

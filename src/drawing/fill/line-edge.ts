@@ -39,7 +39,7 @@ export function createEdgeTracer(
     for (const neighborIndex of neighborIndexes) {
       if (getDifference(neighborIndex) > difference) {
         const candidateIndex = traceEdge(neighborIndex);
-        if (getDifference(candidateIndex) > getDifference(peakIndex)) {
+        if (differences[candidateIndex] > differences[peakIndex]) {
           peakIndex = candidateIndex;
         }
       }

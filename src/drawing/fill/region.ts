@@ -29,6 +29,9 @@ export function appendSpan(spans: number[], start: number, end: number): void {
 }
 
 export function uniteSpans(first: Spans, second: Spans): Spans {
+  if (first.length === 0) {
+    return second;
+  }
   const spans: number[] = [];
   let firstIndex = 0;
   let secondIndex = 0;
