@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Point } from '../../geometry/point';
+import { NO_ZOOM, type Zoom } from '../../components/stage/zoom-interactions';
 import type { Scene } from '../../project/schema/scene';
 import type { FrameRange } from '../../project/schema/track';
 import type { PoseHandle } from '../../rig/pose-handles';
@@ -34,11 +34,6 @@ export interface Draft {
   frame: number | null;
 }
 
-/** The magnification of the stage, apart from the scene's camera. `x` and `y` are logical pixels. */
-export interface StageZoom extends Point {
-  scale: number;
-}
-
 export interface TimelineViewport {
   pixelsPerSecond: number;
   scrollX: number;
@@ -51,12 +46,12 @@ export interface TimelineViewport {
 export interface EditorView {
   store: StoreApi<ViewState>;
   draft: StoreApi<Draft>;
-  stageZoom: StoreApi<StageZoom>;
+  /** The magnification of the stage, apart from the scene's camera. */
+  stageZoom: StoreApi<Zoom>;
   timelineViewport: StoreApi<TimelineViewport>;
 }
 
 export const NO_DRAFT: Draft = { scene: null, frame: null };
-export const NO_ZOOM: StageZoom = { scale: 1, x: 0, y: 0 };
 
 export function createEditorView(pixelsPerSecond: number): EditorView {
   return {

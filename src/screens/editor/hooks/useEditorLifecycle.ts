@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useEditorState } from '../../../app/useEditor';
 import { useOnBackground } from '../../../app/useOnBackground';
+import { NO_ZOOM } from '../../../components/stage/zoom-interactions';
 import { useBackHandler } from '../../../components/useBackHandler';
 import { useEditorContext, useViewState } from '../editor-context';
-import { NO_ZOOM } from '../editor-view';
 
 /** Pauses and saves when the editor loses the screen, and resets view state that no longer applies. */
 export function useEditorLifecycle(): void {

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Badge } from '../../../components/Badge';
 import { Touchable } from '../../../components/Touchable';
+import { NO_ZOOM } from '../../../components/stage/zoom-interactions';
 import { useEditorContext } from '../editor-context';
-import { NO_ZOOM } from '../editor-view';
 import {
   type ActiveJoint,
   useActiveJoint,

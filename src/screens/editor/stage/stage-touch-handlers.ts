@@ -4,6 +4,10 @@ import type {
   TouchHandlers,
 } from '../../../components/stage/touch-tracker';
 import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
+import {
+  beginPan,
+  beginZoom,
+} from '../../../components/stage/zoom-interactions';
 import { invertMatrix, transformPoint } from '../../../geometry/matrix';
 import {
   getDistance,
@@ -28,7 +32,6 @@ import {
   beginNodePinch,
   beginNodeResize,
 } from './transform-tools';
-import { beginStagePan, beginStageZoom } from './zoom-tool';
 
 function findBubbleIdAt(model: StageModel, point: Point): string | undefined {
   const scenePoint = transformPoint(invertMatrix(model.sceneMatrix), point);
@@ -92,7 +95,7 @@ function beginDrag(
     context.editor.selectNode(node.id);
     return beginNodeDrag(context, model, node.id, point);
   }
-  return beginStagePan(context.view, model.size, point);
+  return beginPan(context.view.stageZoom, model.size, point);
 }
 
 function beginPinch(
@@ -106,7 +109,7 @@ function beginPinch(
   }
   return mode === 'move' && model.selectedNode
     ? beginNodePinch(context, model, model.selectedNode.id, center)
-    : beginStageZoom(context.view, model.size, center);
+    : beginZoom(context.view.stageZoom, model.size, center);
 }
 
 /** Chooses the tool for each touch on the stage. A touch pauses playback. */
