@@ -9,9 +9,10 @@ import {
   sumSamples,
 } from '../music/toolkit/audio-buffer';
 import { type BakedAudio, writeCatalog } from '../music/toolkit/write-catalog';
+import { ACTION_SOUNDS } from './action-sounds';
 import { MUSICAL_SOUNDS } from './musical-sounds';
+import { OBJECT_SOUNDS } from './object-sounds';
 import type { SoundSource } from './synthesis';
-import { SYNTHESIZED_SOUNDS } from './synthesized-sounds';
 
 const LEVELS_PER_SECOND = 30;
 /** The RMS of the loudest window: that of a stressed syllable. */
@@ -44,6 +45,6 @@ async function bakeSound({
   };
 }
 
-Promise.all([...SYNTHESIZED_SOUNDS, ...MUSICAL_SOUNDS].map(bakeSound)).then(
-  items => writeCatalog('sounds', items),
-);
+Promise.all(
+  [...ACTION_SOUNDS, ...OBJECT_SOUNDS, ...MUSICAL_SOUNDS].map(bakeSound),
+).then(items => writeCatalog('sounds', items));

@@ -1,11 +1,11 @@
 import { MIX_SAMPLE_RATE } from '../../src/audio/mix-plan';
 import type { LocalizedText } from '../../src/catalog/artwork-types';
-import { createRandom, getJitter } from '../artwork/svg/random';
 import {
   convertSecondsToSamples,
   fadeOutSamples,
   sumSamples,
 } from '../music/toolkit/audio-buffer';
+import { createRandom, getJitter } from '../support/random';
 
 /** Removes the click at each end of a voice. */
 const EDGE_FADE_LENGTH = convertSecondsToSamples(0.001);

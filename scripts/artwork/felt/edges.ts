@@ -1,5 +1,6 @@
 import { getBoundingRect } from '../../../src/geometry/rect';
 import { interpolateNumber } from '../../../src/geometry/scalar';
+import { createRandom, getJitter } from '../../support/random';
 import { getCyclicItem, mapRange } from '../collections';
 import type { Contour } from '../svg/contour';
 import {
@@ -10,7 +11,6 @@ import {
   type Markup,
 } from '../svg/markup';
 import { buildPolygon, buildRect, buildRepeated } from '../svg/paths';
-import { createRandom, getJitter } from '../svg/random';
 import { mixColors, SHADOW_COLOR } from './palette';
 import { buildFiber, FIBER_WIDTH } from './textures';
 

@@ -1,6 +1,11 @@
 import { getPolarPoint } from '../../../src/geometry/angle';
 import type { Point } from '../../../src/geometry/point';
 import {
+  createRandom,
+  getJitter,
+  type RandomGenerator,
+} from '../../support/random';
+import {
   createElement,
   drawCopies,
   drawFill,
@@ -8,7 +13,6 @@ import {
   type Markup,
 } from '../svg/markup';
 import { buildRepeated, formatPoint } from '../svg/paths';
-import { createRandom, getJitter, type RandomGenerator } from '../svg/random';
 import { getLuma } from './palette';
 
 /** A seamless translucent tile. It is rasterized once, because noise filters are too slow to run for each piece. */

@@ -1,4 +1,5 @@
 import { getDistance, type Point } from '../../../src/geometry/point';
+import { createRandom, getJitter } from '../../support/random';
 import { measureContour, type Contour } from '../svg/contour';
 import {
   applyTransform,
@@ -7,7 +8,6 @@ import {
   type Markup,
 } from '../svg/markup';
 import { buildRepeated, formatPoint } from '../svg/paths';
-import { createRandom, getJitter } from '../svg/random';
 
 const STITCH = { length: 7, gap: 5.5, width: 2.2, jitter: 0.6 };
 

@@ -1,7 +1,7 @@
 import type { Rect, Size } from '../../../src/geometry/rect';
 import type { Aspect } from '../../../src/project/schema/project';
+import { createRandom } from '../../support/random';
 import { drawTexture } from '../felt/textures';
-import { createRandom } from '../svg/random';
 import {
   applyTransform,
   buildRect,
