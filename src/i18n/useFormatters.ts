@@ -9,6 +9,8 @@ interface Formatters {
   formatNumber: (value: number, decimalCount?: number) => string;
   formatQuotaBytes: (byteCount: number) => string;
   formatRelativeDate: (isoDate: string) => string;
+  /** Gives texts such as `3 s` and `1.5 s`. */
+  formatSeconds: (seconds: number) => string;
 }
 
 /** Binds the language-dependent formatters to the active language. */
@@ -23,6 +25,14 @@ export function useFormatters(): Formatters {
       formatQuotaBytes: byteCount => formatQuotaBytes(byteCount, language),
       formatRelativeDate: isoDate =>
         formatRelativeDate(new Date(isoDate), new Date(), i18n),
+      formatSeconds: seconds =>
+        i18n.t('common.seconds', {
+          seconds: formatNumber(
+            seconds,
+            Number.isInteger(seconds) ? 0 : 1,
+            language,
+          ),
+        }),
     }),
     [i18n, language],
   );

@@ -8,7 +8,6 @@ export const assembler: Translations<typeof english> = {
   'assembler.closePreview': 'Vorschau schließen',
   'assembler.position': 'Position',
   'assembler.filmStrip': 'Filmstreifen',
-  'assembler.seconds': '{{seconds}} s',
   'assembler.titleCard': 'Titelkarte',
   'assembler.sceneButton': 'Szene',
   'assembler.titleCardButton': 'Titelkarte',

@@ -5,7 +5,6 @@ export const motions: Translations<typeof english> = {
   'motions.title': 'Bewegungen',
   'motions.subtitle': 'Änderbare Keys für {{name}}',
   'motions.preview': 'Vorschau',
-  'motions.seconds': '{{seconds}} s',
   'motions.speed': 'Tempo',
   'motions.speed.slow': 'Ruhig',
   'motions.speed.normal': 'Normal',

@@ -5,7 +5,6 @@ export const assembler = {
   'assembler.closePreview': 'Close preview',
   'assembler.position': 'Position',
   'assembler.filmStrip': 'Film strip',
-  'assembler.seconds': '{{seconds}} s',
   'assembler.titleCard': 'Title card',
   'assembler.sceneButton': 'Scene',
   'assembler.titleCardButton': 'Title Card',

@@ -2,7 +2,6 @@ export const motions = {
   'motions.title': 'Motions',
   'motions.subtitle': 'Adds keys to {{name}} that you can edit',
   'motions.preview': 'Preview',
-  'motions.seconds': '{{seconds}} s',
   'motions.speed': 'Speed',
   'motions.speed.slow': 'Slow',
   'motions.speed.normal': 'Normal',

@@ -7,10 +7,10 @@ import {
   getContentName,
   getDefaultContentName,
 } from '../../../components/film/content-name';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { getContentFrameCount } from '../../../project/cartoon-duration';
 import type { CartoonContent } from '../../../project/cartoon-items';
 import type { Project } from '../../../project/schema/project';
-import { useSecondsFormatter } from '../hooks/useSecondsFormatter';
 import { ContentThumbnail } from './ContentThumbnail';
 
 const THUMBNAIL_SIZE = { width: 78, height: 44 };
@@ -29,7 +29,7 @@ export function ItemCard({
   onPress,
 }: ItemCardProps): React.JSX.Element {
   const { t } = useTranslation();
-  const formatSeconds = useSecondsFormatter();
+  const { formatSeconds } = useFormatters();
   const name = getContentName(project, content, t);
   const defaultName = getDefaultContentName(project, content, t);
   const length = formatSeconds(

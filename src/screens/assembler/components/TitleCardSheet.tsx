@@ -9,6 +9,7 @@ import { PosterCanvas } from '../../../components/film/PosterCanvas';
 import { Sheet } from '../../../components/Sheet';
 import { Slider } from '../../../components/Slider';
 import { TextField } from '../../../components/TextField';
+import { useFormatters } from '../../../i18n/useFormatters';
 import {
   isolateContent,
   TITLE_CARD_COLORS,
@@ -23,7 +24,6 @@ import { getSceneSize } from '../../../project/scene-size';
 import type { Project, TitleCard } from '../../../project/schema/project';
 import { useLayout } from '../../../theme/useLayout';
 import { findExceededLimit } from '../find-exceeded-limit';
-import { useSecondsFormatter } from '../hooks/useSecondsFormatter';
 
 interface TitleCardSheetProps {
   isVisible: boolean;
@@ -44,7 +44,7 @@ export function TitleCardSheet({
 }: TitleCardSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   const { height } = useLayout();
-  const formatSeconds = useSecondsFormatter();
+  const { formatSeconds } = useFormatters();
   const [draft, setDraft] = useState(card);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const limit = findExceededLimit(removeContent(project, card.id), draft);

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Slider } from '../../../components/Slider';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { MAX_TRANSITION_SECONDS } from '../../../project/limits';
 import {
   type Transition,
   TRANSITION_TYPES,
 } from '../../../project/schema/project';
-import { useSecondsFormatter } from '../hooks/useSecondsFormatter';
 
 interface TransitionEditorProps {
   label: string;
@@ -22,7 +22,7 @@ export function TransitionEditor({
   onChange,
 }: TransitionEditorProps): React.JSX.Element {
   const { t } = useTranslation();
-  const formatSeconds = useSecondsFormatter();
+  const { formatSeconds } = useFormatters();
   const isCut = transition.type === 'cut';
   return (
     <Card isTinted className="my-1.5 flex-1 px-2 pt-1">

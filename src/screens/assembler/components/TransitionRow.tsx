@@ -9,10 +9,10 @@ import Svg, { Line } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useFormatters } from '../../../i18n/useFormatters';
 import type { Transition } from '../../../project/schema/project';
 import { useColors } from '../../../theme/useColors';
 import { useLayout } from '../../../theme/useLayout';
-import { useSecondsFormatter } from '../hooks/useSecondsFormatter';
 import { TransitionEditor } from './TransitionEditor';
 
 const TRANSITION_ICONS = {
@@ -43,7 +43,7 @@ export function TransitionRow({
   const { t } = useTranslation();
   const colors = useColors();
   const { isCompact } = useLayout();
-  const formatSeconds = useSecondsFormatter();
+  const { formatSeconds } = useFormatters();
   const label = t('assembler.transition', { name: itemName });
   const typeName = t(`assembler.transition.${transition.type}`);
   const summary =

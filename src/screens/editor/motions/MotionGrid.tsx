@@ -55,7 +55,7 @@ export function MotionGrid({
   onSelect,
 }: MotionGridProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatSeconds } = useFormatters();
   const language = useLanguage();
   const [size, handleLayout] = useMeasuredSize();
   const columnCount = size ? getColumnCount(size.width) : PHONE_COLUMN_COUNT;
@@ -63,13 +63,6 @@ export function MotionGrid({
     () => size && listPictureRects(size.width, columnCount),
     [size, columnCount],
   );
-
-  function formatSeconds(seconds: number): string {
-    const decimalCount = Number.isInteger(roundNumber(seconds, 1)) ? 0 : 1;
-    return t('motions.seconds', {
-      seconds: formatNumber(seconds, decimalCount),
-    });
-  }
 
   return (
     <View
@@ -105,7 +98,7 @@ export function MotionGrid({
                 {preset.title[language]}
               </ControlText>
               <ControlText variant="caption">
-                {formatSeconds(getDurationSeconds(preset))}
+                {formatSeconds(roundNumber(getDurationSeconds(preset), 1))}
               </ControlText>
             </View>
           </Tile>
