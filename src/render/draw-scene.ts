@@ -5,6 +5,7 @@ import type {
 } from '../animation/evaluate-scene';
 import { getProp } from '../catalog/props';
 import { convertToRowMajor } from '../geometry/matrix';
+import { convertToRect } from '../geometry/rect';
 import { getSceneSize } from '../project/scene-size';
 import type { Sprite } from '../catalog/artwork-types';
 import type { Bitmap, SceneLayer } from '../project/schema/layer';
@@ -56,7 +57,7 @@ export function drawScene(
 ): void {
   canvas.save();
   canvas.clipRect(
-    { x: 0, y: 0, ...getSceneSize(scene.aspect) },
+    convertToRect(getSceneSize(scene.aspect)),
     ClipOp.Intersect,
     false,
   );

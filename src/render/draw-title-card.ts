@@ -8,7 +8,7 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 import { ILLUSTRATIONS } from '../catalog/illustrations';
-import { insetRect, type Size } from '../geometry/rect';
+import { convertToRect, insetRect, type Size } from '../geometry/rect';
 import type { TitleCard } from '../project/schema/project';
 import { drawRoundedRect, drawWithPaint } from './draw-shapes';
 import { fitParagraph } from './fit-paragraph';
@@ -80,7 +80,7 @@ export function drawTitleCard(
   { images, fonts }: RenderResources,
 ): void {
   const thread = getLuma(bgColor) > MAX_DARK_LUMA ? DARK_THREAD : LIGHT_THREAD;
-  const bounds = { x: 0, y: 0, ...size };
+  const bounds = convertToRect(size);
   const textBounds = insetRect(bounds, TEXT_INSET);
 
   function drawEmbroidery(color: string, offsetY: number): void {

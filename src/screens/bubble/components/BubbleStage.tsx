@@ -30,8 +30,8 @@ import {
 import { addPoints, type Point } from '../../../geometry/point';
 import {
   getRectCenter,
-  getRectCorners,
   type Size,
+  transformCorners,
 } from '../../../geometry/rect';
 import { saveBubble } from '../../../project/bubble-operations';
 import { getSceneSize } from '../../../project/scene-size';
@@ -47,9 +47,7 @@ function drawBubbleHandles(
   bubble: Bubble,
   sceneMatrix: Matrix,
 ): void {
-  const corners = getRectCorners(bubble.bounds).map(corner =>
-    transformPoint(sceneMatrix, corner),
-  );
+  const corners = transformCorners(sceneMatrix, bubble.bounds);
   drawOutline(canvas, corners);
   corners.forEach(corner => drawDot(canvas, corner));
   if (bubble.style !== 'text') {

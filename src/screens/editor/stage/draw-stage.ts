@@ -6,6 +6,7 @@ import {
 } from '@shopify/react-native-skia';
 import { evaluateNode } from '../../../animation/evaluate-scene';
 import type { AnyTrackAccessor } from '../../../animation/track-edits';
+import { convertToRect } from '../../../geometry/rect';
 import {
   findNextKeyframe,
   findPreviousKeyframe,
@@ -94,7 +95,7 @@ export function drawStage(
       return;
     }
     canvas.clipRect(
-      { x: 0, y: 0, ...getSceneSize(format.aspect) },
+      convertToRect(getSceneSize(format.aspect)),
       ClipOp.Intersect,
       false,
     );
