@@ -15,6 +15,7 @@ import {
 } from '../browser/ffmpeg';
 import { expect, test } from '../browser/fixtures';
 import { dragFinger, getElementPoint } from '../browser/touch';
+import { waitForPlayedFile } from '../browser/voice-flows';
 import { buildCartoon, buildColorScene } from '../builders/cartoons';
 
 const COLORS = {
@@ -109,24 +110,15 @@ test('the preview plays through to the last scene', async ({ page }) => {
     .screenshot();
   const { channels } = await sharp(screenshot).stats();
   expect(getColorName(channels.map(({ mean }) => mean))).toBe('blue');
-  expect(await listAccessibilityFaults(page)).toEqual([]);
 });
 
 test('the preview plays the soundtrack', async ({ page }) => {
   await openAssembler(page);
   await addSoundtrack(page);
-  const playedPaths = await page.evaluateHandle(() => {
-    const { audioPlayer } = window.bobbinPreview;
-    const playFile = audioPlayer.playFile.bind(audioPlayer);
-    const paths = [];
-    audioPlayer.playFile = (path, options) => {
-      paths.push(path);
-      return playFile(path, options);
-    };
-    return paths;
-  });
-  await getButton(page, 'Play cartoon').tap();
-  await expect.poll(() => playedPaths.jsonValue()).not.toEqual([]);
+  const { path } = await waitForPlayedFile(page, () =>
+    getButton(page, 'Play cartoon').tap(),
+  );
+  expect(path).toMatch(/\.wav$/);
 });
 
 test('dragging a handle reorders the items', async ({ page }) => {
@@ -183,4 +175,13 @@ test('at 10 minutes Add Title Card is disabled and says why', async ({
   await expect(page.getByRole('alert')).toHaveText(
     'A cartoon can be up to 10 minutes long.',
   );
+});
+
+test('every control of the preview has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await openAssembler(page);
+  await getButton(page, 'Play cartoon').tap();
+  await page.getByRole('slider', { name: 'Position' }).waitFor();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

@@ -217,5 +217,13 @@ test('choosing GIF lowers 4K to 1080p', async ({ page }) => {
   await page.getByRole('radio', { name: 'GIF' }).tap();
   await expect(page.getByRole('radio', { name: '1080p' })).toBeChecked();
   await expect(page.getByRole('radio', { name: '4K' })).toBeDisabled();
+});
+
+test('every control of the GIF options has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await openWhiteScene(page);
+  await openExport(page);
+  await page.getByRole('radio', { name: 'GIF' }).tap();
   expect(await listAccessibilityFaults(page)).toEqual([]);
 });

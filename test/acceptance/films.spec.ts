@@ -1,6 +1,9 @@
 import '../browser/register-assets';
 import { listAccessibilityFaults } from '../browser/accessibility';
-import { getOpenSettingsCount } from '../browser/device-state';
+import {
+  getOpenSettingsCount,
+  setPermissionStatus,
+} from '../browser/device-state';
 import { getButton } from '../browser/editor-flows';
 import {
   downloadFile,
@@ -49,12 +52,16 @@ for (const format of ['gif', 'png']) {
   });
 }
 
-test('Share and Save to Gallery hand over the film under its title', async ({
+test('Share hands over the film under its title', async ({ page }) => {
+  const expected = { name: 'Picnic.mp4', bytes: await createFilm(page) };
+
+  expect(await downloadFile(getButton(page, 'Share Picnic'))).toEqual(expected);
+});
+
+test('Save to Gallery hands over the film under its title', async ({
   page,
 }) => {
   const expected = { name: 'Picnic.mp4', bytes: await createFilm(page) };
-  expect(await listAccessibilityFaults(page)).toEqual([]);
-  expect(await downloadFile(getButton(page, 'Share Picnic'))).toEqual(expected);
   await getButton(page, 'More for Picnic').tap();
   expect(await downloadFile(getButton(page, 'Save to Gallery'))).toEqual(
     expected,
@@ -65,9 +72,7 @@ test('a denied gallery permission links to the system settings', async ({
   page,
 }) => {
   await createFilm(page);
-  await page.evaluate(() => {
-    window.bobbinPreview.permissions.statuses.gallery = 'blocked';
-  });
+  await setPermissionStatus(page, 'gallery', 'blocked');
   await getButton(page, 'More for Picnic').tap();
   await getButton(page, 'Save to Gallery').tap();
   await getButton(page, 'Open Settings').tap();
@@ -84,4 +89,11 @@ test('deleting a film asks first and removes its file', async ({ page }) => {
   expect(await listPreviewFiles(page, '/documents')).not.toContainEqual(
     expect.stringMatching(/\.mp4$/),
   );
+});
+
+test('every control of the Films tab has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await createFilm(page);
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

@@ -68,19 +68,16 @@ test('Keep adds a take at the playhead as one undo step', async ({
   expect(await readBlocks(page)).toEqual([]);
 });
 
-test('the chosen character receives the take, through accessible controls', async ({
-  page,
-  t,
-}) => {
+test('the chosen character receives the take', async ({ page, t }) => {
   await openRiggedScene(page);
   await openMotionCapture(page);
   await expect(getButton(page, t('capture.start'))).toBeEnabled();
-  expect(await listAccessibilityFaults(page)).toEqual([]);
+
   await getButton(page, t('capture.character.choose', { name: 'Ada' })).tap();
   await page.getByRole('radio', { name: 'Ben' }).tap();
   await recordMotion(page, 1);
   await stopMotion(page);
-  expect(await listAccessibilityFaults(page)).toEqual([]);
+
   await keepMotion(page);
   expect(await readBlocks(page, 1)).toHaveLength(1);
 });
@@ -136,4 +133,17 @@ test('a take from the back camera is not mirrored', async ({ page, t }) => {
     160,
     0,
   );
+});
+
+test('every control of recording and review has a role, a label and a 44 px target', async ({
+  page,
+  t,
+}) => {
+  await openRiggedScene(page);
+  await openMotionCapture(page);
+  await expect(getButton(page, t('capture.start'))).toBeEnabled();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
+  await recordMotion(page, 1);
+  await stopMotion(page);
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

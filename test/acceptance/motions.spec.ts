@@ -30,7 +30,7 @@ test('a preview walks across the stage and leaves the scene unchanged', async ({
   await expect
     .poll(async () => (await measureArtwork(page)).centerX)
     .toBeGreaterThan(700);
-  expect(await listAccessibilityFaults(page)).toEqual([]);
+
   await getButton(page, 'Close').tap();
   expect(await readSavedScene(page)).toEqual(SCENE);
 });
@@ -77,4 +77,12 @@ test('without a character, the panel leads to the Puppet Library and back', asyn
   await getButton(page, 'Choose a Puppet').tap();
   await addLibraryPuppet(page, 'Mina');
   await expect(getButton(page, 'Add Wave at 0:00.0')).toBeVisible();
+});
+
+test('every control of the Motions panel has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await openScene(page, SCENE);
+  await previewMotion(page, 'Walk');
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

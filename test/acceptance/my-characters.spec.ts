@@ -32,7 +32,7 @@ test('a character from other projects is listed once and appears on the stage', 
     buildScene({ background: { kind: 'color', color: '#000000' } }),
   );
   await expect(page.getByRole('radio', { name: 'Ruby' })).toHaveCount(1);
-  expect(await listAccessibilityFaults(page)).toEqual([]);
+
   await getButton(page, 'Add Ruby').tap();
   await expect
     .poll(async () => (await measureArtwork(page)).centerX)
@@ -76,4 +76,12 @@ test('the empty state leads to the drawing canvas', async ({ page }) => {
   await openMyCharacters(page, [buildProject(buildScene())]);
   await getButton(page, 'Draw a character').tap();
   await expect(await getDrawingCanvas(page)).toBeVisible();
+});
+
+test('every control of My Characters has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await openWithRuby(page, buildScene());
+  await page.getByRole('radio', { name: 'Ruby' }).waitFor();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

@@ -57,7 +57,6 @@ test('check 11: prices retry 3 times, and Try again loads them once online', asy
   await expect(
     page.getByRole('radio', { name: 'Monthly, $4.99' }),
   ).toBeVisible();
-  expect(await listAccessibilityFaults(page)).toEqual([]);
 });
 
 test('without a store the Paywall says so and offers no retry', async ({
@@ -82,15 +81,18 @@ test('a refused purchase explains itself and grants nothing', async ({
   await expect(getProBanner(page)).toBeVisible();
 });
 
-test('Restore grants Pro only if the store has a subscription', async ({
-  page,
-}) => {
+test('Restore says so if the store has no subscription', async ({ page }) => {
   await openApp(page);
   await getProBanner(page).tap();
   await getButton(page, 'Restore').tap();
   await expect(page.getByRole('alert')).toContainText(
     'no subscription to restore',
   );
+});
+
+test('Restore grants Pro if the store has a subscription', async ({ page }) => {
+  await openApp(page);
+  await getProBanner(page).tap();
 
   await grantPro(page);
   await getButton(page, 'Restore').tap();
@@ -98,14 +100,18 @@ test('Restore grants Pro only if the store has a subscription', async ({
   await expect(getProBanner(page)).toBeHidden();
 });
 
-test('Terms and Privacy open in the app', async ({ page }) => {
+test('Terms opens in the app', async ({ page }) => {
   await openApp(page);
   await getProBanner(page).tap();
   await getButton(page, 'Terms').tap();
   await expect(
     page.getByRole('heading', { name: 'When Pro ends' }),
   ).toBeVisible();
-  await getButton(page, 'Back').tap();
+});
+
+test('Privacy opens in the app', async ({ page }) => {
+  await openApp(page);
+  await getProBanner(page).tap();
   await getButton(page, 'Privacy').tap();
   await expect(page.getByText('Camera images are never saved')).toBeVisible();
 });
@@ -147,4 +153,13 @@ test('after Pro lapses, exporting a Pro puppet waits for a purchase', async ({
   );
   await getButton(page, TRIAL_LABEL).tap();
   await waitForExport(page);
+});
+
+test('every control of the loaded plans has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await openApp(page);
+  await getProBanner(page).tap();
+  await page.getByRole('radio', { name: 'Monthly' }).waitFor();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

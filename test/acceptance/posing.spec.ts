@@ -97,11 +97,15 @@ test('a pinned ankle stays in position while the hips are lowered', async ({
   expect(getDisplacement('leftFoot')).toBeLessThan(0.5);
 });
 
-test('a cancelled drag and a zoom are not edits', async ({ page }) => {
+test('a cancelled drag is not an edit', async ({ page }) => {
   const wrist = await getRestJoint(page, 'leftHand');
   await dispatchTouch(page, 'touchStart', [wrist]);
   await dispatchTouch(page, 'touchMove', [addPoints(wrist, { x: 20, y: -30 })]);
   await dispatchTouch(page, 'touchCancel');
+  expect(await readSavedScene(page)).toEqual(restScene);
+});
+
+test('a zoom is not an edit', async ({ page }) => {
   await pinchFingers(
     page,
     await getElementPoint(await getStage(page)),

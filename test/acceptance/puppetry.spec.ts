@@ -120,7 +120,6 @@ test('a blocked microphone leaves the voice off and leads to Settings', async ({
   await page.getByRole('switch').tap();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await expect(page.getByRole('switch')).not.toBeChecked();
-  expect(await listAccessibilityFaults(page)).toEqual([]);
 });
 
 test('recording causes no React render per frame', async ({ page }) => {
@@ -141,4 +140,13 @@ test('recording causes no React render per frame', async ({ page }) => {
   expect(after.commitCount - before.commitCount).toBeLessThanOrEqual(
     after.timerSeconds - before.timerSeconds + 2,
   );
+});
+
+test('every control of the Perform panel has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await setPermissionStatus(page, 'microphone', 'blocked');
+  await page.getByRole('switch').tap();
+  await getButton(page, 'Open Settings').waitFor();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

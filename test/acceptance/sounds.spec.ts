@@ -48,20 +48,31 @@ test('a previewed sound is added at the playhead', async ({ page }) => {
   ]);
 });
 
-test('a clip is moved, trimmed, given a volume and deleted', async ({
-  page,
-}) => {
-  await openScene(page, buildSoundScene());
-  await selectNextAudioClip(page);
-  await dragClip(page, 24, 48);
-  await dragClip(page, 71, 47);
-  await setSlider(page, 'Volume', 0.99);
-  expect((await readSavedScene(page)).audioClips).toMatchObject([
-    { startFrame: 24, trimEndFrames: 24, volume: 2 },
-  ]);
+test.describe('a selected clip', () => {
+  test.beforeEach(async ({ page }) => {
+    await openScene(page, buildSoundScene());
+    await selectNextAudioClip(page);
+  });
 
-  await getButton(page, 'Delete clip').tap();
-  expect((await readSavedScene(page)).audioClips).toEqual([]);
+  test('is moved by its body and then trimmed by its end', async ({ page }) => {
+    await dragClip(page, 24, 48);
+    await dragClip(page, 71, 47);
+    expect((await readSavedScene(page)).audioClips).toMatchObject([
+      { startFrame: 24, trimEndFrames: 24 },
+    ]);
+  });
+
+  test('takes the volume of the slider', async ({ page }) => {
+    await setSlider(page, 'Volume', 0.99);
+    expect((await readSavedScene(page)).audioClips).toMatchObject([
+      { volume: 2 },
+    ]);
+  });
+
+  test('can be deleted', async ({ page }) => {
+    await getButton(page, 'Delete clip').tap();
+    expect((await readSavedScene(page)).audioClips).toEqual([]);
+  });
 });
 
 test('playback starts at the playhead and follows the audio position', async ({
@@ -97,7 +108,7 @@ test('a chosen track plays under the scene', async ({ page }) => {
   await waitForPlayedFile(page, () =>
     page.getByRole('radio', { name: 'Sunny Ukulele' }).tap(),
   );
-  expect(await listAccessibilityFaults(page)).toEqual([]);
+
   await getButton(page, 'Done').tap();
 
   const { path } = await waitForPlayedFile(page, () =>
@@ -119,4 +130,13 @@ test('a locked track opens the Paywall and is chosen after the purchase', async 
   await expect(
     page.getByRole('radio', { name: 'Disco Socks', exact: true }),
   ).toBeChecked();
+});
+
+test('every control of Music with a chosen track has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await openScene(page, buildScene());
+  await chooseAddOption(page, 'Music');
+  await page.getByRole('radio', { name: 'Sunny Ukulele' }).tap();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

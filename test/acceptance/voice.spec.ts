@@ -174,7 +174,7 @@ test('a blocked microphone leads to Settings, and works on return', async ({
 test('a speaker without a mouth is offered one', async ({ page, t }) => {
   await openScene(page, buildScene({ nodes: [buildCharacter([])] }));
   await openVoiceRecord(page);
-  expect(await listAccessibilityFaults(page)).toEqual([]);
+
   await getButton(page, t('voice.addMouth')).tap();
   await page
     .getByRole('radiogroup', { name: 'Mouth', exact: true })
@@ -198,4 +198,12 @@ test('a voice effect and a new speaker keep the original recording', async ({
   expect((await readSavedScene(page)).audioClips).toEqual([
     { ...clip, voiceEffect: 'robot', speakerCharacterId: null },
   ]);
+});
+
+test('every control of the offer of a mouth has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  await openScene(page, buildScene({ nodes: [buildCharacter([])] }));
+  await openVoiceRecord(page);
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });
