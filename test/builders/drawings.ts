@@ -32,13 +32,20 @@ export const INK_STYLE: StrokeStyle = {
   isSymmetric: false,
 };
 
-export function buildRasterStore(services = createFakeServices()): RasterStore {
+export function buildRasterStore(
+  services = createFakeServices(),
+  maxPreviewPixelCount?: number,
+): RasterStore {
   const storage = openStorage(services.fileSystem);
-  return new RasterStore(services.imageCodec, {
-    putBytes: async (bytes, type) =>
-      (await storage).blobs.putBytes(bytes, type),
-    readBytes: async file => (await storage).blobs.readBytes(file),
-  });
+  return new RasterStore(
+    services.imageCodec,
+    {
+      putBytes: async (bytes, type) =>
+        (await storage).blobs.putBytes(bytes, type),
+      readBytes: async file => (await storage).blobs.readBytes(file),
+    },
+    maxPreviewPixelCount,
+  );
 }
 
 export function renderRaster(

@@ -19,6 +19,8 @@ import {
   getRaster,
 } from '../../src/drawing/document/drawing-document';
 import { DrawingEditor } from '../../src/drawing/document/drawing-editor';
+import { DrawingHistory } from '../../src/drawing/document/drawing-history';
+import { LAYER_BUDGET_BYTES } from '../../src/drawing/document/layer-memory';
 import { getCanvasRect } from '../../src/drawing/raster/pixel-rect';
 import type { Raster } from '../../src/drawing/raster/raster';
 import type { StrokeStyle } from '../../src/drawing/stroke/live-stroke';
@@ -42,8 +44,17 @@ export class TestCanvas {
   constructor(
     drawing: DrawingDocument = buildDrawing([null]),
     backgroundColor = 'transparent',
+    {
+      rasterStore = buildRasterStore(),
+      layerBudgetBytes = LAYER_BUDGET_BYTES,
+    } = {},
   ) {
-    this.editor = new DrawingEditor(drawing, buildRasterStore());
+    this.editor = new DrawingEditor(
+      drawing,
+      rasterStore,
+      new DrawingHistory(rasterStore),
+      layerBudgetBytes,
+    );
     this.session = createCanvasSession(
       { tool: { kind: 'brush', style: INK_STYLE }, isStylusOnly: false },
       fitViewport(drawing.canvasSize, drawing.canvasSize),

@@ -114,6 +114,17 @@ test('draw: a scene layer', async ({ page, t }) => {
   );
   await drawStroke(page, heart, getSceneCanvasSize('16:9'));
   await captureScreen(page, 'draw-scene');
+
+  await finishDrawing(page);
+  await tapButton(page, t('editor.key'));
+  await chooseAddOption(page, t('add.scenery'));
+  await expect(page.getByText(t('draw.movedLayersHint'))).toBeVisible();
+  await captureScreen(page, 'draw-scene-moved');
+  await tapButton(page, t('draw.layers'));
+  await tapButton(page, t('draw.layerMenu'));
+  await tapButton(page, t('draw.mergeDown'));
+  await expect(page.getByText(t('draw.merge.title'))).toBeVisible();
+  await captureScreen(page, 'draw-merge');
 });
 
 test('draw: an unreadable drawing', async ({ page, t }) => {

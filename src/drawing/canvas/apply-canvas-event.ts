@@ -17,7 +17,9 @@ export async function applyCanvasEvent(
         }))
         .finally(() => event.stroke.picture.dispose());
     case 'fill':
-      return editor.applyEdit(drawing => applyFill(drawing, event.options));
+      return editor.applyEdit(drawing =>
+        applyFill(drawing, event.options, editor.rasterStore),
+      );
     case 'select':
       return editor.applyEdit(drawing => selectOutline(drawing, event.outline));
     case 'deselect':

@@ -12,7 +12,7 @@ import {
   getRaster,
 } from '../document/drawing-document';
 import { createRasterImage } from '../raster/paint-raster';
-import type { Raster } from '../raster/raster';
+import { getDisplayRaster, type LayerRaster } from '../raster/raster';
 import { drawSmoothImage } from '../../render/surface';
 import { recordPicture } from '../record-picture';
 import type { CanvasContent } from './canvas-session';
@@ -27,7 +27,7 @@ export interface CanvasDecoration {
 
 /** Records a drawing for the UI thread. An unchanged layer keeps its image, and so its GPU texture. */
 export class ContentRecorder {
-  private readonly images = new Map<Raster, SkImage>();
+  private readonly images = new Map<LayerRaster, SkImage>();
 
   recordContent(
     drawing: DrawingDocument,
@@ -69,7 +69,7 @@ export class ContentRecorder {
 
   /** Recorded pictures stay valid: they hold their own references. */
   releaseImages(
-    keptRasters: readonly (Raster | null | undefined)[] = [],
+    keptRasters: readonly (LayerRaster | null | undefined)[] = [],
   ): void {
     for (const [raster, image] of this.images) {
       if (!keptRasters.includes(raster)) {
@@ -88,7 +88,7 @@ export class ContentRecorder {
         layer => layer.visible,
       )) {
         const paint = createLayerPaint(opacity, blend);
-        this.drawRaster(canvas, getRaster(drawing, id), paint);
+        this.drawRaster(canvas, drawing.rasters.get(id) ?? null, paint);
         paint.dispose();
       }
     });
@@ -96,13 +96,19 @@ export class ContentRecorder {
 
   private drawRaster(
     canvas: SkCanvas,
-    raster: Raster | null,
+    raster: LayerRaster | null,
     paint?: SkPaint,
   ): void {
     if (raster !== null) {
-      const image = this.images.get(raster) ?? createRasterImage(raster);
+      const image =
+        this.images.get(raster) ?? createRasterImage(getDisplayRaster(raster));
       this.images.set(raster, image);
-      drawSmoothImage(canvas, image, raster.bounds, paint);
+      const { x, y, width, height } = raster.bounds;
+      canvas.save();
+      canvas.translate(x, y);
+      canvas.scale(width / image.width(), height / image.height());
+      drawSmoothImage(canvas, image, { x: 0, y: 0 }, paint);
+      canvas.restore();
     }
   }
 }

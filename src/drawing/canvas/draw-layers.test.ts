@@ -18,7 +18,7 @@ import {
   type LayerBlend,
 } from '../../project/schema/layer';
 import { drawNode } from '../../render/draw-scene';
-import type { DrawingDocument } from '../document/drawing-document';
+import { type DrawingDocument, getRaster } from '../document/drawing-document';
 import { saveLayers } from '../document/drawing-saver';
 import { mergeLayerDown } from '../document/layer-edits';
 import { createRasterImage } from '../raster/paint-raster';
@@ -70,7 +70,7 @@ async function renderOnStage(drawing: DrawingDocument) {
   const images = new Map(
     layers.map(layer => [
       layer.bitmap!.file.mediaKey,
-      createRasterImage(drawing.rasters.get(layer.id)!),
+      createRasterImage(getRaster(drawing, layer.id)!),
     ]),
   );
   const character = { ...createDrawnCharacter('', { x: 0, y: 0 }), layers };

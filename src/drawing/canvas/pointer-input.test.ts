@@ -175,6 +175,6 @@ test('the eyedropper picks the colour that the canvas shows', async () => {
   );
   canvas.setTool({ kind: 'eyedropper' });
   expect(await canvas.dragPointer([PALM])).toEqual([
-    { type: 'pickColor', color: '#FF6666' },
+    { type: 'pickColor', color: '#FF6666', pixel: PALM },
   ]);
 });

@@ -1,7 +1,7 @@
 import type { Rect, Size } from '../../geometry/rect';
 import { getById } from '../../project/list-operations';
 import type { CharacterLayer, SceneLayer } from '../../project/schema/layer';
-import type { Raster } from '../raster/raster';
+import { isRaster, type LayerRaster, type Raster } from '../raster/raster';
 import type { SelectionFrame } from '../tools/selection-frame';
 
 /** A project layer with its binding or track. Its `bitmap` is read once, into `rasters`. */
@@ -21,8 +21,8 @@ export interface DrawingDocument {
   maxLayerCount: number;
   /** Back to front, and never empty. */
   layers: readonly DrawingLayer[];
-  /** By layer id. A blank layer has no entry. */
-  rasters: ReadonlyMap<string, Raster>;
+  /** By layer id. A blank layer has no entry. The active layer is never reduced. */
+  rasters: ReadonlyMap<string, LayerRaster>;
   activeLayerId: string;
   selection: Selection | null;
   /** The newest stroke that `rasters` includes. The canvas shows later ones itself. */
@@ -66,18 +66,23 @@ export function getActiveIndex({
   return layers.findIndex(layer => layer.id === activeLayerId);
 }
 
+/** The layer must not be reduced. `readRaster` reads any layer. */
 export function getRaster(
   drawing: DrawingDocument,
   layerId = drawing.activeLayerId,
 ): Raster | null {
-  return drawing.rasters.get(layerId) ?? null;
+  const raster = drawing.rasters.get(layerId) ?? null;
+  if (raster !== null && !isRaster(raster)) {
+    throw new Error(`layerId ${layerId} is not loaded at full resolution`);
+  }
+  return raster;
 }
 
 /** Returns `rasters` with `changes` applied. Null makes a layer blank. */
 export function replaceRasters(
-  rasters: ReadonlyMap<string, Raster>,
-  ...changes: [layerId: string, raster: Raster | null][]
-): ReadonlyMap<string, Raster> {
+  rasters: ReadonlyMap<string, LayerRaster>,
+  ...changes: [layerId: string, raster: LayerRaster | null][]
+): ReadonlyMap<string, LayerRaster> {
   const result = new Map(rasters);
   for (const [layerId, raster] of changes) {
     if (raster === null) {

@@ -47,7 +47,11 @@ async function fillRepeatedly(editor: DrawingEditor, fillCount: number) {
   for (let red = 1; red <= fillCount; red++) {
     const color = `#${red.toString(16).padStart(2, '0')}0000`;
     await editor.applyEdit(drawing =>
-      applyFill(drawing, { seed: { x: 0, y: 0 }, color, tolerance: 0 }),
+      applyFill(
+        drawing,
+        { seed: { x: 0, y: 0 }, color, tolerance: 0 },
+        editor.rasterStore,
+      ),
     );
   }
 }
@@ -113,11 +117,15 @@ describe('after 100 mixed steps', () => {
         ),
       (offset: number) =>
         editor.applyEdit(drawing =>
-          applyFill(drawing, {
-            seed: { x: offset, y: 120 },
-            color: '#FFC45C',
-            tolerance: 20,
-          }),
+          applyFill(
+            drawing,
+            {
+              seed: { x: offset, y: 120 },
+              color: '#FFC45C',
+              tolerance: 20,
+            },
+            editor.rasterStore,
+          ),
         ),
       (offset: number) =>
         editor.applyEdit(offset % 2 === 0 ? mergeLayerDown : deleteLayer),

@@ -3,13 +3,20 @@ import { MAX_UNDO_STEP_COUNT } from '../../project/limits';
 import type { Bitmap } from '../../project/schema/layer';
 import { StorageFullError } from '../../services/file-system';
 import { intersectRects } from '../raster/pixel-rect';
-import { copyRaster, patchRaster, type Raster } from '../raster/raster';
+import {
+  cropRaster,
+  isRaster,
+  omitPreview,
+  patchRaster,
+  type Raster,
+} from '../raster/raster';
 import type { RasterStore } from '../raster/raster-store';
 import {
   type DrawingDocument,
   getRaster,
   replaceRasters,
 } from './drawing-document';
+import { loadLayer } from './layer-memory';
 
 /** Leaves room below 128 MB for the largest step: two whole 2560x2560 layers. */
 const DEFAULT_BUDGET_BYTES = 72_000_000;
@@ -27,9 +34,21 @@ interface Step extends Pick<DrawingDocument, 'layers' | 'activeLayerId'> {
   patches: Patch[];
 }
 
-function cropToRect(raster: Raster | null, rect: Rect): Raster | null {
-  const overlap = raster && intersectRects(raster.bounds, rect);
-  return overlap && copyRaster(raster, overlap);
+/** With a `dirtyRect`, the layer must not be reduced. */
+function getPatchContent(
+  drawing: DrawingDocument,
+  layerId: string,
+  dirtyRect: Rect | undefined,
+): Patch['content'] {
+  const raster = drawing.rasters.get(layerId);
+  if (raster === undefined) {
+    return null;
+  }
+  if (dirtyRect === undefined) {
+    return isRaster(raster) ? raster : omitPreview(raster);
+  }
+  const overlap = intersectRects(raster.bounds, dirtyRect);
+  return overlap && cropRaster(getRaster(drawing, layerId), overlap);
 }
 
 function createStep(
@@ -40,25 +59,19 @@ function createStep(
   const patches = [
     ...new Set([...before.rasters.keys(), ...after.rasters.keys()]),
   ]
-    .filter(layerId => getRaster(before, layerId) !== getRaster(after, layerId))
-    .map(layerId => {
-      const raster = getRaster(before, layerId);
-      return {
-        layerId,
-        content:
-          dirtyRect === undefined ? raster : cropToRect(raster, dirtyRect),
-      };
-    });
+    .filter(
+      layerId => before.rasters.get(layerId) !== after.rasters.get(layerId),
+    )
+    .map(layerId => ({
+      layerId,
+      content: getPatchContent(before, layerId, dirtyRect),
+    }));
   return {
     layers: before.layers,
     activeLayerId: before.activeLayerId,
     dirtyRect,
     patches,
   };
-}
-
-function isInMemory(content: Patch['content']): content is Raster {
-  return content !== null && 'pixels' in content;
 }
 
 /** One history for pixels and layers. Past the memory budget, the most distant steps move to disk. */
@@ -83,7 +96,7 @@ export class DrawingHistory {
       .flatMap(step => step.patches)
       .reduce(
         (sum, { content }) =>
-          sum + (isInMemory(content) ? content.pixels.byteLength : 0),
+          sum + (isRaster(content) ? content.pixels.byteLength : 0),
         0,
       );
   }
@@ -111,32 +124,35 @@ export class DrawingHistory {
     }
     const { layers, activeLayerId, dirtyRect, patches } =
       stack[stack.length - 1];
-    let { rasters } = current;
+    let before = current;
+    const changes: [layerId: string, raster: Raster | null][] = [];
     for (const { layerId, content } of patches) {
-      const patch =
-        content === null || isInMemory(content)
-          ? content
-          : await this.rasterStore.loadRaster(content);
-      const raster =
-        dirtyRect === undefined
-          ? patch
-          : patchRaster(getRaster(current, layerId), [
-              copyRaster(patch, dirtyRect),
-            ]);
-      rasters = replaceRasters(rasters, [layerId, raster]);
+      const patch = content && (await this.rasterStore.loadRaster(content));
+      if (dirtyRect === undefined) {
+        changes.push([layerId, patch]);
+      } else {
+        before = await loadLayer(before, layerId, this.rasterStore);
+        changes.push([
+          layerId,
+          patchRaster(getRaster(before, layerId), [
+            cropRaster(patch, dirtyRect),
+          ]),
+        ]);
+      }
     }
     const restored = {
-      ...current,
+      ...before,
       layers,
       activeLayerId,
-      rasters,
+      rasters: replaceRasters(before.rasters, ...changes),
       selection: null,
     };
+    const loaded = await loadLayer(restored, activeLayerId, this.rasterStore);
     stack.pop();
     this.stacks[direction === 'undo' ? 'redo' : 'undo'].push(
-      createStep(current, restored, dirtyRect),
+      createStep(before, restored, dirtyRect),
     );
-    return restored;
+    return loaded;
   }
 
   /** With a full disk, the steps that do not fit in memory are dropped. */
@@ -146,7 +162,7 @@ export class DrawingHistory {
         .map(steps => ({
           stack: steps,
           index: steps.findIndex(step =>
-            step.patches.some(patch => isInMemory(patch.content)),
+            step.patches.some(patch => isRaster(patch.content)),
           ),
         }))
         .filter(candidate => candidate.index >= 0)
@@ -169,7 +185,7 @@ export class DrawingHistory {
 
   private async moveToDisk(step: Step): Promise<void> {
     for (const patch of step.patches) {
-      if (isInMemory(patch.content)) {
+      if (isRaster(patch.content)) {
         patch.content = await this.rasterStore.saveRaster(patch.content);
       }
     }

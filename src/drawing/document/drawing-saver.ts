@@ -1,11 +1,7 @@
 import type { Editor } from '../../editor/editor';
 import { createId } from '../../project/create-id';
 import type { RasterStore } from '../raster/raster-store';
-import {
-  type DrawingDocument,
-  type DrawingLayer,
-  getRaster,
-} from './drawing-document';
+import type { DrawingDocument, DrawingLayer } from './drawing-document';
 import type { DrawingTarget } from './drawing-target';
 
 /** Returns the drawing's layers with their pixels stored as cropped PNGs. */
@@ -15,7 +11,7 @@ export async function saveLayers(
 ): Promise<DrawingLayer[]> {
   const layers: DrawingLayer[] = [];
   for (const layer of drawing.layers) {
-    const raster = getRaster(drawing, layer.id);
+    const raster = drawing.rasters.get(layer.id) ?? null;
     layers.push({
       ...layer,
       bitmap: raster && (await rasterStore.saveRaster(raster)),

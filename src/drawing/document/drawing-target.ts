@@ -107,7 +107,9 @@ export function createCharacterTarget(
   };
 }
 
-function isDrawnLayer(node: SceneNode | DrawingLayer): node is SceneLayer {
+export function isDrawnLayer(
+  node: SceneNode | DrawingLayer,
+): node is SceneLayer {
   return 'propId' in node && node.propId === null;
 }
 

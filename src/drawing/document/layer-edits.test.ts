@@ -1,10 +1,12 @@
 import {
   buildDrawing,
+  buildRasterStore,
   buildSolidRaster,
   getAlpha,
 } from '../../../test/builders/drawings';
 import { createCharacterLayer } from '../../project/create-node';
 import { LimitExceededError } from '../../project/limits';
+import type { Raster } from '../raster/raster';
 import type { DrawingEdit } from './drawing-document';
 import {
   addLayer,
@@ -63,12 +65,13 @@ test('moveLayer reorders the layers', () => {
   ).toEqual(['Layer 2', 'Layer 0', 'Layer 1']);
 });
 
-test("merging moves the lower layer's opacity into its pixels", () => {
-  const { layers, rasters } = mergeLayerDown(
+test("merging moves the lower layer's opacity into its pixels", async () => {
+  const { layers, rasters } = await mergeLayerDown(
     buildDrawing([SQUARE, null], [{ opacity: 0.4 }]),
+    buildRasterStore(),
   );
   expect(layers).toMatchObject([{ id: 'layer0', opacity: 1 }]);
-  expect(getAlpha(rasters!.get('layer0')!, 1, 1)).toBe(102);
+  expect(getAlpha(rasters!.get('layer0') as Raster, 1, 1)).toBe(102);
 });
 
 test.each([

@@ -8,6 +8,7 @@ import {
 } from '../../project/list-operations';
 import type { Layer } from '../../project/schema/layer';
 import { blendRasters } from '../raster/paint-raster';
+import type { RasterStore } from '../raster/raster-store';
 import {
   type DrawingDocument,
   type DrawingEdit,
@@ -18,6 +19,7 @@ import {
   replaceRasters,
   setActiveRaster,
 } from './drawing-document';
+import { readRaster } from './layer-memory';
 
 export type LayerChanges = Partial<
   Pick<Layer, 'name' | 'opacity' | 'blend' | 'visible'>
@@ -115,14 +117,17 @@ export function canMergeDown(drawing: DrawingDocument): boolean {
 }
 
 /** Merges the active layer into the one behind it, which keeps its id and blend mode. Both opacities go into the pixels. */
-export function mergeLayerDown(drawing: DrawingDocument): DrawingEdit {
+export async function mergeLayerDown(
+  drawing: DrawingDocument,
+  rasterStore: RasterStore,
+): Promise<DrawingEdit> {
   if (!canMergeDown(drawing)) {
     return {};
   }
   const upper = getActiveLayer(drawing);
   const lower = drawing.layers[getActiveIndex(drawing) - 1];
   const merged = blendRasters(
-    blendRasters(null, getRaster(drawing, lower.id), lower),
+    blendRasters(null, await readRaster(drawing, lower.id, rasterStore), lower),
     getRaster(drawing),
     upper,
   );

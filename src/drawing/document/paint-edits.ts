@@ -3,6 +3,7 @@ import { TimeSlicer } from '../../render/time-slicer';
 import { blendRasters, paintRaster } from '../raster/paint-raster';
 import { uniteRects } from '../raster/pixel-rect';
 import type { Raster } from '../raster/raster';
+import type { RasterStore } from '../raster/raster-store';
 import type { FinishedStroke } from '../stroke/live-stroke';
 import {
   type DrawingDocument,
@@ -10,6 +11,7 @@ import {
   getRaster,
   setActiveRaster,
 } from './drawing-document';
+import { readRaster } from './layer-memory';
 
 /** Paints a stroke onto the active layer. */
 export function applyStroke(
@@ -29,13 +31,15 @@ export function applyStroke(
 export async function applyFill(
   drawing: DrawingDocument,
   options: FillOptions,
+  rasterStore: RasterStore,
 ): Promise<DrawingEdit> {
   const slicer = new TimeSlicer();
   let lower: Raster | null = null;
   let visible: Raster | null = null;
   for (const layer of drawing.layers) {
     if (layer.visible) {
-      visible = blendRasters(visible, getRaster(drawing, layer.id), layer);
+      const raster = await readRaster(drawing, layer.id, rasterStore);
+      visible = blendRasters(visible, raster, layer);
     }
     if (layer.id === drawing.activeLayerId) {
       lower = visible;

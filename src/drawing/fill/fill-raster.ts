@@ -2,7 +2,12 @@ import type { Point } from '../../geometry/point';
 import type { Rect, Size } from '../../geometry/rect';
 import { convertToPixel } from '../raster/pixel-color';
 import { getCanvasRect, uniteRects } from '../raster/pixel-rect';
-import { copyRaster, type Raster, trimRaster } from '../raster/raster';
+import {
+  copyRaster,
+  cropRaster,
+  type Raster,
+  trimRaster,
+} from '../raster/raster';
 import { findFillArea } from './find-fill-area';
 import { createEdgeTracer, getSeedShare, replaceShare } from './line-edge';
 import { TimeSlicer } from '../../render/time-slicer';
@@ -40,15 +45,15 @@ export async function fillRaster(
 ): Promise<FillResult> {
   const canvasRect = getCanvasRect(sources.canvasSize);
   const { width, height } = canvasRect;
-  const active = copyRaster(sources.active, canvasRect);
+  const active = cropRaster(sources.active, canvasRect);
   const lower =
     sources.lower === sources.active
       ? active
-      : copyRaster(sources.lower, canvasRect);
+      : cropRaster(sources.lower, canvasRect);
   const visible =
     sources.visible === sources.lower
       ? lower
-      : copyRaster(sources.visible, canvasRect);
+      : cropRaster(sources.visible, canvasRect);
   const output = copyRaster(sources.active, canvasRect);
   const fillPixel = convertToPixel(color);
   const seedIndex = seed.y * width + seed.x;
@@ -117,7 +122,7 @@ export async function fillRaster(
   };
   return {
     raster: trimRaster(
-      copyRaster(output, uniteRects(dirtyRect, sources.active?.bounds)),
+      cropRaster(output, uniteRects(dirtyRect, sources.active?.bounds)),
     ),
     dirtyRect,
   };

@@ -8,7 +8,7 @@ import type { Rect } from '../../geometry/rect';
 import type { Layer } from '../../project/schema/layer';
 import { createLayerPaint } from '../../render/layer-paint';
 import { intersectRects } from './pixel-rect';
-import { copyRaster, patchRaster, type Raster } from './raster';
+import { cropRaster, patchRaster, type Raster } from './raster';
 import {
   drawSmoothImage,
   getImageInfo,
@@ -53,7 +53,7 @@ export function paintRaster(
     pixels: renderPixels(bounds, canvas => {
       const overlap = base && intersectRects(base.bounds, bounds);
       if (overlap !== null) {
-        drawRaster(canvas, copyRaster(base, overlap));
+        drawRaster(canvas, cropRaster(base, overlap));
       }
       draw(canvas);
     }),

@@ -4,6 +4,7 @@ import {
   hashRaster,
   listPixelPoints,
 } from '../../../test/builders/drawings';
+import { createFakeServices } from '../../../test/fakes/create-fake-services';
 
 test('every premultiplied value survives the PNG', async () => {
   const bounds = { x: 0, y: 0, width: 256, height: 256 };
@@ -22,12 +23,14 @@ test('every premultiplied value survives the PNG', async () => {
   ).toBe(hashRaster(raster));
 });
 
-test('a loaded raster keeps its bitmap', async () => {
-  const rasterStore = buildRasterStore();
+test('a loaded raster is not written again', async () => {
+  const services = createFakeServices();
+  const rasterStore = buildRasterStore(services);
   const bitmap = await rasterStore.saveRaster(
     buildSolidRaster({ x: 5, y: 7, width: 4, height: 4 }, 'red'),
   );
+  services.fileSystem.setFreeBytes(0);
   expect(
     await rasterStore.saveRaster(await rasterStore.loadRaster(bitmap)),
-  ).toBe(bitmap);
+  ).toEqual(bitmap);
 });

@@ -1,11 +1,20 @@
 import { Skia } from '@shopify/react-native-skia';
+import type { Rect, Size } from '../../geometry/rect';
 import type { Bitmap } from '../../project/schema/layer';
 import type { ImageCodec } from '../../services/image-codec';
 import type { BlobStore } from '../../storage/blob-store';
 import { createRasterImage } from './paint-raster';
-import { expandToPixels } from './pixel-rect';
-import type { Raster } from './raster';
+import { expandToPixels, getCanvasRect } from './pixel-rect';
+import {
+  isRaster,
+  type LayerRaster,
+  omitPreview,
+  type Raster,
+  type ReducedRaster,
+} from './raster';
 import { readPixels } from '../../render/surface';
+
+const MAX_PREVIEW_PIXEL_COUNT = 768 * 768;
 
 /** Converts between rasters and stored PNGs, without loss. */
 export class RasterStore {
@@ -15,9 +24,24 @@ export class RasterStore {
   constructor(
     private readonly imageCodec: ImageCodec,
     private readonly blobs: Pick<BlobStore, 'putBytes' | 'readBytes'>,
+    private readonly maxPreviewPixelCount = MAX_PREVIEW_PIXEL_COUNT,
   ) {}
 
-  async saveRaster(raster: Raster): Promise<Bitmap> {
+  getPreviewSize({ width, height }: Size): Size {
+    const scale = Math.min(
+      1,
+      Math.sqrt(this.maxPreviewPixelCount / (width * height)),
+    );
+    return {
+      width: Math.ceil(width * scale),
+      height: Math.ceil(height * scale),
+    };
+  }
+
+  async saveRaster(raster: Raster | Bitmap): Promise<Bitmap> {
+    if (!isRaster(raster)) {
+      return omitPreview(raster);
+    }
     let bitmap = this.bitmaps.get(raster);
     if (bitmap === undefined) {
       const image = createRasterImage(raster);
@@ -33,15 +57,36 @@ export class RasterStore {
     return bitmap;
   }
 
-  async loadRaster(bitmap: Bitmap): Promise<Raster> {
-    const bounds = expandToPixels(bitmap.bounds, 0);
-    const data = Skia.Data.fromBytes(await this.blobs.readBytes(bitmap.file));
+  async loadRaster(source: Raster | Bitmap): Promise<Raster> {
+    if (isRaster(source)) {
+      return source;
+    }
+    const raster = await this.decodeRaster(
+      source,
+      expandToPixels(source.bounds, 0),
+    );
+    this.bitmaps.set(raster, omitPreview(source));
+    return raster;
+  }
+
+  /** Saves `source` if it is not on disk yet. */
+  async reduceRaster(source: LayerRaster | Bitmap): Promise<ReducedRaster> {
+    if ('preview' in source) {
+      return source;
+    }
+    const bitmap = await this.saveRaster(source);
+    const previewRect = getCanvasRect(this.getPreviewSize(bitmap.bounds));
+    return { ...bitmap, preview: await this.decodeRaster(bitmap, previewRect) };
+  }
+
+  /** Resamples the PNG to the size of `bounds`. */
+  private async decodeRaster({ file }: Bitmap, bounds: Rect): Promise<Raster> {
+    const data = Skia.Data.fromBytes(await this.blobs.readBytes(file));
     const image = await this.imageCodec
       .decodeImage(data, bounds)
       .finally(() => data.dispose());
-    const raster = { bounds, pixels: readPixels(image, bounds) };
+    const pixels = readPixels(image, bounds);
     image.dispose();
-    this.bitmaps.set(raster, bitmap);
-    return raster;
+    return { bounds, pixels };
   }
 }

@@ -1,4 +1,5 @@
 import type { Rect } from '../../geometry/rect';
+import type { Bitmap } from '../../project/schema/layer';
 import { intersectRects, uniteRects } from './pixel-rect';
 
 /**
@@ -9,6 +10,26 @@ export interface Raster {
   bounds: Rect;
   /** Premultiplied 0xAABBGGRR, row by row. The array spans its whole buffer. */
   pixels: Uint32Array;
+}
+
+/** A stored PNG with a low-resolution copy, which is displayed but never edited. */
+export interface ReducedRaster extends Bitmap {
+  /** Its origin is (0, 0). It is drawn scaled to `bounds`. */
+  preview: Raster;
+}
+
+export type LayerRaster = Raster | ReducedRaster;
+
+export function isRaster(source: Raster | Bitmap | null): source is Raster {
+  return source !== null && 'pixels' in source;
+}
+
+export function omitPreview({ file, bounds }: Bitmap): Bitmap {
+  return { file, bounds };
+}
+
+export function getDisplayRaster(raster: LayerRaster): Raster {
+  return isRaster(raster) ? raster : raster.preview;
 }
 
 export function getPixel(raster: Raster | null, x: number, y: number): number {
@@ -53,6 +74,17 @@ export function copyRaster(raster: Raster | null, bounds: Rect): Raster {
     copyPixels(raster, copy);
   }
   return copy;
+}
+
+/** Like `copyRaster`, but returns `raster` itself if it has `bounds`. The result must not be modified. */
+export function cropRaster(raster: Raster | null, bounds: Rect): Raster {
+  return raster !== null &&
+    raster.bounds.x === bounds.x &&
+    raster.bounds.y === bounds.y &&
+    raster.bounds.width === bounds.width &&
+    raster.bounds.height === bounds.height
+    ? raster
+    : copyRaster(raster, bounds);
 }
 
 function isLineBlank(

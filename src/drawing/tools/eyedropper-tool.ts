@@ -14,11 +14,17 @@ const PREVIEW_RADIUS = 26;
 /** Screen points between the pointer and the preview, which a finger would otherwise cover. */
 const PREVIEW_OFFSET = 64;
 
-/** Returns the colour that the canvas shows at the pixel nearest to `point`. */
+function getNearestPixel({ viewport }: CanvasSession, point: Point): Point {
+  return {
+    x: clampNumber(Math.floor(point.x), 0, viewport.canvasSize.width - 1),
+    y: clampNumber(Math.floor(point.y), 0, viewport.canvasSize.height - 1),
+  };
+}
+
+/** Returns the colour that the canvas shows at `point`, which is approximate on a reduced layer. */
 function sampleColor(session: CanvasSession, point: Point): string {
-  const { content, viewport } = session;
-  const x = clampNumber(Math.floor(point.x), 0, viewport.canvasSize.width - 1);
-  const y = clampNumber(Math.floor(point.y), 0, viewport.canvasSize.height - 1);
+  const { content } = session;
+  const { x, y } = getNearestPixel(session, point);
   const pixels = renderPixels({ x, y, width: 1, height: 1 }, canvas => {
     if (content !== null) {
       drawLayers(canvas, session, content);
@@ -39,6 +45,7 @@ export function beginEyedropper(
     endGesture: () => ({
       type: 'pickColor',
       color: sampleColor(session, position),
+      pixel: getNearestPixel(session, position),
     }),
     cancelGesture: () => {},
     drawOverlay: canvas => {

@@ -19,7 +19,7 @@ export type CanvasEvent =
   | { type: 'deselect' }
   | { type: 'transform'; frame: SelectionFrame }
   | { type: 'history'; direction: 'undo' | 'redo' }
-  | { type: 'pickColor'; color: string }
+  | { type: 'pickColor'; color: string; pixel: Point }
   | { type: 'zoom'; zoom: number }
   | { type: 'hiddenLayer' };
 

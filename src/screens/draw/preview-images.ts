@@ -2,7 +2,10 @@
 import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
 import { drawRaster } from '../../drawing/raster/paint-raster';
 import { getCanvasRect } from '../../drawing/raster/pixel-rect';
-import type { Raster } from '../../drawing/raster/raster';
+import {
+  getDisplayRaster,
+  type LayerRaster,
+} from '../../drawing/raster/raster';
 import { renderImage } from '../../render/surface';
 import {
   beginStroke,
@@ -32,8 +35,9 @@ function renderDataUri(size: Size, draw: (canvas: SkCanvas) => void): string {
 }
 
 export const renderLayerThumbnail = memoizeByReference(
-  (raster: Raster): string =>
+  (layerRaster: LayerRaster): string =>
     renderDataUri(THUMBNAIL_SIZE, canvas => {
+      const raster = getDisplayRaster(layerRaster);
       const { x, y, width } = fitRect(raster.bounds, THUMBNAIL_SIZE);
       const scale = width / raster.bounds.width;
       canvas.translate(x, y);

@@ -18,6 +18,8 @@ export const draw = {
   'draw.cutToLayer': 'Cut to layer',
   'draw.defaultName.character': 'Character {{number}}',
   'draw.defaultName.layer': 'Layer {{number}}',
+  'draw.delete.message': 'Its keys on the timeline are deleted with it.',
+  'draw.delete.title': 'Delete this animated layer?',
   'draw.deleteLayer': 'Delete layer',
   'draw.editFailed': 'That didn’t work. Try it again.',
   'draw.eyedropper': 'Eyedropper',
@@ -42,9 +44,21 @@ export const draw = {
   'draw.leave.title': 'Leave without saving?',
   'draw.loadFailed': 'We couldn’t open this drawing',
   'draw.loadFailedDetail': 'Nothing has been changed. Try again.',
+  'draw.merge.binding':
+    'These layers follow different bones. Afterwards, both move like the layer below.',
+  'draw.merge.confirm': 'Merge',
+  'draw.merge.depth':
+    'On the stage, a character or prop stands between these layers. This layer’s drawing moves behind it.',
+  'draw.merge.keyframes':
+    'This layer’s keys are deleted. On the stage, its drawing takes the position and movement of the layer below.',
+  'draw.merge.title': 'Merge these layers?',
+  'draw.merge.transform':
+    'These layers are placed differently on the stage. This layer’s drawing takes the position and movement of the layer below.',
   'draw.mergeDown': 'Merge down',
   'draw.mergeDownUnavailable':
     'Needs a visible layer above another visible one',
+  'draw.movedLayersHint':
+    'Layers that you moved on the stage appear here where you drew them',
   'draw.opacity': 'Opacity',
   'draw.percent': '{{percent}}%',
   'draw.pixels': '{{size}} px',

@@ -4,10 +4,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DrawingCanvas } from '../../../components/ink-pad/DrawingCanvas';
-import { useDrawContext, useDrawing, useToolSettings } from '../draw-context';
+import { useDrawContext, useToolSettings } from '../draw-context';
 import { useCanvasDecoration } from '../hooks/useCanvasDecoration';
 import { useCanvasEvents } from '../hooks/useCanvasEvents';
 import { getTool } from '../tool-settings';
+import { CanvasHint } from './CanvasHint';
 import { CanvasNotice } from './CanvasNotice';
 import { GuideSwitch } from './GuideSwitch';
 
@@ -20,9 +21,8 @@ export function CanvasArea({
 }: CanvasAreaProps): React.JSX.Element {
   const { t } = useTranslation();
   const { target, drawingEditor, toolStore } = useDrawContext();
-  const { handleEvent, isFillSlow } = useCanvasEvents();
   const decoration = useCanvasDecoration();
-  const isBlank = useDrawing(drawing => drawing.rasters.size === 0);
+  const { handleEvent, isFillSlow } = useCanvasEvents(decoration);
   const toolSettings = useToolSettings(state => state);
   const settings = useMemo(
     () => ({
@@ -43,11 +43,7 @@ export function CanvasArea({
       onEvent={handleEvent}
     >
       {isFillSlow && <CanvasNotice message={t('draw.filling')} hasSpinner />}
-      {!isFillSlow && isBlank && hasControls && (
-        <CanvasNotice
-          message={t(isCharacter ? 'draw.characterHint' : 'draw.sceneHint')}
-        />
-      )}
+      {!isFillSlow && hasControls && <CanvasHint />}
       {hasControls && (
         <View className="absolute bottom-0.5 right-1 flex-row">
           {isCharacter && (

@@ -4,7 +4,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEditor } from '../../../app/useEditor';
 import { ActionSheet } from '../../../components/ActionSheet';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
 import { PromptDialog } from '../../../components/PromptDialog';
 import { getActiveLayer } from '../../../drawing/document/drawing-document';
@@ -15,6 +17,10 @@ import {
   mergeLayerDown,
   updateLayer,
 } from '../../../drawing/document/layer-edits';
+import {
+  findMergeConflict,
+  type MergeConflict,
+} from '../../../drawing/document/layer-placement';
 import { MAX_NAME_LENGTH } from '../../../project/limits';
 import { appendSuffix } from '../../../project/text';
 import { useDrawContext, useDrawing } from '../draw-context';
@@ -22,11 +28,26 @@ import { useDrawContext, useDrawing } from '../draw-context';
 /** Rename, duplicate and merge down, for the active layer. */
 export function LayerMenu(): React.JSX.Element {
   const { t } = useTranslation();
+  const editor = useEditor();
   const { applyEdit } = useDrawContext();
   const layer = useDrawing(getActiveLayer);
   const canDuplicate = useDrawing(canAddLayer);
   const canMerge = useDrawing(canMergeDown);
   const [overlay, setOverlay] = useState<'menu' | 'rename' | null>(null);
+  const [mergeConflict, setMergeConflict] = useState<MergeConflict | null>(
+    null,
+  );
+
+  function requestMerge(): void {
+    applyEdit((drawing, rasterStore) => {
+      const conflict = findMergeConflict(
+        drawing,
+        editor.store.getState().scene.nodes,
+      );
+      setMergeConflict(conflict);
+      return conflict === null ? mergeLayerDown(drawing, rasterStore) : {};
+    });
+  }
 
   const actions = [
     {
@@ -52,7 +73,7 @@ export function LayerMenu(): React.JSX.Element {
       detail: canMerge ? undefined : t('draw.mergeDownUnavailable'),
       icon: ArrowDownToLine,
       isDisabled: !canMerge,
-      onPress: () => applyEdit(mergeLayerDown),
+      onPress: requestMerge,
     },
   ];
   return (
@@ -79,6 +100,18 @@ export function LayerMenu(): React.JSX.Element {
           applyEdit(drawing => updateLayer(drawing, layer.id, { name }));
         }}
         onCancel={() => setOverlay(null)}
+      />
+      <ConfirmDialog
+        isVisible={mergeConflict !== null}
+        title={t('draw.merge.title')}
+        message={mergeConflict ? t(`draw.merge.${mergeConflict}`) : undefined}
+        confirmLabel={t('draw.merge.confirm')}
+        isDestructive={mergeConflict === 'keyframes'}
+        onConfirm={() => {
+          setMergeConflict(null);
+          applyEdit(mergeLayerDown);
+        }}
+        onCancel={() => setMergeConflict(null)}
       />
     </>
   );

@@ -1,16 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Button } from '../../../components/Button';
 import { ControlText } from '../../../components/ControlText';
-import { IconButton } from '../../../components/IconButton';
 import { getActiveLayer } from '../../../drawing/document/drawing-document';
-import { addLayer, deleteLayer } from '../../../drawing/document/layer-edits';
+import { addLayer } from '../../../drawing/document/layer-edits';
 import { MAX_LAYER_COUNT } from '../../../project/limits';
 import { getDefaultName } from '../default-names';
 import { useDrawContext, useDrawing } from '../draw-context';
+import { DeleteLayerButton } from './DeleteLayerButton';
 import { LayerMenu } from './LayerMenu';
 
 const CLOSE_DRAG_DISTANCE = 32;
@@ -28,9 +27,6 @@ export function LayerPanelHeader({
   const usedCount = useDrawing(
     ({ layers, maxLayerCount }) =>
       MAX_LAYER_COUNT - maxLayerCount + layers.length,
-  );
-  const canDelete = useDrawing(
-    ({ layers, rasters }) => layers.length > 1 || rasters.size > 0,
   );
   const isFull = usedCount >= MAX_LAYER_COUNT;
   const closeGesture = usePanGesture({
@@ -72,12 +68,7 @@ export function LayerPanelHeader({
             </ControlText>
           </View>
           <LayerMenu />
-          <IconButton
-            icon={Trash2}
-            label={t('draw.deleteLayer')}
-            isDisabled={!canDelete}
-            onPress={() => applyEdit(deleteLayer)}
-          />
+          <DeleteLayerButton />
           <Button
             label={t('draw.add')}
             aria-label={t('draw.addLayer')}

@@ -8,10 +8,7 @@ import { ControlText } from '../../../components/ControlText';
 import { IconButton } from '../../../components/IconButton';
 import { Separator } from '../../../components/Separator';
 import { Touchable } from '../../../components/Touchable';
-import {
-  type DrawingLayer,
-  getRaster,
-} from '../../../drawing/document/drawing-document';
+import type { DrawingLayer } from '../../../drawing/document/drawing-document';
 import {
   activateLayer,
   updateLayer,
@@ -32,7 +29,11 @@ function LayerSummary({
   const { t } = useTranslation();
   const { applyEdit } = useDrawContext();
   const { id, name, visible } = layer;
-  const raster = useDrawing(drawing => getRaster(drawing, id));
+  // React retains the previous selected value, so selecting the raster would keep its pixels in memory.
+  const thumbnailUri = useDrawing(({ rasters }) => {
+    const raster = rasters.get(id);
+    return raster && renderLayerThumbnail(raster);
+  });
   const details = [
     t(`draw.blend.${layer.blend}`),
     t('draw.percent', { percent: Math.round(layer.opacity * 100) }),
@@ -50,9 +51,9 @@ function LayerSummary({
           className="h-11 w-11 items-center justify-center rounded-thumbnail"
           style={styles.tile}
         >
-          {raster && (
+          {thumbnailUri !== undefined && (
             <Image
-              source={{ uri: renderLayerThumbnail(raster) }}
+              source={{ uri: thumbnailUri }}
               fadeDuration={0}
               style={[styles.thumbnail, !visible && styles.hidden]}
             />

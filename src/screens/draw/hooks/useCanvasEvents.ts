@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHaptics } from '../../../app/useHaptics';
 import { useToast } from '../../../components/useToast';
+import type { CanvasDecoration } from '../../../drawing/canvas/content-recorder';
+import { readCanvasColor } from '../../../drawing/canvas/read-canvas-color';
 import { updateLayer } from '../../../drawing/document/layer-edits';
 import type { CanvasEvent } from '../../../drawing/tools/tool';
+import type { Point } from '../../../geometry/point';
 import { useDrawContext } from '../draw-context';
 import { selectColor } from '../tool-settings';
 import { useRecentColors } from './useRecentColors';
@@ -16,11 +19,11 @@ interface CanvasEvents {
   isFillSlow: boolean;
 }
 
-export function useCanvasEvents(): CanvasEvents {
+export function useCanvasEvents(decoration: CanvasDecoration): CanvasEvents {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const triggerHaptic = useHaptics();
-  const { toolStore, applyEdit, applyEvent } = useDrawContext();
+  const { drawingEditor, toolStore, applyEdit, applyEvent } = useDrawContext();
   const [, recordColor] = useRecentColors();
   const [isFillSlow, setIsFillSlow] = useState(false);
 
@@ -31,12 +34,28 @@ export function useCanvasEvents(): CanvasEvents {
     setIsFillSlow(false);
   }
 
+  /** Selects `shownColor` at once and corrects it afterwards, because reduced layers are read from disk. */
+  async function pickColor(shownColor: string, pixel: Point): Promise<void> {
+    toolStore.setState(settings => selectColor(settings, shownColor));
+    const color = await readCanvasColor(
+      drawingEditor.getDrawing(),
+      decoration,
+      pixel,
+      drawingEditor.rasterStore,
+    );
+    if (toolStore.getState().color === shownColor) {
+      toolStore.setState({ color });
+    }
+  }
+
   function handleEvent(event: CanvasEvent): void {
     const settings = toolStore.getState();
     switch (event.type) {
       case 'pickColor':
         triggerHaptic('selection');
-        toolStore.setState(selectColor(settings, event.color));
+        pickColor(event.color, event.pixel).catch(() =>
+          showToast({ message: t('draw.editFailed'), kind: 'error' }),
+        );
         break;
       case 'hiddenLayer':
         showToast({

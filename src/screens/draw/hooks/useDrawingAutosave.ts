@@ -29,15 +29,16 @@ export function useDrawingAutosave(): () => Promise<boolean> {
     await drawingEditor.waitForEdits();
     return autosaver.flushChanges();
   }, [drawingEditor, autosaver]);
-  useOnBackground(flushChanges);
+  useOnBackground(() => {
+    // The app can be suspended before a running fill ends, so finished edits do not wait for it.
+    autosaver.flushChanges();
+    flushChanges();
+  });
 
   useEffect(
     () =>
-      drawingEditor.store.subscribe(({ drawing }, { drawing: previous }) => {
-        if (
-          drawing.layers !== previous.layers ||
-          drawing.rasters !== previous.rasters
-        ) {
+      drawingEditor.store.subscribe(({ drawing, changeCount }, previous) => {
+        if (changeCount !== previous.changeCount) {
           autosaver.scheduleSave(drawing);
         }
       }),
