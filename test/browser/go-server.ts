@@ -21,13 +21,11 @@ async function findFreePort(): Promise<number> {
 /** Starts server/dev on a free port, with a database of its own on the PostgreSQL server of `DATABASE_URL`. */
 export async function startGoServer(): Promise<RunningServer> {
   const directory = mkdtempSync(`${tmpdir()}/bobbin-server-`);
-  execFileSync('go', [
+  execFileSync('make', [
     '-C',
     'server',
-    'build',
-    '-o',
-    `${directory}/server`,
-    './dev',
+    'build-test-server',
+    `OUTPUT=${directory}/server`,
   ]);
   const databaseUrl = new URL(
     process.env.DATABASE_URL ?? 'postgres://localhost:5432?sslmode=disable',
