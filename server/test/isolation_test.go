@@ -97,3 +97,13 @@ func TestEveryAccountRouteRequiresToken(t *testing.T) {
 		server.Guest.Send(route.method, route.path, route.body).RequireStatus(http.StatusUnauthorized)
 	}
 }
+
+func TestEveryAccountRouteRejectsRevokedSession(t *testing.T) {
+	client := startServer(t).CreateAccount()
+
+	client.SignOut().RequireStatus(http.StatusNoContent)
+
+	for _, route := range listResourceRoutes(uuid.New(), generateBytes(10)) {
+		client.Send(route.method, route.path, route.body).RequireStatus(http.StatusUnauthorized)
+	}
+}

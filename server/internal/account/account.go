@@ -11,8 +11,16 @@ import (
 	"gorm.io/gorm/clause"
 )
 
-// ErrNotFound means that the account has been deleted.
-var ErrNotFound = errors.New("account does not exist")
+var (
+	// ErrNotFound means that the account has been deleted.
+	ErrNotFound = errors.New("account does not exist")
+	// ErrSessionRevoked means that a session has been signed out, or its account deleted.
+	ErrSessionRevoked = errors.New("session of the token is revoked")
+)
+
+const lockBySessionSQL = `
+SELECT id, email, version, storage_bytes, manifest_bytes FROM accounts
+WHERE id = (SELECT account_id FROM sessions WHERE id = $1) FOR UPDATE`
 
 // Account is a row of accounts.
 type Account struct {
@@ -55,6 +63,22 @@ func RunWithLock(ctx context.Context, db *gorm.DB, accountID uuid.UUID, operatio
 		owner, err := Get(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), accountID)
 		if err != nil {
 			return err
+		}
+		return operation(tx, owner)
+	})
+}
+
+// RunWithLockBySession is RunWithLock for the account of sessionID. One statement checks the
+// session and takes the lock.
+func RunWithLockBySession(ctx context.Context, db *gorm.DB, sessionID uuid.UUID, operation func(tx *gorm.DB, owner Account) error) error {
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		var owner Account
+		result := tx.Raw(lockBySessionSQL, sessionID).Find(&owner)
+		if result.Error != nil {
+			return fmt.Errorf("lock account of session %s: %w", sessionID, result.Error)
+		}
+		if result.RowsAffected == 0 {
+			return ErrSessionRevoked
 		}
 		return operation(tx, owner)
 	})

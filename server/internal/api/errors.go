@@ -47,6 +47,7 @@ var sentinelResponses = []struct {
 	{media.ErrDigestMismatch, http.StatusBadRequest, ErrorCodeDigestMismatch},
 	{auth.ErrUnauthorized, http.StatusUnauthorized, ErrorCodeUnauthorized},
 	{account.ErrNotFound, http.StatusUnauthorized, ErrorCodeUnauthorized},
+	{account.ErrSessionRevoked, http.StatusUnauthorized, ErrorCodeUnauthorized},
 	{errUnknownRoute, http.StatusNotFound, ErrorCodeNotFound},
 	{record.ErrNotFound, http.StatusNotFound, ErrorCodeNotFound},
 	{media.ErrNotFound, http.StatusNotFound, ErrorCodeNotFound},

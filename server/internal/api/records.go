@@ -13,8 +13,9 @@ func (h *Handler) listChanges(ctx context.Context, kind record.Kind, since Versi
 
 func (h *Handler) putRecord(ctx context.Context, kind record.Kind, id RecordID, body *PutRecordRequest) (Version, error) {
 	ctx = getRequestContext(ctx)
-	return h.Records.PutRecord(ctx, record.Edit{
-		Key:           record.Key{OwnerID: getOwnerID(ctx), Kind: kind, ID: id},
+	return h.Records.PutRecord(ctx, getSessionID(ctx), record.Edit{
+		Kind:          kind,
+		ID:            id,
 		RemoteVersion: body.RemoteVersion,
 		MutationID:    body.MutationID,
 		Content: record.Content{

@@ -48,10 +48,10 @@ func NewRouter(handler *Handler, settings config.Application) (http.Handler, err
 	router.NoRoute(func(c *gin.Context) { writeError(c, errUnknownRoute) })
 	router.NoMethod(func(c *gin.Context) { writeError(c, errUnknownMethod) })
 
-	authenticated := router.Group("", handleErrors(operations.authenticateWith(handler.Auth)))
-	registerJSONRoutes(authenticated.Group("", handleErrors(operations.validateRequest)), handler)
+	authenticated := router.Group("", handleErrors(operations.authenticateWith(handler.Auth)), handleErrors(operations.validateParameters))
+	registerJSONRoutes(authenticated.Group("", handleErrors(operations.validateBody)), handler)
 
-	mediaRoutes := authenticated.Group("/media/:key", handleErrors(operations.validatePath), setDeadline(media.TransferTimeout))
+	mediaRoutes := authenticated.Group("/media/:key", setDeadline(media.TransferTimeout))
 	mediaRoutes.PUT("", handleErrors(handler.uploadMedia))
 	mediaRoutes.GET("", handleErrors(handler.downloadMedia))
 	mediaRoutes.HEAD("", handleErrors(handler.headMedia))

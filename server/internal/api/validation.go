@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -20,8 +21,8 @@ const (
 	maxOtherBodyBytes  = 4 << 10
 )
 
-// validateRequest buffers a JSON request and checks it against openapi.yaml.
-func (o operationIndex) validateRequest(c *gin.Context) error {
+// validateBody buffers a JSON body and checks it against openapi.yaml.
+func (o operationIndex) validateBody(c *gin.Context) error {
 	body, err := readBody(c)
 	if err != nil {
 		return err
@@ -30,16 +31,18 @@ func (o operationIndex) validateRequest(c *gin.Context) error {
 		return err
 	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))
-	if err := openapi3filter.ValidateRequest(c.Request.Context(), o.newValidationInput(c)); err != nil {
-		return &requestError{err.Error()}
+	if requestBody := o.getRoute(c).Operation.RequestBody; requestBody != nil {
+		if err := openapi3filter.ValidateRequestBody(c.Request.Context(), o.newValidationInput(c), requestBody.Value); err != nil {
+			return &requestError{err.Error()}
+		}
 	}
 	return nil
 }
 
-// validatePath checks only the path parameters. ValidateRequest would buffer a streamed body.
-func (o operationIndex) validatePath(c *gin.Context) error {
+// validateParameters checks the path, the query and the headers without reading the body.
+func (o operationIndex) validateParameters(c *gin.Context) error {
 	input := o.newValidationInput(c)
-	for _, parameter := range input.Route.PathItem.Parameters {
+	for _, parameter := range slices.Concat(input.Route.PathItem.Parameters, input.Route.Operation.Parameters) {
 		if err := openapi3filter.ValidateParameter(c.Request.Context(), input, parameter.Value); err != nil {
 			return &requestError{err.Error()}
 		}
@@ -53,7 +56,6 @@ func (o operationIndex) newValidationInput(c *gin.Context) *openapi3filter.Reque
 		pathParameters[parameter.Key] = parameter.Value
 	}
 	options := &openapi3filter.Options{
-		AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
 		// Handlers get the validated value. A second decode would match keys case-insensitively.
 		KeepValidatedValue: true,
 	}

@@ -8,14 +8,20 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 )
 
-const drainTimeout = 15 * time.Second
+const (
+	drainTimeout = 15 * time.Second
+	// The live heap is a few MiB, so at Go's default of 100 the collector runs every few dozen requests.
+	garbageCollectionPercent = 200
+)
 
 // ServeUntilSignal serves handler on address until SIGINT or SIGTERM.
 func ServeUntilSignal(address string, handler http.Handler) error {
+	debug.SetGCPercent(garbageCollectionPercent)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	listener, err := net.Listen("tcp", address)

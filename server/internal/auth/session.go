@@ -41,6 +41,12 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Identit
 	return Identity{AccountID: current.AccountID, ExpiresAt: claims.ExpiresAt.Time}, nil
 }
 
+// ParseSessionID verifies accessToken without a query. The caller must check that the session exists.
+func (s *Service) ParseSessionID(accessToken string) (uuid.UUID, error) {
+	claims, err := s.parseToken(accessToken, accessAudience)
+	return claims.SessionID, err
+}
+
 // RefreshTokens rotates refreshToken. The parent of the newest token yields the newest token again,
 // so a lost response can be retried. An older token has been copied, so it revokes the session.
 func (s *Service) RefreshTokens(ctx context.Context, refreshToken string) (Tokens, error) {

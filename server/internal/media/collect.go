@@ -2,7 +2,6 @@ package media
 
 import (
 	"context"
-	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -21,21 +20,21 @@ const (
 	minReleasedRetention = TransferTimeout
 )
 
-// retainKeysSQL clears released_at of @mediaKeys and selects those that do not exist.
+// retainKeysSQL clears released_at of the media keys $2 and selects those that do not exist.
 const retainKeysSQL = `
 WITH retained AS (
     UPDATE media SET released_at = NULL
-    WHERE owner_id = @ownerID AND media_key = ANY(@mediaKeys) AND released_at IS NOT NULL
+    WHERE owner_id = $1 AND media_key = ANY($2) AND released_at IS NOT NULL
 )
-SELECT unnest(CAST(@mediaKeys AS text[]))
-EXCEPT SELECT media_key FROM media WHERE owner_id = @ownerID AND media_key = ANY(@mediaKeys)
+SELECT unnest(CAST($2 AS text[]))
+EXCEPT SELECT media_key FROM media WHERE owner_id = $1 AND media_key = ANY($2)
 ORDER BY 1`
 
 const releaseUnreferencedSQL = `
 UPDATE media SET released_at = now()
-WHERE owner_id = @ownerID AND media_key IN (
-    SELECT media_key FROM media WHERE owner_id = @ownerID AND released_at IS NULL
-    EXCEPT SELECT unnest(media_keys) FROM records WHERE owner_id = @ownerID
+WHERE owner_id = $1 AND media_key IN (
+    SELECT media_key FROM media WHERE owner_id = $1 AND released_at IS NULL
+    EXCEPT SELECT unnest(media_keys) FROM records WHERE owner_id = $1
 )`
 
 // RetainKeys protects mediaKeys of a locked account from collection, for a record that tx writes.
@@ -45,7 +44,7 @@ func (s *Service) RetainKeys(tx *gorm.DB, owner account.Account, mediaKeys pq.St
 		return err
 	}
 	var missingKeys []string
-	err := tx.Raw(retainKeysSQL, sql.Named("ownerID", owner.ID), sql.Named("mediaKeys", mediaKeys)).Find(&missingKeys).Error
+	err := tx.Raw(retainKeysSQL, owner.ID, mediaKeys).Find(&missingKeys).Error
 	if err != nil {
 		return fmt.Errorf("retain %d media keys: %w", len(mediaKeys), err)
 	}
@@ -73,7 +72,7 @@ func (s *Service) CollectUnreferenced(ctx context.Context) error {
 
 func (s *Service) collectAccountMedia(ctx context.Context, ownerID uuid.UUID, retention time.Duration) error {
 	return account.RunWithLock(ctx, s.DB, ownerID, func(tx *gorm.DB, owner account.Account) error {
-		if err := tx.Exec(releaseUnreferencedSQL, sql.Named("ownerID", ownerID)).Error; err != nil {
+		if err := tx.Exec(releaseUnreferencedSQL, ownerID).Error; err != nil {
 			return err
 		}
 		var deletedItems []Item

@@ -2,7 +2,6 @@ package media
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -17,10 +16,10 @@ const storageLimitFactor = 2
 
 const measureUsageSQL = `
 SELECT coalesce(sum(size_bytes), 0) FROM media
-WHERE owner_id = @ownerID AND media_key IN (
-    SELECT unnest(media_keys) FROM records WHERE owner_id = @ownerID
-    UNION SELECT media_key FROM media WHERE owner_id = @ownerID AND released_at > clock_timestamp()
-    UNION SELECT unnest(CAST(@addedKeys AS text[]))
+WHERE owner_id = $1 AND media_key IN (
+    SELECT unnest(media_keys) FROM records WHERE owner_id = $1
+    UNION SELECT media_key FROM media WHERE owner_id = $1 AND released_at > clock_timestamp()
+    UNION SELECT unnest(CAST($2 AS text[]))
 )`
 
 // MeasureUsage returns the bytes that count towards the owner's quota.
@@ -30,7 +29,7 @@ func (s *Service) MeasureUsage(ctx context.Context, ownerID uuid.UUID) (int64, e
 
 // measureUsage sums the referenced items, the uploads that wait for their record, and addedKeys.
 func measureUsage(db *gorm.DB, ownerID uuid.UUID, addedKeys pq.StringArray) (usedBytes int64, err error) {
-	err = db.Raw(measureUsageSQL, sql.Named("ownerID", ownerID), sql.Named("addedKeys", addedKeys)).Find(&usedBytes).Error
+	err = db.Raw(measureUsageSQL, ownerID, addedKeys).Find(&usedBytes).Error
 	if err != nil {
 		return 0, fmt.Errorf("measure usage of account %s: %w", ownerID, err)
 	}

@@ -126,10 +126,3 @@ func (s *Service) publishItem(ctx context.Context, item Item) error {
 		return tx.Delete(&orphanedObject{Name: item.ObjectName}).Error
 	})
 }
-
-func (s *Service) checkQuota(owner account.Account, addedBytes int64) error {
-	if addedBytes > s.QuotaBytes-owner.StorageBytes {
-		return &QuotaError{LimitBytes: s.QuotaBytes}
-	}
-	return nil
-}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
@@ -12,29 +13,33 @@ import (
 
 // Edit is a request to create or replace a record.
 type Edit struct {
-	Key     Key
+	Kind    Kind
+	ID      uuid.UUID
 	Content Content
 	// RemoteVersion is the version that the edit is based on; 0 creates the record.
 	RemoteVersion int64
 	MutationID    string
 }
 
-// PutRecord applies edit and returns the record's new version. A repeated MutationID returns the
-// version of its first application and changes nothing.
-func (s *Service) PutRecord(ctx context.Context, edit Edit) (version int64, err error) {
-	err = account.RunWithLock(ctx, s.DB, edit.Key.OwnerID, func(tx *gorm.DB, owner account.Account) error {
+// PutRecord applies edit to the account of sessionID and returns the record's new version.
+// A repeated MutationID returns the version of its first application and changes nothing.
+func (s *Service) PutRecord(ctx context.Context, sessionID uuid.UUID, edit Edit) (version int64, err error) {
+	var ownerID uuid.UUID
+	err = account.RunWithLockBySession(ctx, s.DB, sessionID, func(tx *gorm.DB, owner account.Account) error {
+		ownerID = owner.ID
 		version, err = s.applyEdit(tx, owner, edit)
 		return err
 	})
 	if err != nil {
-		return 0, fmt.Errorf("put %s %s: %w", edit.Key.Kind, edit.Key.ID, err)
+		return 0, fmt.Errorf("put %s %s: %w", edit.Kind, edit.ID, err)
 	}
-	s.Bus.Publish(edit.Key.OwnerID)
+	s.Bus.Publish(ownerID)
 	return version, nil
 }
 
 func (s *Service) applyEdit(tx *gorm.DB, owner account.Account, edit Edit) (int64, error) {
-	stored, err := readState(tx, edit.Key, edit.MutationID)
+	recordKey := Key{OwnerID: owner.ID, Kind: edit.Kind, ID: edit.ID}
+	stored, err := readState(tx, recordKey, edit.MutationID)
 	if err != nil {
 		return 0, err
 	}
@@ -51,7 +56,7 @@ func (s *Service) applyEdit(tx *gorm.DB, owner account.Account, edit Edit) (int6
 	if err := s.Media.RetainKeys(tx, owner, edit.Content.MediaKeys); err != nil {
 		return 0, err
 	}
-	return writeRecord(tx, owner, stored, Record{Key: edit.Key, Content: edit.Content}, edit.MutationID)
+	return writeRecord(tx, owner, stored, Record{Key: recordKey, Content: edit.Content}, edit.MutationID)
 }
 
 // DeleteRecord writes a tombstone. An existing tombstone is left unchanged, so a retry succeeds.
