@@ -28,6 +28,8 @@ export abstract class VirtualFileSystem<
     [this.documentsDirectory, DIRECTORY],
     [this.cacheDirectory, DIRECTORY],
   ]);
+  /** Lets a directory be listed in time that depends only on its own entries, as on a phone. */
+  private readonly childPaths = new Map([['', new Set(this.entries.keys())]]);
   private usedBytes = 0;
 
   abstract getFileUri(path: string): Promise<string>;
@@ -79,13 +81,11 @@ export abstract class VirtualFileSystem<
   async listDirectory(path: string): Promise<DirectoryEntry[]> {
     this.beginCall();
     this.assertDirectory(path);
-    return [...this.entries]
-      .filter(([entryPath]) => getParentPath(entryPath) === path)
-      .map(([entryPath, entry]) => ({
-        name: entryPath.slice(path.length + 1),
-        isDirectory: entry === DIRECTORY,
-        byteLength: entry === DIRECTORY ? 0 : entry.size,
-      }));
+    return this.listChildPaths(path).map(childPath => ({
+      name: childPath.slice(path.length + 1),
+      isDirectory: this.entries.get(childPath) === DIRECTORY,
+      byteLength: this.getEntrySize(childPath),
+    }));
   }
 
   async deletePath(path: string): Promise<void> {
@@ -189,11 +189,16 @@ export abstract class VirtualFileSystem<
 
   protected applyChanges(changes: EntryChange<Content>[]): void {
     for (const [path, entry] of changes) {
+      const parentPath = getParentPath(path);
+      const siblingPaths = this.childPaths.get(parentPath) ?? new Set();
+      this.childPaths.set(parentPath, siblingPaths);
       this.usedBytes -= this.getEntrySize(path);
       if (entry === null) {
         this.entries.delete(path);
+        siblingPaths.delete(path);
       } else {
         this.entries.set(path, entry);
+        siblingPaths.add(path);
       }
       this.usedBytes += this.getEntrySize(path);
     }
@@ -209,9 +214,16 @@ export abstract class VirtualFileSystem<
 
   /** Returns `rootPath`, if it exists, and its descendants. */
   protected listTree(rootPath: string): string[] {
-    return [...this.entries.keys()].filter(
-      path => path === rootPath || path.startsWith(`${rootPath}/`),
+    const descendants = this.listChildPaths(rootPath).flatMap(path =>
+      this.listTree(path),
     );
+    return this.entries.has(rootPath)
+      ? [rootPath, ...descendants]
+      : descendants;
+  }
+
+  private listChildPaths(path: string): string[] {
+    return [...(this.childPaths.get(path) ?? [])];
   }
 
   private findContent(path: string): Content | undefined {

@@ -1,14 +1,17 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { evaluateNode } from '../../src/animation/evaluate-scene';
+import { samplePose } from '../../src/animation/sample-pose';
 import { transformPoint } from '../../src/geometry/matrix';
 import type { Point } from '../../src/geometry/point';
-import { fitRect } from '../../src/geometry/rect';
+import { fitRect, type Rect } from '../../src/geometry/rect';
 import { listCharacters } from '../../src/project/node-operations';
 import { getSceneSize } from '../../src/project/scene-size';
 import type { BoneRole } from '../../src/project/schema/bone';
 import type { Aspect } from '../../src/project/schema/project';
 import type { Scene } from '../../src/project/schema/scene';
+import { computeBoneMatrices } from '../../src/rig/forward-kinematics';
 import { getHandlePosition } from '../../src/rig/pose-handles';
+import type { ProjectContent } from '../../src/storage/project-manifest';
 import { buildProject } from '../builders/scenes';
 import {
   listPreviewFiles,
@@ -49,6 +52,20 @@ export async function openScene(page: Page, scene: Scene): Promise<void> {
   await getStage(page);
 }
 
+/** Converts a point of the output frame to a page position, for a stage whose page bounds are `box`. */
+export function convertToPagePoint(
+  box: Rect,
+  point: Point,
+  aspect: Aspect,
+): Point {
+  const frameRect = fitRect(getSceneSize(aspect), box);
+  const scale = frameRect.width / getSceneSize(aspect).width;
+  return {
+    x: box.x + frameRect.x + point.x * scale,
+    y: box.y + frameRect.y + point.y * scale,
+  };
+}
+
 /** Converts a point of the output frame to a page position. */
 export async function getStagePoint(
   page: Page,
@@ -56,12 +73,7 @@ export async function getStagePoint(
   aspect: Aspect = '16:9',
 ): Promise<Point> {
   const box = (await (await getStage(page)).boundingBox())!;
-  const frameRect = fitRect(getSceneSize(aspect), box);
-  const scale = frameRect.width / getSceneSize(aspect).width;
-  return {
-    x: box.x + frameRect.x + point.x * scale,
-    y: box.y + frameRect.y + point.y * scale,
-  };
+  return convertToPagePoint(box, point, aspect);
 }
 
 /** Returns the page position of a frame at 24 fps, `rowY` pixels under the ruler of an unscrolled timeline. */
@@ -130,7 +142,7 @@ export async function readSavedScene(page: Page): Promise<Scene> {
     String(await readPreviewFile(page, manifestPath)),
   );
   const { content } = manifest.content.items.find(
-    item => item.content.kind === 'scene',
+    (item: ProjectContent['items'][number]) => item.content.kind === 'scene',
   );
   return JSON.parse(
     String(
@@ -149,16 +161,15 @@ export function getJointPosition(
   frame = 0,
 ): Point {
   const [character] = listCharacters(scene);
-  const node = evaluateNode(
-    { ...character, hasSecondaryMotion: false },
-    scene,
-    frame,
-    24,
+  const { matrix } = evaluateNode(character, scene, frame, 24);
+  const boneMatrices = computeBoneMatrices(
+    character.bones,
+    samplePose(character, frame),
   );
   const boneIndex = character.bones.findIndex(bone => bone.role === role);
   return transformPoint(
-    node.matrix,
-    getHandlePosition(character.bones, node.state.boneMatrices, {
+    matrix,
+    getHandlePosition(character.bones, boneMatrices, {
       boneIndex,
       end: 'joint',
     }),

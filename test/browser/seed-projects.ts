@@ -19,19 +19,51 @@ export function buildProjectAtLayerLimit(title: string): Project {
   }));
 }
 
-async function writePreviewText(
+async function writePreviewFiles(
   page: Page,
-  filePath: string,
-  text: string,
+  files: { path: string; bytes: Uint8Array }[],
 ): Promise<void> {
-  await page.evaluate(
-    async ([path, content]) => {
-      const { fileSystem } = window.bobbinPreview;
-      await fileSystem.createDirectory(path.slice(0, path.lastIndexOf('/')));
-      await fileSystem.writeText(path, content);
-    },
-    [filePath, text],
+  // Playwright passes a string to the page far faster than a typed array.
+  const base64 = Buffer.concat(files.map(({ bytes }) => bytes)).toString(
+    'base64',
   );
+  const entries = files.map(({ path, bytes }) => ({
+    path,
+    byteLength: bytes.length,
+  }));
+  await page.evaluate(
+    async archive => {
+      const { fileSystem } = window.bobbinPreview;
+      const response = await fetch(`data:;base64,${archive.base64}`);
+      const buffer = await response.arrayBuffer();
+      // Each call takes effect synchronously, so an app that is still starting sees no half-written project.
+      const pendingCalls: Promise<void>[] = [];
+      let offset = 0;
+      for (const { path, byteLength } of archive.entries) {
+        pendingCalls.push(
+          fileSystem.createDirectory(path.slice(0, path.lastIndexOf('/'))),
+          fileSystem.writeBytes(
+            path,
+            new Uint8Array(buffer, offset, byteLength),
+          ),
+        );
+        offset += byteLength;
+      }
+      await Promise.all(pendingCalls);
+    },
+    { base64, entries },
+  );
+}
+
+/** Copies the documents directory of `fileSystem` into the open app's storage. */
+export async function copyFilesToPreview(
+  page: Page,
+  fileSystem: MemoryFileSystem,
+): Promise<void> {
+  const files = fileSystem
+    .listFilePaths(fileSystem.documentsDirectory)
+    .map(async path => ({ path, bytes: await fileSystem.readBytes(path) }));
+  await writePreviewFiles(page, await Promise.all(files));
 }
 
 /** Writes projects that have no bitmaps or audio into the open app's storage. They are listed after a reload. */
@@ -44,9 +76,7 @@ export async function seedProjects(
   for (const project of projects) {
     await storage.projects.createProject(project);
   }
-  for (const path of fileSystem.listFilePaths(fileSystem.documentsDirectory)) {
-    await writePreviewText(page, path, await fileSystem.readText(path));
-  }
+  await copyFilesToPreview(page, fileSystem);
 }
 
 async function seedEditedManifest(
@@ -57,11 +87,10 @@ async function seedEditedManifest(
   const project = buildEmptyProject(title);
   await seedProjects(page, [project]);
   const path = `/documents/projects/${project.id}/1.json`;
-  await writePreviewText(
-    page,
-    path,
-    editManifest(String(await readPreviewFile(page, path))),
-  );
+  const json = editManifest(String(await readPreviewFile(page, path)));
+  await writePreviewFiles(page, [
+    { path, bytes: new TextEncoder().encode(json) },
+  ]);
 }
 
 export function seedNewerProject(page: Page, title: string): Promise<void> {

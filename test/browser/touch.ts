@@ -10,7 +10,7 @@ export interface PenPoint extends Point {
 /** Chromium emits a click when a touch ends within 1 s. */
 const LONG_PRESS_MS = 1200;
 /** A finger that lifts while it moves starts a fling, during which Chromium drops the next tap's click. */
-const REST_BEFORE_LIFT_MS = 100;
+export const REST_BEFORE_LIFT_MS = 100;
 const DEFAULT_STEP_COUNT = 8;
 const sessions = new WeakMap<Page, CDPSession>();
 
@@ -45,14 +45,18 @@ export async function dispatchTouch(
   ).send('Input.dispatchTouchEvent', { type, touchPoints });
 }
 
-/** Taps with one finger per point. */
-export async function tapPoints(page: Page, ...points: Point[]): Promise<void> {
+export async function dispatchTap(page: Page, points: Point[]): Promise<void> {
   await getSession(page);
   // Both events are queued together, so that a slow machine does not turn the tap into a press.
   await Promise.all([
     dispatchTouch(page, 'touchStart', points),
     dispatchTouch(page, 'touchEnd'),
   ]);
+}
+
+/** Taps with one finger per point. */
+export async function tapPoints(page: Page, ...points: Point[]): Promise<void> {
+  await dispatchTap(page, points);
   await waitForFrame(page);
 }
 
