@@ -79,9 +79,12 @@ function createTrackSchema<Value>(
   });
   return z.object({
     constantValue: valueSchema,
-    keyframes: z.array(keyframeSchema).refine(isSortedByFrame, {
-      message: 'keyframe frames must be strictly increasing',
-    }),
+    // A scene can hold 100,000 keyframes, which dominate the time to open it unless the schema is compiled.
+    keyframes: z.compile(
+      z.array(keyframeSchema).refine(isSortedByFrame, {
+        message: 'keyframe frames must be strictly increasing',
+      }),
+    ),
     blocks: z.array(motionBlockSchema),
   });
 }
