@@ -131,3 +131,21 @@ describe('autosave', () => {
     expect(saveProject).toHaveBeenNthCalledWith(2, getState().project);
   });
 });
+
+describe('sceneChanges', () => {
+  const listener = jest.fn();
+  beforeEach(() => {
+    editor.sceneChanges.subscribe(listener.mockClear());
+  });
+
+  test('notifies once for an edit and its save', async () => {
+    renameScene('Edited');
+    await editor.flushChanges();
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('notifies when the selected node changes', () => {
+    editor.selectNode(null);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+});

@@ -46,6 +46,18 @@ function getDefaultNodeId(scene: Scene): string | null {
 export class Editor {
   readonly store: StoreApi<EditorState>;
   readonly playhead = new Playhead();
+  /** For canvases, which need not redraw for the save status or the thumbnail. */
+  readonly sceneChanges = {
+    subscribe: (listener: () => void): (() => void) =>
+      this.store.subscribe(({ scene, selectedNodeId }, previous) => {
+        if (
+          scene !== previous.scene ||
+          selectedNodeId !== previous.selectedNodeId
+        ) {
+          listener();
+        }
+      }),
+  };
   private readonly autosaver: Autosaver<Project>;
   private lastMergeId: string | undefined;
 

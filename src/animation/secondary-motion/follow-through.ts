@@ -7,7 +7,7 @@ import {
 import { addPoints, type Point, scalePoint } from '../../geometry/point';
 import { memoizeByReference } from '../../project/memoize-by-reference';
 import type { Character } from '../../project/schema/character';
-import type { Pose } from '../../project/schema/track';
+import type { Keyframe, Pose } from '../../project/schema/track';
 import { clampToLimits } from '../../rig/angle-limits';
 import { computeBoneMatrices, getRestTip } from '../../rig/forward-kinematics';
 import { samplePose } from '../sample-pose';
@@ -26,6 +26,19 @@ interface MotionSample {
   boneMatrices: Matrix[];
 }
 
+/** An indexed loop, because each step of a joint drag runs it on a new array. */
+function isBoneKeyed(
+  keyframes: readonly Keyframe<Pose>[],
+  boneIndex: number,
+): boolean {
+  for (let index = 0; index < keyframes.length; index++) {
+    if (keyframes[index].value.angles[boneIndex] !== 0) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** A bone that the user has keyed, or whose rotation could move a pin, does not sway. */
 const listSwayingIndices = memoizeByReference(
   ({ bones, poseTrack }: Character): number[] =>
@@ -33,7 +46,7 @@ const listSwayingIndices = memoizeByReference(
       index =>
         bones[index].hasFollowThrough &&
         !findPinnedSubtrees(bones)[index] &&
-        poseTrack.keyframes.every(({ value }) => value.angles[index] === 0),
+        !isBoneKeyed(poseTrack.keyframes, index),
     ),
 );
 

@@ -6,6 +6,7 @@ import {
 } from '../../project/scene-tracks';
 import type { Character } from '../../project/schema/character';
 import type { SceneNode } from '../../project/schema/scene';
+import type { EditorContext } from './editor-context';
 import type { StageMode } from './editor-view';
 
 /** Returns `node` if it is a character with bones. */
@@ -29,4 +30,16 @@ export function getActiveAccessor(
   return mode === 'pose' && getRiggedCharacter(node)
     ? createPoseAccessor(node.id)
     : createTransformAccessor(node.id);
+}
+
+/** Reads the active track from the stores, for an event handler or a canvas. */
+export function getCurrentAccessor({
+  editor,
+  view,
+}: EditorContext): AnyTrackAccessor | null {
+  const { scene, selectedNodeId } = editor.store.getState();
+  return getActiveAccessor(
+    view.store.getState().mode,
+    scene.nodes.find(node => node.id === selectedNodeId),
+  );
 }

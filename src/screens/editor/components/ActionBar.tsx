@@ -4,6 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Plus from 'lucide-react-native/icons/plus';
 import Type from 'lucide-react-native/icons/type';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ToolButton } from '../../../components/ToolButton';
@@ -12,7 +13,7 @@ import { useLayout } from '../../../theme/useLayout';
 import { useEditorContext } from '../editor-context';
 
 /** A row under the timeline, or a rail in landscape. */
-export function ActionBar(): React.JSX.Element {
+export const ActionBar = memo(function ActionBarContent(): React.JSX.Element {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { view } = useEditorContext();
@@ -74,4 +75,4 @@ export function ActionBar(): React.JSX.Element {
       ))}
     </View>
   );
-}
+});

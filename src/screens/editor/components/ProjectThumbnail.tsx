@@ -9,21 +9,25 @@ import {
   useState,
 } from 'react';
 import { View } from 'react-native';
+import { evaluateScene } from '../../../animation/evaluate-scene';
 import { useApplication } from '../../../app/useApplication';
 import { useEditorState } from '../../../app/useEditor';
-import { SceneCanvas } from '../../../components/stage/SceneCanvas';
+import { PictureView } from '../../../components/stage/PictureView';
+import { usePublishedPicture } from '../../../components/stage/usePublishedPicture';
 import { listCanvasImages } from '../../../components/stage/useSceneResources';
 import { fitRect } from '../../../geometry/rect';
 import { listScenes } from '../../../project/cartoon-operations';
 import { getSceneSize } from '../../../project/scene-size';
 import type { MediaReference } from '../../../project/schema/media';
+import { drawScene } from '../../../render/draw-scene';
+import { getSceneText } from '../../../render/scene-text';
 import { useEditorContext } from '../editor-context';
 
 /** Logical pixels. It fits every screen, so the whole view is drawn. */
 const MAX_VIEW_SIZE = { width: 280, height: 280 };
 const PIXELS_PER_POINT = 2;
 const CAPTURE_DELAY_MS = 2000;
-/** One display frame each to render, publish, draw and present loaded images. */
+/** One display frame each to publish, receive, draw and present a picture. */
 const PRESENTATION_FRAME_COUNT = 4;
 
 async function waitForFrames(frameCount: number): Promise<void> {
@@ -41,11 +45,11 @@ interface ProjectThumbnailProps {
   ref: Ref<ThumbnailHandle>;
 }
 
-/** Shows the project's first frame behind the editor, and captures it once edits pause. */
+/** Once edits pause, draws the project's first frame behind the editor and captures it. */
 export function ProjectThumbnail({
   ref,
 }: ProjectThumbnailProps): React.JSX.Element {
-  const { services, storage, imageCache } = useApplication();
+  const { services, storage, imageCache, fonts } = useApplication();
   const { editor, format } = useEditorContext();
   const isFocused = useIsFocused();
   const scene = useEditorState(state => listScenes(state.project)[0]);
@@ -54,14 +58,25 @@ export function ProjectThumbnail({
   const capturedScene = useRef(
     editor.store.getState().project.thumbnail === null ? null : scene,
   );
-  const { width, height } = fitRect(getSceneSize(format.aspect), MAX_VIEW_SIZE);
+  const { picture, publishPicture } = usePublishedPicture();
+  const sceneSize = getSceneSize(format.aspect);
+  const { width, height } = fitRect(sceneSize, MAX_VIEW_SIZE);
 
-  async function captureScene(): Promise<MediaReference | null> {
-    const lease = await imageCache.acquireImages(
+  async function publishScene(): Promise<void> {
+    await fonts.prepareText(getSceneText(scene));
+    const { images, releaseImages } = await imageCache.acquireImages(
       listCanvasImages(scene, format.aspect, width),
     );
+    publishPicture(canvas => {
+      canvas.scale(width / sceneSize.width, height / sceneSize.height);
+      drawScene(canvas, evaluateScene(scene, 0, format), { images, fonts });
+    });
+    releaseImages();
+  }
+
+  async function captureScene(): Promise<MediaReference | null> {
+    await publishScene();
     await waitForFrames(PRESENTATION_FRAME_COUNT);
-    lease.releaseImages();
     if (viewRef.current === null) {
       return null;
     }
@@ -106,7 +121,7 @@ export function ProjectThumbnail({
       collapsable={false}
       className="pointer-events-none absolute left-0 top-0"
     >
-      <SceneCanvas scene={scene} format={format} width={width} frame={0} />
+      <PictureView picture={picture} width={width} height={height} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useEditorContext, useViewState } from '../editor-context';
 import { Stage } from '../stage/Stage';
@@ -9,7 +10,9 @@ interface StageAreaProps {
 }
 
 /** The stage with its controls: under a wide stage, and on rails beside a narrow one. */
-export function StageArea({ stageHeight }: StageAreaProps): React.JSX.Element {
+export const StageArea = memo(function StageAreaContent({
+  stageHeight,
+}: StageAreaProps): React.JSX.Element {
   const { aspect } = useEditorContext().format;
   const hasControls = useViewState(state => state.panel === null);
   const hasRails = useViewState(
@@ -29,4 +32,4 @@ export function StageArea({ stageHeight }: StageAreaProps): React.JSX.Element {
       {hasControls && !hasRails && <ModeStrip />}
     </View>
   );
-}
+});

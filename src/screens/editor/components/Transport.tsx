@@ -6,6 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addKeyframes } from '../../../animation/track-edits';
@@ -13,23 +14,31 @@ import { useEditorState } from '../../../app/useEditor';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { useLayout } from '../../../theme/useLayout';
+import { getCurrentAccessor } from '../active-track';
 import { findAdjacentStop } from '../adjacent-stop';
 import { useEditorContext, useViewState } from '../editor-context';
-import { useActiveAccessor } from '../hooks/useActiveTrack';
 import { usePlayback } from '../hooks/usePlayback';
 
-export function Transport(): React.JSX.Element {
+export const Transport = memo(function TransportContent(): React.JSX.Element {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
-  const { editor, editScene, triggerHaptic } = useEditorContext();
-  const { undoStack, redoStack } = useEditorState(state => state.history);
+  const context = useEditorContext();
+  const { editor, editScene, triggerHaptic } = context;
+  const canUndo = useEditorState(state => state.history.undoStack.length > 0);
+  const canRedo = useEditorState(state => state.history.redoStack.length > 0);
+  const hasSelectedNode = useEditorState(
+    state => state.selectedNodeId !== null,
+  );
+  const isCameraMode = useViewState(state => state.mode === 'camera');
   const isLooping = useViewState(state => state.isLooping);
-  const accessor = useActiveAccessor();
   const { isPlaying, togglePlayback, toggleLooping } = usePlayback();
 
   function seekKeyframe(direction: -1 | 1): void {
     const { scene } = editor.store.getState();
-    const track = accessor?.getTrack(scene) ?? { keyframes: [], blocks: [] };
+    const track = getCurrentAccessor(context)?.getTrack(scene) ?? {
+      keyframes: [],
+      blocks: [],
+    };
     editor.playhead.seekFrame(
       findAdjacentStop(
         track,
@@ -41,6 +50,7 @@ export function Transport(): React.JSX.Element {
   }
 
   function addKeyframe(): void {
+    const accessor = getCurrentAccessor(context);
     if (accessor !== null) {
       triggerHaptic('light');
       editScene(scene =>
@@ -52,7 +62,7 @@ export function Transport(): React.JSX.Element {
   const keyButtonProps = {
     icon: DiamondPlus,
     label: t('editor.key'),
-    isDisabled: accessor === null,
+    isDisabled: !hasSelectedNode && !isCameraMode,
     onPress: addKeyframe,
   };
   return (
@@ -62,14 +72,14 @@ export function Transport(): React.JSX.Element {
           icon={Undo}
           variant="plain"
           label={t('common.undo')}
-          isDisabled={undoStack.length === 0}
+          isDisabled={!canUndo}
           onPress={() => editor.undoEdit()}
         />
         <IconButton
           icon={Redo}
           variant="plain"
           label={t('common.redo')}
-          isDisabled={redoStack.length === 0}
+          isDisabled={!canRedo}
           onPress={() => editor.redoEdit()}
         />
       </View>
@@ -113,4 +123,4 @@ export function Transport(): React.JSX.Element {
       </View>
     </View>
   );
-}
+});

@@ -178,3 +178,14 @@ test('a take extends the scene and stops at the cartoon limit', async () => {
     [14_400, 'limit'],
   );
 });
+
+test('an interrupted take is saved without waiting for the autosave delay', async () => {
+  const { session, editor } = await createFixture();
+  await performDrag(session);
+  await session.finishTake('interruption');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(editor.store.getState()).toMatchObject({
+    history: { undoStack: [expect.anything()] },
+    saveStatus: 'saved',
+  });
+});

@@ -237,7 +237,10 @@ export class PuppetrySession {
         : { outcome: 'empty' },
     );
     triggerHaptic('medium');
-    editor.flushChanges();
+    // The autosave timer may not run in the background. Otherwise it saves after the screen has responded.
+    if (reason === 'interruption') {
+      editor.flushChanges();
+    }
   }
 
   private async storeSpeech(

@@ -21,6 +21,7 @@ import { selectAdjacentJoint } from './pose-tool';
 import { createStageModel } from './stage-model';
 import { createStageTouchHandlers } from './stage-touch-handlers';
 import { StageBadges } from './StageBadges';
+import { useSkinMeshPreload } from './useSkinMeshPreload';
 
 interface StageCanvasProps {
   size: Size;
@@ -44,6 +45,7 @@ function StageCanvas({ size }: StageCanvasProps): React.JSX.Element {
     format.aspect,
     frameWidth * magnification,
   );
+  useSkinMeshPreload(resources?.images);
   const gesture = useTouchGesture(
     panel === null
       ? createStageTouchHandlers(context, size)
@@ -52,7 +54,7 @@ function StageCanvas({ size }: StageCanvasProps): React.JSX.Element {
 
   const stores = useMemo(
     () => [
-      editor.store,
+      editor.sceneChanges,
       editor.playhead.store,
       view.store,
       view.draft,

@@ -38,7 +38,7 @@ export function Lanes({ size, rows }: LanesProps): React.JSX.Element {
   useTimelineScroll(size, rows);
 
   const laneStores = useMemo(
-    () => [editor.store, view.store, view.draft, view.timelineViewport],
+    () => [editor.sceneChanges, view.store, view.draft, view.timelineViewport],
     [editor, view],
   );
   const playheadStores = useMemo(

@@ -48,7 +48,14 @@ export function Timeline(): React.JSX.Element {
           <View className="flex-1 overflow-hidden" collapsable={false}>
             <Animated.View style={scrollStyle}>
               {rows.map(row => (
-                <TrackHeader key={row.id} row={row} />
+                <TrackHeader
+                  key={row.id}
+                  id={row.id}
+                  type={row.type}
+                  node={row.node}
+                  isActive={row.isActive}
+                  height={row.height}
+                />
               ))}
             </Animated.View>
           </View>

@@ -3,12 +3,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import Move from 'lucide-react-native/icons/move';
 import Video from 'lucide-react-native/icons/video';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ControlText } from '../../../components/ControlText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { findKeyframeIndex } from '../../../project/keyframe-search';
+import { getById } from '../../../project/list-operations';
 import { useColors } from '../../../theme/useColors';
 import { useLayout } from '../../../theme/useLayout';
 import { getRiggedCharacter } from '../active-track';
@@ -16,6 +18,7 @@ import { NodeThumbnail } from '../../../components/NodeThumbnail';
 import { type EditorContext, useEditorContext } from '../editor-context';
 import { selectKeyframes } from './timeline-edit-tools';
 import { getRowLabel } from './timeline-labels';
+import { listDisplayedRows } from './timeline-model';
 import {
   ROW_COLOR_NAMES,
   ROW_HEIGHT,
@@ -62,62 +65,75 @@ function selectNextKeyframe(context: EditorContext, row: TimelineRow): void {
   }
 }
 
-interface TrackHeaderProps {
-  row: TimelineRow;
+function runRowAction(
+  context: EditorContext,
+  rowId: string,
+  actionName: string,
+): void {
+  const row = getById(listDisplayedRows(context), rowId);
+  activateRow(context, row);
+  if (actionName === 'nextKeyframe') {
+    selectNextKeyframe(context, row);
+  } else if (actionName === 'nextSpan' || row.accessor === null) {
+    selectNextSpan(context, row);
+  } else {
+    context.view.store.setState({ selection: { kind: 'node' } });
+  }
 }
 
-export function TrackHeader({ row }: TrackHeaderProps): React.JSX.Element {
+/** Each edit creates new rows, but changes these fields only in the rows of the edited node. */
+type TrackHeaderProps = Pick<
+  TimelineRow,
+  'id' | 'type' | 'node' | 'isActive' | 'height'
+>;
+
+export const TrackHeader = memo(function TrackHeaderContent({
+  id,
+  type,
+  node,
+  isActive,
+  height,
+}: TrackHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
   const context = useEditorContext();
   const colors = useColors();
   const { isTablet } = useLayout();
-  const label = getRowLabel(row, t);
+  const label = getRowLabel({ type, node }, t);
   const icon =
-    row.node === null || getRiggedCharacter(row.node)
-      ? ROW_ICONS[row.type]
-      : undefined;
-
-  function runAction(actionName: string): void {
-    activateRow(context, row);
-    if (actionName === 'nextKeyframe') {
-      selectNextKeyframe(context, row);
-    } else if (actionName === 'nextSpan' || row.accessor === null) {
-      selectNextSpan(context, row);
-    } else {
-      context.view.store.setState({ selection: { kind: 'node' } });
-    }
-  }
+    node === null || getRiggedCharacter(node) ? ROW_ICONS[type] : undefined;
 
   return (
     <Touchable
       aria-label={t('timeline.track', { name: label })}
-      aria-selected={row.isActive}
+      aria-selected={isActive}
       accessibilityActions={[
         { name: 'nextKeyframe', label: t('timeline.selectNextKey') },
         { name: 'nextSpan', label: t('timeline.selectNextClip') },
       ]}
-      onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
-      onPress={() => runAction('activate')}
+      onAccessibilityAction={event =>
+        runRowAction(context, id, event.nativeEvent.actionName)
+      }
+      onPress={() => runRowAction(context, id, 'activate')}
       className={
         isTablet
           ? 'flex-row items-center gap-2 pl-3 pr-1'
           : 'items-center justify-center gap-0.5 px-0.5'
       }
-      style={{ height: row.height }}
+      style={{ height: height }}
     >
       <View
         className="h-[38px] w-[38px] items-center justify-center overflow-hidden rounded-[10px]"
         style={{
-          backgroundColor: colors[ROW_COLOR_NAMES[row.type]] + TINT_ALPHA,
+          backgroundColor: colors[ROW_COLOR_NAMES[type]] + TINT_ALPHA,
         }}
       >
         {icon ? (
           <Icon icon={icon} size={19} />
         ) : (
-          row.node && <NodeThumbnail node={row.node} />
+          node && <NodeThumbnail node={node} />
         )}
       </View>
-      {(isTablet || row.height > ROW_HEIGHT) && (
+      {(isTablet || height > ROW_HEIGHT) && (
         <ControlText
           variant={isTablet ? 'footnote' : 'tool'}
           tone="primary"
@@ -129,4 +145,4 @@ export function TrackHeader({ row }: TrackHeaderProps): React.JSX.Element {
       )}
     </Touchable>
   );
-}
+});

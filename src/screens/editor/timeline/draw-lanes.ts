@@ -1,4 +1,5 @@
 import { ClipOp } from '@shopify/react-native-skia';
+import type { Point } from '../../../geometry/point';
 import type { Rect } from '../../../geometry/rect';
 import { findKeyframeIndex } from '../../../project/keyframe-search';
 import type { FrameRange } from '../../../project/schema/track';
@@ -19,7 +20,7 @@ import {
   type TimelineModel,
 } from './timeline-model';
 import {
-  drawDiamond,
+  drawDiamonds,
   drawLabel,
   type TimelinePainter,
 } from './timeline-painter';
@@ -92,13 +93,21 @@ function drawKeyframes(
       1,
     );
   }
-  for (const frame of listVisibleKeyframes(model, row, MIN_DIAMOND_SPACING)) {
-    const isSelected =
-      selectedRange !== undefined && containsFrame(selectedRange, frame);
-    const style = isSelected
-      ? { size: 13, color: colors.accentFill, outlineColor: colors.onFill }
-      : { size: 9, color };
-    drawDiamond(canvas, { x: getFrameX(model, frame), y, ...style });
+  const frames = listVisibleKeyframes(model, row, MIN_DIAMOND_SPACING);
+  const getCenter = (frame: number): Point => ({
+    x: getFrameX(model, frame),
+    y,
+  });
+  drawDiamonds(canvas, frames.map(getCenter), { size: 9, color });
+  // One at a time, so that each covers the outline of its neighbour.
+  for (const frame of frames) {
+    if (selectedRange && containsFrame(selectedRange, frame)) {
+      drawDiamonds(canvas, [getCenter(frame)], {
+        size: 13,
+        color: colors.accentFill,
+        outlineColor: colors.onFill,
+      });
+    }
   }
 }
 
@@ -119,13 +128,20 @@ function drawTrack(
     drawPoseThumbnails(painter, row, posedCharacter);
   } else {
     const x = Math.max(0, getFrameX(model, 0)) + 8;
+    // The label ends where a block would cover it.
+    const endX = Math.min(
+      lane.x + lane.width,
+      ...row.spans
+        .filter(span => getFrameX(model, span.range.endFrame) > x)
+        .map(span => getFrameX(model, span.range.startFrame)),
+    );
     drawLabel(
       painter,
       posedCharacter ? t('timeline.empty') : getRowLabel(row, t),
       {
         x,
         y: hasKeyframes ? lane.y + 10 : lane.y + lane.height / 2,
-        maxWidth: lane.x + lane.width - x - 8,
+        maxWidth: endX - x - 8,
         color: row.isActive ? colors.onTrack : colors.primary,
       },
     );

@@ -10,7 +10,7 @@ import { getKeyframeY, getSelectedRange } from './draw-lanes';
 import { drawRuler, RULER_LABEL_Y } from './draw-ruler';
 import { getFrameX, RULER_HEIGHT } from './timeline-model';
 import {
-  drawDiamond,
+  drawDiamonds,
   drawLabel,
   type TimelinePainter,
 } from './timeline-painter';
@@ -84,7 +84,7 @@ function drawCurrentKeyframe(
             color: colors.onFill,
             outlineColor: colors.onTrack,
           };
-    drawDiamond(canvas, { x: getFrameX(model, frame), y, ...style });
+    drawDiamonds(canvas, [{ x: getFrameX(model, frame), y }], style);
   }
 }
 

@@ -6,7 +6,10 @@ import { normalizeLine } from '../../../project/text';
 import type { TimelineRow } from './timeline-rows';
 import type { Span } from './timeline-spans';
 
-export function getRowLabel({ type, node }: TimelineRow, t: TFunction): string {
+export function getRowLabel(
+  { type, node }: Pick<TimelineRow, 'type' | 'node'>,
+  t: TFunction,
+): string {
   return t(`timeline.row.${type}`, { name: node?.name ?? '' });
 }
 

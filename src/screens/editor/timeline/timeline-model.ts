@@ -3,7 +3,7 @@ import { clampNumber } from '../../../geometry/scalar';
 import { findKeyframeIndex } from '../../../project/keyframe-search';
 import type { Scene } from '../../../project/schema/scene';
 import { containsFrame } from '../../../project/track-operations';
-import { getActiveAccessor } from '../active-track';
+import { getCurrentAccessor } from '../active-track';
 import { getDisplayedScene } from '../draft-interaction';
 import type { EditorContext } from '../editor-context';
 import type { Selection, TimelineViewport } from '../editor-view';
@@ -24,26 +24,27 @@ export interface TimelineModel extends TimelineViewport, Size {
   pixelsPerFrame: number;
 }
 
+export function listDisplayedRows(context: EditorContext): TimelineRow[] {
+  return listTimelineRows(
+    getDisplayedScene(context),
+    context.format.fps,
+    getCurrentAccessor(context)?.id,
+  );
+}
+
 export function createTimelineModel(
   context: EditorContext,
   size: Size,
 ): TimelineModel {
-  const { editor, view, format } = context;
-  const scene = getDisplayedScene(context);
-  const { selectedNodeId } = editor.store.getState();
-  const { mode, selection } = view.store.getState();
-  const activeAccessor = getActiveAccessor(
-    mode,
-    scene.nodes.find(node => node.id === selectedNodeId),
-  );
+  const { view, format } = context;
   const viewport = view.timelineViewport.getState();
   return {
     ...viewport,
     ...size,
-    scene,
+    scene: getDisplayedScene(context),
     fps: format.fps,
-    rows: listTimelineRows(scene, format.fps, activeAccessor?.id),
-    selection,
+    rows: listDisplayedRows(context),
+    selection: view.store.getState().selection,
     pixelsPerFrame: viewport.pixelsPerSecond / format.fps,
   };
 }

@@ -1,8 +1,12 @@
-import { type SkCanvas, TextAlign } from '@shopify/react-native-skia';
+import {
+  type SkCanvas,
+  type SkPaint,
+  TextAlign,
+} from '@shopify/react-native-skia';
 import type { TFunction } from 'i18next';
 import type { Point } from '../../../geometry/point';
 import type { Language } from '../../../i18n/language';
-import { drawRoundedRect } from '../../../render/draw-shapes';
+import { drawWithPaint } from '../../../render/draw-shapes';
 import type { RenderResources } from '../../../render/render-resources';
 import type { Colors } from '../../../theme/colors';
 import type { TimelineModel } from './timeline-model';
@@ -53,23 +57,31 @@ export function drawLabel(
   return width;
 }
 
-interface Diamond extends Point {
+interface DiamondStyle {
   size: number;
   color: string;
   outlineColor?: string;
 }
 
-export function drawDiamond(
+/** Draws squares on a rotated canvas, so that a dense track costs one call per keyframe. */
+export function drawDiamonds(
   canvas: SkCanvas,
-  { x, y, size, color, outlineColor }: Diamond,
+  centers: readonly Point[],
+  { size, color, outlineColor }: DiamondStyle,
 ): void {
-  const rect = { x: -size / 2, y: -size / 2, width: size, height: size };
+  const rects = centers.map(({ x, y }) => ({
+    x: (x + y) * Math.SQRT1_2 - size / 2,
+    y: (y - x) * Math.SQRT1_2 - size / 2,
+    width: size,
+    height: size,
+  }));
+  const drawSquares = (paint: SkPaint): void =>
+    rects.forEach(rect => canvas.drawRRect({ rect, rx: 2, ry: 2 }, paint));
   canvas.save();
-  canvas.translate(x, y);
   canvas.rotate(45, 0, 0);
-  drawRoundedRect(canvas, rect, 2, { color });
+  drawWithPaint({ color }, drawSquares);
   if (outlineColor !== undefined) {
-    drawRoundedRect(canvas, rect, 2, { color: outlineColor, strokeWidth: 2 });
+    drawWithPaint({ color: outlineColor, strokeWidth: 2 }, drawSquares);
   }
   canvas.restore();
 }

@@ -1,7 +1,5 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useApplication } from '../../../app/useApplication';
 import { useHaptics } from '../../../app/useHaptics';
 import { CardList } from '../../../components/CardList';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -13,13 +11,11 @@ import { ProjectCard } from './ProjectCard';
 import { ProjectMenu, type ProjectMenuStep } from './ProjectMenu';
 import { SyncDetailsDialog } from './SyncDetailsDialog';
 import { useOpenProject } from './useOpenProject';
+import { useProjectSummaries } from './useProjectSummaries';
 
 export function ProjectsTab(): React.JSX.Element {
   const { t } = useTranslation();
-  const projects = useStore(
-    useApplication().storage.projects.store,
-    state => state.summaries,
-  );
+  const projects = useProjectSummaries();
   const now = useCurrentMinute();
   const openProject = useOpenProject();
   const triggerHaptic = useHaptics();
