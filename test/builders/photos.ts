@@ -15,6 +15,20 @@ export const HARD_SHADOW =
   '<path d="M0 500L330 430L420 800H0Z" opacity="0.35"/>';
 export const SIGNATURE =
   '<path d="M470 740q20-40 30 0t30-10t30 0" fill="none" stroke="#333" stroke-width="3"/>';
+export const HAND_SHADOW =
+  '<filter id="blur"><feGaussianBlur stdDeviation="5"/></filter><path d="M380 800L330 500M420 800V480M460 800L510 500" stroke="#000" stroke-width="32" opacity="0.45" filter="url(#blur)"/>';
+export const SHEET_PAST_BORDER = `<rect ${FULL_RECT} fill="#6B4A2F"/><path d="M70 -15L580 50L540 780L20 730Z" fill="#E8E2D4"/>`;
+export const MARGIN_LINE =
+  '<path d="M135 0L93 800" stroke="#D89098" stroke-width="2"/>';
+
+/** Parallel printed lines, turned by `angle` degrees from the horizontal. */
+export function buildRulingMarkup(angle: number) {
+  const lines = Array.from(
+    { length: 36 },
+    (_, index) => `M-200 ${index * 28 - 100}H800`,
+  );
+  return `<path d="${lines.join('')}" stroke="#9DB0D0" stroke-width="1.5" transform="rotate(${angle} 300 400)"/>`;
+}
 
 /** `attributes` override the SVG attributes of a dark, unfilled outline. */
 export function buildFigureMarkup(attributes = '') {

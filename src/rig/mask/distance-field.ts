@@ -1,4 +1,4 @@
-import { createMask, invertMask, listBorderIndices, type Mask } from './mask';
+import { invertMask, listBorderIndices, type Mask } from './mask';
 
 const DIAGONAL_STEP = Math.SQRT2;
 
@@ -51,7 +51,33 @@ export function computeInscribedRadii(mask: Mask): Float32Array {
   return computeDistanceField(exterior);
 }
 
-export function dilateMask(mask: Mask, radius: number): Mask {
-  const distances = computeDistanceField(mask);
-  return createMask(mask, index => distances[index] <= radius);
+/** Adds a disc of `radius` pixels about each pixel on the edge of `mask`. */
+export function dilateMask(
+  { width, height, values }: Mask,
+  radius: number,
+): Mask {
+  const result = values.slice();
+  const addDisc = (x: number, y: number): void => {
+    const lastRow = Math.min(height - 1, y + radius);
+    for (let row = Math.max(0, Math.ceil(y - radius)); row <= lastRow; row++) {
+      const reach = Math.floor(Math.sqrt(radius ** 2 - (row - y) ** 2));
+      result.fill(
+        1,
+        row * width + Math.max(0, x - reach),
+        row * width + Math.min(width, x + reach + 1),
+      );
+    }
+  };
+  for (let index = 0; index < values.length; index++) {
+    if (
+      values[index] === 1 &&
+      (values[index - 1] === 0 ||
+        values[index + 1] === 0 ||
+        values[index - width] === 0 ||
+        values[index + width] === 0)
+    ) {
+      addDisc(index % width, Math.floor(index / width));
+    }
+  }
+  return { width, height, values: result };
 }

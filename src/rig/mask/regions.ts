@@ -80,13 +80,14 @@ export function labelAreasBetweenLines(ink: Mask, gapRadius: number): Regions {
   return { ...cores, values: growLabels(cores.values, invertMask(ink)) };
 }
 
-/** Returns the sum of `getValue` over each region's pixels, indexed by label. The entry for label 0 is 0. */
+/** Returns the sum of `getValue` over every `stride`th pixel, indexed by label. The entry for label 0 is 0. */
 export function sumByRegion(
   { values, regionCount }: Regions,
   getValue: (pixelIndex: number) => number,
+  stride = 1,
 ): Float64Array {
   const sums = new Float64Array(regionCount + 1);
-  for (let index = 0; index < values.length; index++) {
+  for (let index = 0; index < values.length; index += stride) {
     if (values[index] !== 0) {
       sums[values[index]] += getValue(index);
     }

@@ -1,18 +1,23 @@
 import {
   buildFigureMarkup,
+  buildRulingMarkup,
+  HAND_SHADOW,
   HARD_SHADOW,
+  MARGIN_LINE,
   PAPER,
   renderPhoto,
   SHEET_BESIDE_TABLE,
   SHEET_ON_LIGHT_TABLE,
   SHEET_ON_TABLE,
+  SHEET_PAST_BORDER,
   SIGNATURE,
   SOFT_SHADOW,
 } from '../../../test/builders/photos';
-import { createAlphaMask, type Mask } from '../mask/mask';
+import { createAlphaMask } from '../mask/mask';
 import { ANALYSIS_LONG_SIDE, findFigure } from './find-figure';
 
 const OUTLINE = buildFigureMarkup();
+const SILHOUETTE = buildFigureMarkup('fill="#000" stroke-width="10"');
 
 async function renderPixels(...elements: string[]) {
   const { data, info } = await renderPhoto(...elements)
@@ -26,8 +31,19 @@ async function renderPixels(...elements: string[]) {
   };
 }
 
-function getIntersectionOverUnion(first: Mask, second: Mask) {
-  const sums = first.values.map((value, index) => value + second.values[index]);
+async function findFigureIn(elements: string[]) {
+  return findFigure(await renderPixels(...elements), async () => {});
+}
+
+async function measureIntersectionOverUnion(
+  elements: string[],
+  expectedMarkup = SILHOUETTE,
+) {
+  const expectedMask = createAlphaMask(await renderPixels(expectedMarkup), 128);
+  const { figure } = (await findFigureIn(elements))!;
+  const sums = figure.values.map(
+    (value, index) => value + expectedMask.values[index],
+  );
   return (
     sums.filter(sum => sum === 2).length / sums.filter(sum => sum > 0).length
   );
@@ -53,15 +69,41 @@ test.each([
   ['a sheet on a light table', [SHEET_ON_LIGHT_TABLE, OUTLINE]],
   ['a sheet beside a table', [SHEET_BESIDE_TABLE, OUTLINE]],
   ['a signed drawing', [PAPER, OUTLINE, SIGNATURE]],
+  ['an outline under the shadow of a hand', [PAPER, OUTLINE, HAND_SHADOW]],
+  [
+    'a head with a wide gap',
+    [PAPER, buildFigureMarkup('stroke-dasharray="200 45 9000"')],
+  ],
+  ['a sheet with a corner out of view', [SHEET_PAST_BORDER, OUTLINE]],
+  [
+    'pencil on ruled paper',
+    [
+      PAPER,
+      buildRulingMarkup(3),
+      MARGIN_LINE,
+      buildFigureMarkup('stroke="#999" stroke-width="3"'),
+    ],
+  ],
+  [
+    'squared paper',
+    [PAPER, buildRulingMarkup(-5), buildRulingMarkup(85), OUTLINE],
+  ],
 ])('finds the figure in a photo of %s', async (_, elements) => {
-  const expectedMask = createAlphaMask(
-    await renderPixels(buildFigureMarkup('fill="#000" stroke-width="10"')),
-    128,
-  );
-  const { figure } = findFigure(await renderPixels(...elements))!;
-  expect(getIntersectionOverUnion(figure, expectedMask)).toBeGreaterThan(0.94);
+  expect(await measureIntersectionOverUnion(elements)).toBeGreaterThan(0.94);
 });
 
-test('finds no figure on blank paper in uneven light', async () => {
-  expect(findFigure(await renderPixels(PAPER, SOFT_SHADOW))).toBeNull();
+test('keeps a head that the border crops', async () => {
+  const [outline, silhouette] = [OUTLINE, SILHOUETTE].map(
+    markup => `<g transform="translate(0 -135)">${markup}</g>`,
+  );
+  expect(
+    await measureIntersectionOverUnion([PAPER, outline], silhouette),
+  ).toBeGreaterThan(0.94);
+});
+
+test.each([
+  ['blank paper in uneven light', [PAPER, SOFT_SHADOW]],
+  ['blank ruled paper', [PAPER, buildRulingMarkup(0)]],
+])('finds no figure on %s', async (_, elements) => {
+  expect(await findFigureIn(elements)).toBeNull();
 });

@@ -1,27 +1,22 @@
+import type { Checkpoint } from '../checkpoint';
 import { findBestIndex } from '../find-best';
 import { dilateMask } from '../mask/distance-field';
 import {
-  countSetPixels,
   createMask,
   findMaskBounds,
-  listBorderIndices,
   type Mask,
   type RgbaImage,
 } from '../mask/mask';
-import {
-  countBorderPixels,
-  labelAreasBetweenLines,
-  labelRegions,
-  type Regions,
-  sumByRegion,
-} from '../mask/regions';
-import { fillEnclosedAreas } from '../mask/silhouette';
+import { countBorderPixels, labelRegions, sumByRegion } from '../mask/regions';
+import { listContacts } from './area-contacts';
+import { labelBlankAreas } from './blank-areas';
+import { listBorderAreas } from './border-areas';
 import { detectInk } from './detect-ink';
+import { findPaper } from './find-paper';
+import { findSurroundedSheet } from './find-sheet';
 
 /** Photos are analysed with this long side. The other lengths are pixels at that size. */
 export const ANALYSIS_LONG_SIDE = 560;
-/** Half the widest opening in an outline that still counts as closed. */
-const GAP_RADIUS = 6;
 /** Half the widest distance between two parts of one figure. */
 const GROUP_RADIUS = 7;
 /** The rim of paper that is kept, so that faint edges survive and dark lines show on a dark backdrop. */
@@ -29,15 +24,9 @@ const RIM_WIDTH = 2;
 const MIN_MARK_AREA = 12;
 const MIN_PART_AREA = 60;
 const MIN_FIGURE_SIDE = 32;
-/** An area is outside the figure if its contact with the photo's border is this fraction of its diameter. */
-const MIN_BORDER_CONTACT = 0.3;
 /** A part that covers more than this share of the photo's border is the table. */
-const MAX_BORDER_SHARE = 0.2;
-/** A table is at most this bright, as a fraction of the sheet on it. */
-const MAX_TABLE_BRIGHTNESS = 0.72;
-/** On a light table, a sheet is an area that covers these shares of the photo and of its own bounds. */
-const MIN_SHEET_PHOTO_SHARE = 0.45;
-const MIN_SHEET_BOUNDS_SHARE = 0.85;
+const MAX_BORDER_SHARE = 0.4;
+const SAMPLE_STRIDE = 13;
 
 export interface PhotoMasks {
   figure: Mask;
@@ -45,73 +34,54 @@ export interface PhotoMasks {
   paper: Mask;
 }
 
-/** Returns the pixels of the regions that pass `isKept`. */
-function selectRegions(
-  regions: Regions,
+/** Returns the connected regions of `mask` that pass `isKept`. */
+async function filterRegions(
+  mask: Mask,
   isKept: (area: number, borderCount: number) => boolean,
-): Mask {
+  checkpoint: Checkpoint,
+): Promise<Mask> {
+  await checkpoint();
+  const regions = labelRegions(mask);
+  await checkpoint();
   const borderCounts = countBorderPixels(regions);
   const keptLabels = Array.from(
     sumByRegion(regions, () => 1),
     (area, label) => label > 0 && isKept(area, borderCounts[label]),
   );
-  return createMask(regions, index => keptLabels[regions.values[index]]);
-}
-
-function isLargeRectangle(mask: Mask): boolean {
-  const { width, height } = findMaskBounds(mask) ?? mask;
-  return (
-    countSetPixels(mask) >
-    Math.max(
-      MIN_SHEET_PHOTO_SHARE * mask.values.length,
-      MIN_SHEET_BOUNDS_SHARE * width * height,
-    )
+  const result = createMask(
+    regions,
+    index => keptLabels[regions.values[index]],
   );
-}
-
-/** Returns the blank part of a sheet that has a table all around it, or null if paper reaches the photo's border. */
-function findSurroundedSheet(
-  { bytes }: RgbaImage,
-  areas: Regions,
-): Mask | null {
-  // The darkest channel is low for both dark and coloured surfaces.
-  const getBrightness = (index: number): number =>
-    Math.min(bytes[index * 4], bytes[index * 4 + 1], bytes[index * 4 + 2]);
-  const squaredSums = sumByRegion(areas, index => getBrightness(index) ** 2);
-  const sheetLabel = findBestIndex(squaredSums, sum => sum);
-  if (sheetLabel === 0 || countBorderPixels(areas)[sheetLabel] > 0) {
-    return null;
-  }
-  const sheetBrightness = Math.sqrt(
-    squaredSums[sheetLabel] / sumByRegion(areas, () => 1)[sheetLabel],
-  );
-  const borderIndices = listBorderIndices(areas);
-  const brightIndices = borderIndices.filter(
-    index => getBrightness(index) > MAX_TABLE_BRIGHTNESS * sheetBrightness,
-  );
-  const sheet = createMask(areas, index => areas.values[index] === sheetLabel);
-  const hasDarkSurround =
-    brightIndices.length < MAX_BORDER_SHARE * borderIndices.length;
-  return hasDarkSurround || isLargeRectangle(fillEnclosedAreas(sheet, 0))
-    ? sheet
-    : null;
+  await checkpoint();
+  return result;
 }
 
 /** Keeps the group of nearby parts that is largest and most central. */
-function selectMainGroup(marks: Mask): Mask {
+async function selectMainGroup(
+  marks: Mask,
+  checkpoint: Checkpoint,
+): Promise<Mask> {
   const { width, height } = marks;
-  const parts = selectRegions(
-    labelRegions(marks),
+  const parts = await filterRegions(
+    marks,
     (area, borderCount) =>
       area >= MIN_PART_AREA &&
       borderCount < MAX_BORDER_SHARE * 2 * (width + height),
+    checkpoint,
   );
-  const groups = labelRegions(dilateMask(parts, GROUP_RADIUS));
-  const scores = sumByRegion(groups, index => {
-    const offsetX = Math.abs((index % width) / width - 0.5);
-    const offsetY = Math.abs(index / width / height - 0.5);
-    return (0.5 - Math.max(offsetX, offsetY)) ** 2;
-  });
+  const dilatedParts = dilateMask(parts, GROUP_RADIUS);
+  await checkpoint();
+  const groups = labelRegions(dilatedParts);
+  await checkpoint();
+  const scores = sumByRegion(
+    groups,
+    index => {
+      const offsetX = Math.abs((index % width) / width - 0.5);
+      const offsetY = Math.abs(index / width / height - 0.5);
+      return (0.5 - Math.max(offsetX, offsetY)) ** 2;
+    },
+    SAMPLE_STRIDE,
+  );
   const mainLabel = findBestIndex(scores, score => score);
   return createMask(
     marks,
@@ -119,27 +89,43 @@ function selectMainGroup(marks: Mask): Mask {
   );
 }
 
-/** Finds the drawing in a photo of paper, with the areas that its outline encloses. Returns null for a blank photo. */
-export function findFigure(photo: RgbaImage): PhotoMasks | null {
-  const ink = selectRegions(
-    labelRegions(detectInk(photo)),
+/** Finds the drawing in a photo of paper, with the areas that its outline encloses. Resolves to null for a blank photo. */
+export async function findFigure(
+  photo: RgbaImage,
+  checkpoint: Checkpoint,
+): Promise<PhotoMasks | null> {
+  const ink = await filterRegions(
+    await detectInk(photo, checkpoint),
     area => area >= MIN_MARK_AREA,
+    checkpoint,
   );
-  const areas = labelAreasBetweenLines(ink, GAP_RADIUS);
-  const sheet = findSurroundedSheet(photo, areas);
-  const paper =
-    sheet ??
-    selectRegions(
-      areas,
-      (area, borderCount) => borderCount > MIN_BORDER_CONTACT * Math.sqrt(area),
-    );
-  const searchArea = sheet && fillEnclosedAreas(sheet, 0);
-  const figure = selectMainGroup(
+  if (!ink.values.includes(1)) {
+    return null;
+  }
+  const areas = await labelBlankAreas(ink, checkpoint);
+  await checkpoint();
+  const contacts = await listContacts(areas, checkpoint);
+  await checkpoint();
+  const borderLabels = listBorderAreas(areas);
+  const sheet = findSurroundedSheet(photo, areas, contacts, borderLabels);
+  const paper = await findPaper(
+    areas,
+    contacts,
+    {
+      seedLabels: sheet ? [sheet.label] : borderLabels,
+      reachesBorder: sheet === null,
+    },
+    checkpoint,
+  );
+  await checkpoint();
+  const figure = await selectMainGroup(
     createMask(
       photo,
-      index => paper.values[index] === 0 && searchArea?.values[index] !== 0,
+      index => paper.values[index] === 0 && sheet?.extent.values[index] !== 0,
     ),
+    checkpoint,
   );
+  await checkpoint();
   const bounds = findMaskBounds(figure);
   return bounds !== null &&
     Math.max(bounds.width, bounds.height) >= MIN_FIGURE_SIDE

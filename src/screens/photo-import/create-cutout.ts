@@ -11,6 +11,7 @@ import { fitRect, type Rect } from '../../geometry/rect';
 import { CHARACTER_CANVAS_SIZE } from '../../project/scene-size';
 import { drawImageInRect } from '../../render/draw-image';
 import { drawMask } from '../../drawing/draw-mask';
+import type { Checkpoint } from '../../rig/checkpoint';
 import {
   countSetPixels,
   createAlphaMask,
@@ -94,20 +95,24 @@ function whitenPaper(
   invertedImage.dispose();
 }
 
-/** Cuts the drawing out of `photo`. An image with transparency keeps its own. Returns null for a blank image. */
-export function createCutout(photo: SkImage): Cutout | null {
+/** Cuts the drawing out of `photo`. An image with transparency keeps its own. Resolves to null for a blank image. */
+export async function createCutout(
+  photo: SkImage,
+  checkpoint: Checkpoint,
+): Promise<Cutout | null> {
   const analysis = readAnalysisPixels(photo);
   const visibleMask = createAlphaMask(analysis, MIN_VISIBLE_ALPHA);
   const hasPaper =
     countSetPixels(visibleMask) >=
     MIN_PHOTO_COVERAGE * visibleMask.values.length;
-  const masks = hasPaper ? findFigure(analysis) : null;
+  const masks = hasPaper ? await findFigure(analysis, checkpoint) : null;
   const figure = hasPaper ? masks?.figure : visibleMask;
   const figureBounds = figure && findMaskBounds(figure);
   if (!figureBounds) {
     return null;
   }
 
+  await checkpoint();
   const { bounds, photoBounds } = placeFigure(analysis, figureBounds);
   const image = renderImage(bounds, canvas => {
     drawImageInRect(canvas, photo, photoBounds);

@@ -10,14 +10,23 @@ import { getPixel } from '../../drawing/raster/raster';
 import { readPixels } from '../../render/surface';
 import { ImageDecodeError } from '../../services/image-codec';
 import type { Cutout } from './create-cutout';
-import { BlankPhotoError, loadCutout, PhotoTooLargeError } from './load-cutout';
+import {
+  BlankPhotoError,
+  ImportCancelledError,
+  loadCutout,
+  PhotoTooLargeError,
+} from './load-cutout';
 
 const services = createFakeServices();
 const PICKED_PATH = `${services.fileSystem.cacheDirectory}/picked`;
 
-async function importFile(content: Buffer, size = PHOTO_SIZE) {
+async function importFile(
+  content: Buffer,
+  size = PHOTO_SIZE,
+  signal?: AbortSignal,
+) {
   await services.fileSystem.writeBytes(PICKED_PATH, new Uint8Array(content));
-  return loadCutout({ path: PICKED_PATH, ...size }, services);
+  return loadCutout({ path: PICKED_PATH, ...size }, services, signal);
 }
 
 /** Returns red, green, blue and alpha at the canvas's centre, which is inside the figure's outline. */
@@ -73,6 +82,23 @@ test('rejects a fully transparent image', async () => {
   await expect(
     importFile(await renderPhoto().png().toBuffer()),
   ).rejects.toThrow(BlankPhotoError);
+});
+
+test('yields the thread, so that a timer can cancel it', async () => {
+  const content = await renderPhoto(PAPER, buildFigureMarkup())
+    .jpeg()
+    .toBuffer();
+  const controller = new AbortController();
+  let nowMs = 0;
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => (nowMs += 100));
+  setTimeout(() => controller.abort(), 0);
+  await expect(
+    importFile(content, PHOTO_SIZE, controller.signal).finally(() =>
+      clock.mockRestore(),
+    ),
+  ).rejects.toThrow(ImportCancelledError);
 });
 
 test('deletes the picked copy after a failure', async () => {

@@ -1,5 +1,7 @@
 import { type SkData, Skia } from '@shopify/react-native-skia';
 import type { Size } from '../../geometry/rect';
+import { TimeSlicer } from '../../render/time-slicer';
+import type { Checkpoint } from '../../rig/checkpoint';
 import { type ImageCodec, ImageDecodeError } from '../../services/image-codec';
 import type { PickedImage } from '../../services/image-picker';
 import type { Services } from '../../services/services';
@@ -11,6 +13,19 @@ const MAX_DECODED_SIDE = 2800;
 
 export class PhotoTooLargeError extends Error {}
 export class BlankPhotoError extends Error {}
+export class ImportCancelledError extends Error {}
+
+function createCheckpoint(signal: AbortSignal | undefined): Checkpoint {
+  const slicer = new TimeSlicer();
+  return async () => {
+    if (slicer.isSliceOver()) {
+      await slicer.yieldThread();
+    }
+    if (signal?.aborted) {
+      throw new ImportCancelledError('signal was aborted');
+    }
+  };
+}
 
 function assertPhotoSize({ width, height }: Size): void {
   if (Math.round((width * height) / 1e6) > MAX_PHOTO_MEGAPIXELS) {
@@ -31,10 +46,11 @@ function readImageSize(data: SkData): Size {
   return size;
 }
 
-/** Rejects with `ImageDecodeError`, `PhotoTooLargeError` or `BlankPhotoError`. */
+/** Rejects with `ImageDecodeError`, `PhotoTooLargeError`, `BlankPhotoError` or `ImportCancelledError`. */
 export async function decodeCutout(
   bytes: Uint8Array,
   imageCodec: ImageCodec,
+  signal?: AbortSignal,
 ): Promise<Cutout> {
   const data = Skia.Data.fromBytes(bytes);
   try {
@@ -45,8 +61,9 @@ export async function decodeCutout(
       width: Math.ceil(width * scale),
       height: Math.ceil(height * scale),
     });
-    const cutout = createCutout(photo);
-    photo.dispose();
+    const cutout = await createCutout(photo, createCheckpoint(signal)).finally(
+      () => photo.dispose(),
+    );
     if (cutout === null) {
       throw new BlankPhotoError(`the ${width}x${height} image has no drawing`);
     }
@@ -60,12 +77,14 @@ export async function decodeCutout(
 export async function loadCutout(
   pickedImage: PickedImage,
   { fileSystem, imageCodec }: Pick<Services, 'fileSystem' | 'imageCodec'>,
+  signal?: AbortSignal,
 ): Promise<Cutout> {
   try {
     assertPhotoSize(pickedImage);
     return await decodeCutout(
       await fileSystem.readBytes(pickedImage.path),
       imageCodec,
+      signal,
     );
   } finally {
     await fileSystem.deletePath(pickedImage.path);

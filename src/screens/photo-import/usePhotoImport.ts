@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { storeBitmap } from '../../app/store-bitmap';
 import { useApplication } from '../../app/useApplication';
 import { waitForPaint } from '../../components/wait-for-paint';
@@ -35,14 +35,22 @@ export function usePhotoImport(): PhotoImport {
   const application = useApplication();
   const { services } = application;
   const [state, setState] = useState<ImportState>({ status: 'idle' });
+  const activeController = useRef<AbortController | null>(null);
+  useEffect(() => () => activeController.current?.abort(), []);
 
   const { mutate } = useMutation({
     mutationFn: async () => {
+      const controller = new AbortController();
+      activeController.current = controller;
       const pickedImage = await services.imagePicker.pickImage();
       if (pickedImage !== null) {
         setState({ status: 'processing' });
         await waitForPaint();
-        const { image, bounds } = await loadCutout(pickedImage, services);
+        const { image, bounds } = await loadCutout(
+          pickedImage,
+          services,
+          controller.signal,
+        );
         setState({
           status: 'ready',
           bitmap: await storeBitmap(application, image, bounds),
