@@ -142,6 +142,35 @@ export const FIGURES = {
     leftLeg: parsePoints('110,1210 380,1330 380,1620 480,1630'),
     rightLeg: parsePoints('-90,1230 -190,1500 -350,1740 -300,1820'),
   },
+  handsOnHips: {
+    ...STANDARD,
+    leftArm: parsePoints('150,770 440,950 220,1130 170,1160'),
+    armWidth: 60,
+  },
+  hairOverArms: {
+    ...STANDARD,
+    body: [buildPart('-290,1000 -170,380 170,380 290,1000', 110), NECK, TORSO],
+    armWidth: 20,
+  },
+  holdingStaff: {
+    ...STANDARD,
+    body: [buildPart('550,300 550,1750', 20), NECK, TORSO],
+  },
+  wings: {
+    ...STANDARD,
+    body: [buildPart('-500,570 0,830 500,570', 170), NECK, TORSO],
+    leftArm: parsePoints('150,920 340,1030 520,1140 570,1170'),
+    armWidth: 50,
+  },
+  tinyLimbs: {
+    ...STANDARD,
+    head: buildPart('0,330', 240),
+    body: [buildPart('0,830 0,1200', 800, SHIRT)],
+    leftArm: parsePoints('400,1050 480,1060 560,1070 590,1075'),
+    leftLeg: parsePoints('130,1580 140,1690 150,1800 220,1810'),
+    armWidth: 40,
+    legWidth: 50,
+  },
 } satisfies Record<string, Figure>;
 
 function mirrorPoints(points: Coordinates): Coordinates {

@@ -43,8 +43,15 @@ export function findHead(spine: readonly AxisPoint[]): Head | null {
         point,
         ...spine.slice(index).filter(({ y }) => y <= chinY),
       ];
+      // A small body keeps narrowing below a large head, so a lower point must be much narrower.
       const neck =
-        candidates[findBestIndex(candidates, ({ radius }) => -radius)];
+        candidates[
+          findBestIndex(
+            candidates,
+            ({ y, radius }) =>
+              -radius - Math.max(0, y - center.y - center.radius),
+          )
+        ];
       // A body that only tapers toward the legs has no neck.
       const hasTorso =
         spine[spine.length - 1].y - neck.y > 0.25 * center.radius;

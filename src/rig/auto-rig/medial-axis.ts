@@ -1,7 +1,8 @@
-import { getDistance, type Point } from '../../geometry/point';
+import { interpolatePoint, type Point } from '../../geometry/point';
 import { findBestIndex } from '../find-best';
 import { computeInscribedRadii } from '../mask/distance-field';
 import { getPixelPosition, type Mask } from '../mask/mask';
+import { labelRegions } from '../mask/regions';
 import { findShortestPaths, type ShortestPaths } from '../mask/shortest-paths';
 
 /** A step inside the shape costs at most 1. Paths cross empty samples only to reach a detached part. */
@@ -22,27 +23,62 @@ export function isInsideDiscs(
   discs: readonly AxisPoint[],
   radiusFactor: number,
 ): boolean {
-  return discs.some(
-    disc =>
-      getDistance(point, disc) < Math.max(1.5, radiusFactor * disc.radius),
-  );
+  return discs.some(({ x, y, radius }) => {
+    const squaredDistance = (x - point.x) ** 2 + (y - point.y) ** 2;
+    return (
+      squaredDistance <= 2 || squaredDistance < (radiusFactor * radius) ** 2
+    );
+  });
+}
+
+function listTreeIndices(
+  shape: Mask,
+  { visitOrder, predecessors }: ShortestPaths,
+): number[] {
+  const isInTree = shape.values.slice();
+  for (let step = visitOrder.length - 1; step > 0; step--) {
+    if (isInTree[visitOrder[step]] === 1) {
+      isInTree[predecessors[visitOrder[step]]] = 1;
+    }
+  }
+  return visitOrder.filter(index => isInTree[index] === 1);
 }
 
 /** A tree of paths that run from the widest point of a shape along the middle of its parts. */
 export class MedialAxis {
   private readonly radii: Float32Array;
   private readonly paths: ShortestPaths;
+  /** The samples of the shape, and the empty ones on the paths to them. Each follows its predecessor. */
+  private readonly treeIndices: number[];
 
   /** `shape` must not be empty. */
   constructor(private readonly shape: Mask) {
     this.radii = computeInscribedRadii(shape);
+    const emptyStepCost =
+      labelRegions(shape).regionCount > 1 ? EMPTY_STEP_COST : Infinity;
     const stepCosts = this.radii.map(radius =>
-      radius > 0 ? 1 / radius ** 2 : EMPTY_STEP_COST,
+      radius > 0 ? 1 / radius ** 2 : emptyStepCost,
     );
     const rootIndex = findBestIndex(this.radii, radius => radius);
     this.paths = findShortestPaths({ ...shape, values: stepCosts }, [
       { pixelIndex: rootIndex, initialCost: 0 },
     ]);
+    this.treeIndices = listTreeIndices(shape, this.paths);
+  }
+
+  /** Returns the sample closest to `point`. Its radius is 0 outside the shape. */
+  getClosestPoint({ x, y }: Point): AxisPoint {
+    return this.getPoint(Math.round(y) * this.shape.width + Math.round(x));
+  }
+
+  /** Returns the samples on a straight line, including both ends. */
+  traceLine(from: Point, to: Point): AxisPoint[] {
+    const stepCount = Math.ceil(
+      Math.max(1, Math.abs(to.x - from.x), Math.abs(to.y - from.y)),
+    );
+    return Array.from({ length: stepCount + 1 }, (_, step) =>
+      this.getClosestPoint(interpolatePoint(from, to, step / stepCount)),
+    );
   }
 
   /** Returns the point of the shape with the highest score. */
@@ -81,39 +117,47 @@ export class MedialAxis {
 
   /** Lists the tips of the parts that protrude by at least `minProtrusion` samples, longest first. */
   listExtremities(minProtrusion: number): AxisPoint[] {
-    const axisIndices = new Set([this.paths.visitOrder[0]]);
+    const isOnAxis = new Uint8Array(this.radii.length);
+    isOnAxis[this.treeIndices[0]] = 1;
     const extremities: AxisPoint[] = [];
     while (extremities.length < MAX_EXTREMITY_COUNT) {
-      const protrusions = this.measureProtrusions(axisIndices);
-      const tipIndex = findBestIndex(
-        protrusions,
-        (protrusion, index) => protrusion * this.shape.values[index],
-      );
-      if (
-        this.shape.values[tipIndex] === 0 ||
-        protrusions[tipIndex] < minProtrusion
-      ) {
+      const tipIndex = this.findFarthestTip(isOnAxis, minProtrusion);
+      if (tipIndex < 0) {
         break;
       }
       extremities.push(this.getPoint(tipIndex));
-      this.listAncestors(tipIndex).forEach(index => axisIndices.add(index));
+      for (const index of this.listAncestors(tipIndex)) {
+        isOnAxis[index] = 1;
+      }
     }
     return extremities;
   }
 
-  /** Returns the length of each pixel's path to `axisIndices`, less the shape's radius where it arrives. */
-  private measureProtrusions(axisIndices: ReadonlySet<number>): Float32Array {
-    const protrusions = new Float32Array(this.radii.length);
-    for (const index of this.paths.visitOrder) {
-      const predecessor = this.paths.predecessors[index];
+  /**
+   * Returns the index of the sample that protrudes most, or -1 if none exceeds `minProtrusion`. A
+   * protrusion is the length of the path to the axis, less the shape's radius where it arrives.
+   */
+  private findFarthestTip(isOnAxis: Uint8Array, minProtrusion: number): number {
+    const { radii, shape, paths } = this;
+    const protrusions = new Float32Array(radii.length);
+    let tipIndex = -1;
+    let maxProtrusion = minProtrusion;
+    for (const index of this.treeIndices) {
+      const predecessor = paths.predecessors[index];
       const stride = Math.abs(index - predecessor);
       const stepLength =
-        stride === 1 || stride === this.shape.width ? 1 : Math.SQRT2;
-      protrusions[index] = axisIndices.has(index)
-        ? -this.radii[index]
-        : protrusions[predecessor] + stepLength;
+        stride === 1 || stride === shape.width ? 1 : Math.SQRT2;
+      const protrusion =
+        isOnAxis[index] === 1
+          ? -radii[index]
+          : protrusions[predecessor] + stepLength;
+      protrusions[index] = protrusion;
+      if (protrusion > maxProtrusion && shape.values[index] === 1) {
+        tipIndex = index;
+        maxProtrusion = protrusion;
+      }
     }
-    return protrusions;
+    return tipIndex;
   }
 
   /** Lists the pixels from `pixelIndex` to the root, including both. */
