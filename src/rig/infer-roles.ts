@@ -6,6 +6,7 @@ import { findBestIndex, findBestItem } from './find-best';
 import { getParentIndices, getRestTip } from './forward-kinematics';
 import { getChildIndices } from './ik-chain';
 import { getArmRoles, getLegRoles, SIDES } from './limb-roles';
+import { rootAtPelvis } from './root-at-pelvis';
 
 /** A torso or head leans at most this far from the vertical, in degrees. */
 const MAX_TORSO_LEAN = 45;
@@ -129,10 +130,11 @@ function findRoles(bones: readonly Bone[]): Map<Bone, BoneRole> {
   return roles;
 }
 
-/** Replaces every role with the one that the skeleton's shape suggests. */
+/** Roots an upright figure at its pelvis, and replaces every role with the one that its shape suggests. */
 export function inferRoles(bones: readonly Bone[]): Bone[] {
-  const roles = findRoles(bones);
-  return bones.map(bone => ({ ...bone, role: roles.get(bone) ?? null }));
+  const rootedBones = rootAtPelvis(bones);
+  const roles = findRoles(rootedBones);
+  return rootedBones.map(bone => ({ ...bone, role: roles.get(bone) ?? null }));
 }
 
 /** Infers the roles of `bones`, an extension of `previousBones`, unless the previous roles were not inferred ones. */
@@ -140,8 +142,9 @@ export function updateInferredRoles(
   previousBones: readonly Bone[],
   bones: Bone[],
 ): Bone[] {
-  const wereInferred = inferRoles(previousBones).every(
-    ({ role }, index) => role === previousBones[index].role,
+  const roles = findRoles(previousBones);
+  const wereInferred = previousBones.every(
+    bone => bone.role === (roles.get(bone) ?? null),
   );
   return wereInferred ? inferRoles(bones) : bones;
 }

@@ -60,6 +60,12 @@ export function JointHeader({ handle }: JointHeaderProps): React.JSX.Element {
     };
   });
 
+  function detectRoles(): void {
+    // The bones may be reordered.
+    view.setState({ selectedHandle: null });
+    editBones(inferRoles);
+  }
+
   function deleteJoint(): void {
     view.setState({
       selectedHandle: null,
@@ -113,7 +119,7 @@ export function JointHeader({ handle }: JointHeaderProps): React.JSX.Element {
           {
             label: t('rig.role.detect'),
             icon: WandSparkles,
-            onPress: () => editBones(inferRoles),
+            onPress: detectRoles,
           },
         ]}
         onClose={() => setOpenSheet(null)}
