@@ -14,12 +14,14 @@ import {
   NO_ZOOM,
   type Zoom,
 } from '../../../components/stage/zoom-interactions';
+import { useNudgeActions } from '../../../components/useNudgeActions';
 import { getDistance, interpolatePoint } from '../../../geometry/point';
 import type { Size } from '../../../geometry/rect';
 import { clampNumber } from '../../../geometry/scalar';
 import type { LoadedImages } from '../../../render/render-resources';
 import { useRig, useRigView } from '../rig-context';
-import { beginBuildDrag, handleBuildTap } from './build-tools';
+import { getHandleLabel } from '../rig-labels';
+import { beginBuildDrag, handleBuildTap, nudgeHandle } from './build-tools';
 import { drawRig } from './draw-rig';
 import { beginFaceDrag, handleFaceTap } from './face-tool';
 import { createRigModel, getBoneEnds, type RigModel } from './rig-model';
@@ -91,6 +93,20 @@ export function RigSurface({
     beginPinch: center => beginZoom(zoomStore, size, center),
   });
 
+  const { bones } = session.character;
+  const handle = useRigView(view => view.selectedHandle);
+  const nudgeActions = useNudgeActions(
+    mode === 'build' && handle !== null && handle.boneIndex < bones.length
+      ? [
+          {
+            label: getHandleLabel(t, bones, handle),
+            onNudge: offset =>
+              nudgeHandle(session, createModel(), handle, offset),
+          },
+        ]
+      : [],
+  );
+
   const isFaceMode = mode === 'face';
   const resetZoom = useEffectEvent(() =>
     zoomStore.setState(
@@ -109,6 +125,7 @@ export function RigSurface({
         aria-label={t('rig.canvas')}
         collapsable={false}
         style={StyleSheet.absoluteFill}
+        {...nudgeActions}
       >
         <PictureCanvas {...size} onDraw={drawCanvas} stores={stores} />
       </View>

@@ -72,6 +72,20 @@ export function handleBuildTap(
   }
 }
 
+/** `offset` is in logical pixels. */
+export function nudgeHandle(
+  session: RigSession,
+  model: RigModel,
+  handle: PoseHandle,
+  offset: Point,
+): void {
+  const position = convertToCharacterSpace(
+    model,
+    addPoints(getHandlePoint(model, handle), offset),
+  );
+  session.editBones(bones => moveHandle(bones, handle, position));
+}
+
 /** The Add tool draws a new bone out of `handle`, and the Move tool moves it. */
 function beginHandleDrag(
   session: RigSession,

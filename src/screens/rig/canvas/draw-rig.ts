@@ -27,10 +27,15 @@ const MAGNIFIER_RADIUS = 46;
 const MAGNIFIER_OFFSET = 84;
 const MAGNIFIER_SCALE = 2.2;
 
+/** Never empty, because the native `drawPoints` throws on an empty array. */
 const listGridDots = memoizeByReference(({ width, height }: Size): Point[] => {
   const dots: Point[] = [];
-  for (let y = GRID_SPACING / 2; y < height; y += GRID_SPACING) {
-    for (let x = GRID_SPACING / 2; x < width; x += GRID_SPACING) {
+  for (let y = GRID_SPACING / 2; y < height + GRID_SPACING; y += GRID_SPACING) {
+    for (
+      let x = GRID_SPACING / 2;
+      x < width + GRID_SPACING;
+      x += GRID_SPACING
+    ) {
       dots.push({ x, y });
     }
   }
