@@ -41,7 +41,7 @@ export function PropSheet({
           <ArtworkTile
             key={prop.id}
             item={prop}
-            pictureClassName="mx-2 mt-2 aspect-square"
+            pictureClassName="mt-2 aspect-square w-4/5 self-center"
             onPress={() => addProp(prop)}
           />
         ))}
