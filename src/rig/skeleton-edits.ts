@@ -3,7 +3,7 @@ import { getSegmentDistance, type Point } from '../geometry/point';
 import { removeById, updateById } from '../project/list-operations';
 import type { Bone, BoneRole } from '../project/schema/bone';
 import { computeBoneGeometry, createBone } from './create-bone';
-import { findBestItem } from './find-best';
+import { findClosestItem } from './find-best';
 import { getRestTip } from './forward-kinematics';
 import {
   areCoincident,
@@ -15,9 +15,8 @@ export function findClosestBone(
   bones: readonly Bone[],
   point: Point,
 ): Bone | undefined {
-  return findBestItem(
-    bones,
-    bone => -getSegmentDistance(point, bone, getRestTip(bone)),
+  return findClosestItem(bones, bone =>
+    getSegmentDistance(point, bone, getRestTip(bone)),
   );
 }
 

@@ -1,3 +1,4 @@
+import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
 import type { Interaction } from '../../../components/stage/touch-tracker';
 import { getDirectionAngle, normalizeAngle } from '../../../geometry/angle';
 import {
@@ -6,6 +7,7 @@ import {
   type Point,
   subtractPoints,
 } from '../../../geometry/point';
+import { clampPoint, convertToRect } from '../../../geometry/rect';
 import { clampNumber, roundNumber } from '../../../geometry/scalar';
 import type { Bone } from '../../../project/schema/bone';
 import type { AngleLimits } from '../../../rig/angle-limits';
@@ -27,7 +29,6 @@ import {
   getArcPoint,
   getHandlePoint,
   type RigModel,
-  TOUCH_RADIUS,
 } from './rig-model';
 
 /** In logical pixels. A shorter drag from a joint is an unsteady tap. */
@@ -106,11 +107,7 @@ function beginHandleDrag(
   session.view.setState({ selectedHandle: handle });
   return {
     update: point => {
-      const { x, y } = addPoints(point, grabOffset);
-      endPoint = {
-        x: clampNumber(x, 0, size.width),
-        y: clampNumber(y, 0, size.height),
-      };
+      endPoint = clampPoint(addPoints(point, grabOffset), convertToRect(size));
       session.view.setState({
         draftCharacter: { ...character, bones: createBones() },
         magnifiedPoint: getPosition(),

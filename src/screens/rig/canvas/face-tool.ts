@@ -1,3 +1,4 @@
+import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
 import type { Interaction } from '../../../components/stage/touch-tracker';
 import { getMatrixScale, transformPoint } from '../../../geometry/matrix';
 import {
@@ -11,15 +12,11 @@ import {
   type FacePlacement,
   placeFacePart,
 } from '../../../rig/face-placement';
-import { findBestItem } from '../../../rig/find-best';
+import { findClosestItem } from '../../../rig/find-best';
 import { refreshMouthCover } from '../mouth-cover';
 import type { RigSession } from '../rig-context';
 import { NO_DRAFT } from '../rig-view';
-import {
-  convertToCharacterSpace,
-  type RigModel,
-  TOUCH_RADIUS,
-} from './rig-model';
+import { convertToCharacterSpace, type RigModel } from './rig-model';
 
 /** Half the width of a mouth or eye set, in its own units. */
 const SET_RADIUS = 50;
@@ -77,9 +74,8 @@ export function beginFaceDrag(
       ? [{ facePart, center }]
       : [];
   });
-  const hit = findBestItem(
-    hits,
-    ({ center }) => -getDistance(center, startPoint),
+  const hit = findClosestItem(hits, ({ center }) =>
+    getDistance(center, startPoint),
   );
   if (hit === undefined) {
     return null;

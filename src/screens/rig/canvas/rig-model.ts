@@ -1,3 +1,4 @@
+import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
 import { getPolarPoint } from '../../../geometry/angle';
 import {
   invertMatrix,
@@ -16,7 +17,7 @@ import { createRestPose } from '../../../project/create-track';
 import type { Bone } from '../../../project/schema/bone';
 import type { Character } from '../../../project/schema/character';
 import type { Pose } from '../../../project/schema/track';
-import { findBestIndex, findBestItem } from '../../../rig/find-best';
+import { findClosestItem } from '../../../rig/find-best';
 import { computeBoneMatrices } from '../../../rig/forward-kinematics';
 import {
   getHandlePosition,
@@ -28,7 +29,6 @@ import type { RigView } from '../rig-view';
 import { getFitMatrix } from './fit-matrix';
 
 // Lengths are logical pixels.
-export const TOUCH_RADIUS = 22;
 export const ARC_RADIUS = 68;
 const SHAFT_TOUCH_RADIUS = 8;
 
@@ -115,10 +115,11 @@ export function findHandleNear(
   point: Point,
   maxDistance = TOUCH_RADIUS,
 ): PoseHandle | undefined {
-  return findBestItem(listPoseHandles(model.character.bones), handle => {
-    const distance = getDistance(getHandlePoint(model, handle), point);
-    return distance <= maxDistance ? -distance : -Infinity;
-  });
+  return findClosestItem(
+    listPoseHandles(model.character.bones),
+    handle => getDistance(getHandlePoint(model, handle), point),
+    maxDistance,
+  );
 }
 
 /** Returns the joint of the bone under `point`. It tells apart bones that start at the same joint. */
@@ -126,11 +127,12 @@ export function findShaftNear(
   model: RigModel,
   point: Point,
 ): PoseHandle | undefined {
-  const boneIndex = findBestIndex(model.character.bones, (_, index) => {
-    const distance = getSegmentDistance(point, ...getBoneEnds(model, index));
-    return distance <= SHAFT_TOUCH_RADIUS ? -distance : -Infinity;
-  });
-  return boneIndex < 0 ? undefined : { boneIndex, end: 'joint' };
+  const boneIndex = findClosestItem(
+    [...model.character.bones.keys()],
+    index => getSegmentDistance(point, ...getBoneEnds(model, index)),
+    SHAFT_TOUCH_RADIUS,
+  );
+  return boneIndex === undefined ? undefined : { boneIndex, end: 'joint' };
 }
 
 /** Returns the bone whose limit arc is shown. */
