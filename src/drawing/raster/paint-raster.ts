@@ -1,17 +1,12 @@
-import {
-  type SkCanvas,
-  Skia,
-  type SkImage,
-  type SkPaint,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 import type { Rect } from '../../geometry/rect';
 import type { Layer } from '../../project/schema/layer';
 import { createLayerPaint } from '../../render/layer-paint';
 import { intersectRects } from './pixel-rect';
 import { cropRaster, patchRaster, type Raster } from './raster';
 import {
+  createImage,
   drawSmoothImage,
-  getImageInfo,
   renderPixels,
 } from '../../render/surface';
 
@@ -19,17 +14,7 @@ export type LayerStyle = Pick<Layer, 'opacity' | 'blend'>;
 
 /** The caller disposes the image. */
 export function createRasterImage({ bounds, pixels }: Raster): SkImage {
-  const data = Skia.Data.fromBytes(new Uint8Array(pixels.buffer));
-  const image = Skia.Image.MakeImage(
-    getImageInfo(bounds),
-    data,
-    bounds.width * pixels.BYTES_PER_ELEMENT,
-  );
-  data.dispose();
-  if (image === null) {
-    throw new Error(`cannot allocate a ${bounds.width}x${bounds.height} image`);
-  }
-  return image;
+  return createImage(new Uint8Array(pixels.buffer), bounds);
 }
 
 export function drawRaster(
