@@ -23,7 +23,7 @@ import {
 } from './brushes';
 import {
   disposeMask,
-  drawMask,
+  drawStrokeMask,
   listDirtyRects,
   stampMask,
   type StrokeMask,
@@ -282,7 +282,7 @@ export function finishStroke(stroke: LiveStroke): FinishedStroke {
     }
   }
   const finishedStroke = {
-    picture: recordPicture(canvas => drawMask(canvas, mask)),
+    picture: recordPicture(canvas => drawStrokeMask(canvas, mask)),
     dirtyRects: listDirtyRects(mask),
   };
   disposeStroke(stroke);

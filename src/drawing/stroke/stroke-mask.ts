@@ -90,7 +90,7 @@ function recordTile({ surface, bounds }: MaskTile, paint: SkPaint): SkPicture {
 }
 
 /** Paints the stroke onto the layer that `canvas` holds. */
-export function drawMask(canvas: SkCanvas, mask: StrokeMask): void {
+export function drawStrokeMask(canvas: SkCanvas, mask: StrokeMask): void {
   mask.tiles.forEach(tile => {
     tile.picture ??= recordTile(tile, mask.colorPaint);
     canvas.drawPicture(tile.picture);

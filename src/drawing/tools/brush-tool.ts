@@ -11,7 +11,7 @@ import {
   type StrokeStyle,
 } from '../stroke/live-stroke';
 import { createPaperGrain } from '../stroke/paper-grain';
-import { drawMask } from '../stroke/stroke-mask';
+import { drawStrokeMask } from '../stroke/stroke-mask';
 import type { PointerSample } from '../stroke/stroke-path';
 import type { ToolGesture } from './tool';
 
@@ -41,6 +41,6 @@ export function beginBrush(
       return { type: 'stroke', strokeId, stroke };
     },
     cancelGesture: () => disposeStroke(liveStroke),
-    drawOnLayer: canvas => drawMask(canvas, liveStroke.mask),
+    drawOnLayer: canvas => drawStrokeMask(canvas, liveStroke.mask),
   };
 }
