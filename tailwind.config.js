@@ -1,12 +1,12 @@
 const {
   DARK_COLORS,
   getColorVariable,
-  toKebabCase,
+  convertToKebabCase,
 } = require('./src/theme/colors');
 const { FONT_FAMILIES, TYPE_SCALE } = require('./src/theme/typography');
 
 const colors = Object.keys(DARK_COLORS).map(name => [
-  toKebabCase(name),
+  convertToKebabCase(name),
   `var(${getColorVariable(name)})`,
 ]);
 const fontSizes = Object.entries(TYPE_SCALE).map(

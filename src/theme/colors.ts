@@ -65,11 +65,11 @@ export const LIGHT_COLORS: Colors = {
   dangerText: '#C22018',
 };
 
-export function toKebabCase(name: string): string {
+export function convertToKebabCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
 }
 
 /** Returns the CSS variable that links a Tailwind colour to the active theme. */
 export function getColorVariable(name: string): `--${string}` {
-  return `--color-${toKebabCase(name)}`;
+  return `--color-${convertToKebabCase(name)}`;
 }

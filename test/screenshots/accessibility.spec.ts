@@ -1,6 +1,6 @@
 import '../browser/register-assets';
 import type { Page } from '@playwright/test';
-import { toKebabCase } from '../../src/theme/colors';
+import { convertToKebabCase } from '../../src/theme/colors';
 import {
   openAppOnServer,
   openSignIn,
@@ -21,8 +21,10 @@ const FONT_SCALE = 2;
 
 test('large text', async ({ page }) => {
   await visitEveryRoute(page, async routeName => {
-    await captureScreen(page, `large-text${toKebabCase(routeName)}`, () =>
-      scaleText(page, FONT_SCALE),
+    await captureScreen(
+      page,
+      `large-text${convertToKebabCase(routeName)}`,
+      () => scaleText(page, FONT_SCALE),
     );
   });
 });
