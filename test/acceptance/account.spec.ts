@@ -5,7 +5,6 @@ import {
   fetchVerificationCode,
   getSyncBadge,
   getWrongCode,
-  goBack,
   openAppOnServer,
   openAppWithProjects,
   openSignIn,
@@ -13,8 +12,8 @@ import {
   renameProject,
   signIn,
   submitEmail,
-  tapButton,
 } from '../browser/account-flows';
+import { goBack, tapButton } from '../browser/controls';
 import { setFreeBytes } from '../browser/device-state';
 import { openApp } from '../browser/preview';
 import { expect, test } from '../browser/server-fixtures';

@@ -1,12 +1,9 @@
 import '../browser/register-assets';
 import sharp from 'sharp';
 import { listAccessibilityFaults } from '../browser/accessibility';
-import { getButton } from '../browser/editor-flows';
-import {
-  openStoredProject,
-  readExportedFile,
-  startExport,
-} from '../browser/export-flows';
+import { getButton } from '../browser/controls';
+import { openStoredProject } from '../browser/editor-flows';
+import { readExportedFile, startExport } from '../browser/export-flows';
 import {
   decodeFrame,
   decodeSamples,

@@ -1,6 +1,6 @@
 import { writeOnPad } from '../browser/bubble-flows';
+import { getButton } from '../browser/controls';
 import {
-  getButton,
   getTimelinePoint,
   openScene,
   readSavedScene,

@@ -7,6 +7,7 @@ import { listCharacters } from '../../src/project/node-operations';
 import { getSceneCanvasSize } from '../../src/project/scene-size';
 import type { Bitmap } from '../../src/project/schema/layer';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import { setFreeBytes } from '../browser/device-state';
 import {
   ARM_JOINTS,
@@ -20,7 +21,6 @@ import {
 } from '../browser/draw-flows';
 import {
   chooseAddOption,
-  getButton,
   getStagePoint,
   openScene,
   readSavedScene,

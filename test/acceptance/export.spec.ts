@@ -3,14 +3,18 @@ import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { createPropLayer } from '../../src/project/create-node';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import { setFreeBytes } from '../browser/device-state';
-import { getButton, getStage, scrubToFrame } from '../browser/editor-flows';
+import {
+  getStage,
+  openStoredProject,
+  scrubToFrame,
+} from '../browser/editor-flows';
 import {
   exportScene,
   getFrameDifference,
   grantPro,
   openExport,
-  openStoredProject,
   readExportedFile,
   startExport,
 } from '../browser/export-flows';

@@ -1,16 +1,12 @@
 import '../browser/register-assets';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import {
   getOpenSettingsCount,
   setPermissionStatus,
 } from '../browser/device-state';
-import { getButton } from '../browser/editor-flows';
-import {
-  downloadFile,
-  exportScene,
-  openFilms,
-  openStoredProject,
-} from '../browser/export-flows';
+import { openStoredProject } from '../browser/editor-flows';
+import { downloadFile, exportScene, openFilms } from '../browser/export-flows';
 import { expect, test } from '../browser/fixtures';
 import { listPreviewFiles } from '../browser/preview';
 import {

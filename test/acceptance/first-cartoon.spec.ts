@@ -3,11 +3,8 @@ import { evaluateNode } from '../../src/animation/evaluate-scene';
 import { sampleMouthShape } from '../../src/animation/sample-mouth-shape';
 import { getPuppet } from '../../src/catalog/puppets';
 import { transformPoint } from '../../src/geometry/matrix';
-import {
-  getButton,
-  getJointPosition,
-  readSavedScene,
-} from '../browser/editor-flows';
+import { getButton } from '../browser/controls';
+import { getJointPosition, readSavedScene } from '../browser/editor-flows';
 import { readExportedFile, waitForExport } from '../browser/export-flows';
 import {
   decodeFrame,

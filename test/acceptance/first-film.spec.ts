@@ -1,7 +1,7 @@
 import { getDirectionAngle, getPolarPoint } from '../../src/geometry/angle';
+import { getButton } from '../browser/controls';
 import {
   addKeyAtFrame,
-  getButton,
   getJointPosition,
   getStagePoint,
   readSavedScene,

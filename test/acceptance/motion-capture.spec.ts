@@ -9,13 +9,13 @@ import {
   replayLandmarks,
   stopMotion,
 } from '../browser/capture-flows';
+import { getButton } from '../browser/controls';
 import {
   getOpenSettingsCount,
   grantPermissionInSettings,
   setPermissionStatus,
 } from '../browser/device-state';
 import {
-  getButton,
   openScene,
   readSavedScene,
   scrubToFrame,

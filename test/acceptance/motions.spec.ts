@@ -2,9 +2,9 @@ import '../browser/register-assets';
 import { getPuppet } from '../../src/catalog/puppets';
 import { createPuppetCharacter } from '../../src/project/create-node';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import {
   chooseAddOption,
-  getButton,
   getTimelinePoint,
   openScene,
   readSavedScene,

@@ -1,7 +1,7 @@
 import { createSceneLayer } from '../../src/project/create-node';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import { getDrawingCanvas } from '../browser/draw-flows';
-import { getButton } from '../browser/editor-flows';
 import { decodeFrame, getPixel } from '../browser/ffmpeg';
 import { expect, test } from '../browser/fixtures';
 import { openApp } from '../browser/preview';

@@ -1,11 +1,11 @@
 import '../browser/register-assets';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import { setOnline } from '../browser/device-state';
-import { getButton } from '../browser/editor-flows';
+import { openStoredProject } from '../browser/editor-flows';
 import {
   grantPro,
   openExport,
-  openStoredProject,
   startExport,
   waitForExport,
 } from '../browser/export-flows';

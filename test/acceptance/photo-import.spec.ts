@@ -1,5 +1,6 @@
+import { getButton } from '../browser/controls';
 import { finishDrawing } from '../browser/draw-flows';
-import { chooseAddOption, getButton } from '../browser/editor-flows';
+import { chooseAddOption } from '../browser/editor-flows';
 import { expect, test } from '../browser/fixtures';
 import { listPreviewFiles, openApp } from '../browser/preview';
 import { createPuppetProject } from '../browser/project-flows';

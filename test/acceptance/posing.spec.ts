@@ -1,10 +1,10 @@
 import { getDirectionAngle, getPolarPoint } from '../../src/geometry/angle';
 import { addPoints, getDistance } from '../../src/geometry/point';
+import { getButton } from '../browser/controls';
 import { setFreeBytes } from '../browser/device-state';
 import {
   addKeyAtFrame,
   expectPlayheadFrame,
-  getButton,
   getJointPosition,
   getStage,
   getStagePoint,

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { getPolarPoint } from '../../src/geometry/angle';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import { ARM_JOINTS } from '../browser/draw-flows';
-import { getButton } from '../browser/editor-flows';
 import { expect, test } from '../browser/fixtures';
 import { openApp } from '../browser/preview';
 import {

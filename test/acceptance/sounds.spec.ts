@@ -1,10 +1,10 @@
 import { createEffectClip } from '../../src/project/audio-clip-operations';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import { setSlider } from '../browser/draw-flows';
 import {
   chooseAddOption,
   expectPlayheadFrame,
-  getButton,
   getTimelinePoint,
   openScene,
   readSavedScene,

@@ -1,8 +1,8 @@
 import { createPropLayer } from '../../src/project/create-node';
+import { getButton } from '../browser/controls';
 import {
   addKeyAtFrame,
   chooseAddOption,
-  getButton,
   getStagePoint,
   openScene,
   readSavedScene,

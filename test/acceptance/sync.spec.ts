@@ -4,15 +4,14 @@ import {
   createUniqueEmail,
   deleteProject,
   getSyncBadge,
-  goBack,
   openAppOnServer,
   openSyncedApp,
   renameProject,
   signInAndReturnHome,
-  tapButton,
 } from '../browser/account-flows';
+import { getButton, goBack, tapButton } from '../browser/controls';
 import { drawArm, finishDrawing } from '../browser/draw-flows';
-import { getButton, getStage, readSavedScene } from '../browser/editor-flows';
+import { getStage, readSavedScene } from '../browser/editor-flows';
 import { downloadFile, exportScene } from '../browser/export-flows';
 import { readPreviewFile } from '../browser/preview';
 import { createDrawingProject } from '../browser/project-flows';

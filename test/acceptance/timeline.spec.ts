@@ -1,7 +1,7 @@
 import { createPropLayer } from '../../src/project/create-node';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import {
-  getButton,
   getTimelinePoint,
   openScene,
   readSavedScene,

@@ -1,13 +1,13 @@
 import { sampleMouthKeyframes } from '../../src/animation/sample-mouth-shape';
 import { getFrameAfterClip } from '../../src/project/audio-clip-operations';
 import { listAccessibilityFaults } from '../browser/accessibility';
+import { getButton } from '../browser/controls';
 import {
   getOpenSettingsCount,
   grantPermissionInSettings,
   setPermissionStatus,
 } from '../browser/device-state';
 import {
-  getButton,
   getStage,
   openScene,
   readSavedScene,

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { BadgeKind } from '../../src/screens/home/projects/useBadgeKind';
 import { buildEmptyProject } from '../builders/stored-projects';
-import { getButton } from './editor-flows';
+import { getButton, getTranslator, goBack, tapButton } from './controls';
 import { openApp } from './preview';
-import { getTranslator } from './project-flows';
 import { seedProjects } from './seed-projects';
 import { longPressElement } from './touch';
 
@@ -31,11 +30,6 @@ export async function fetchVerificationCode(
     `${serverUrl}/dev/verification-code?${new URLSearchParams({ email })}`,
   );
   return (await response.json()).code;
-}
-
-/** Taps the button of the topmost screen or dialog. */
-export function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().tap();
 }
 
 /** Starts on the email step. */
@@ -81,11 +75,6 @@ export async function signInAndReturnHome(
   await signIn(page, serverUrl, email);
   await expect(page.getByText(t('settings.signedIn'))).toBeVisible();
   await goBack(page);
-}
-
-export async function goBack(page: Page): Promise<void> {
-  const t = await getTranslator(page);
-  await getButton(page, t('common.back')).tap();
 }
 
 export async function getSyncBadge(

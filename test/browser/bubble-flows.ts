@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getTranslator } from './project-flows';
+import { getTranslator } from './controls';
 import { dragAlongPaths, getElementPoint } from './touch';
 
 /** Switches the open bubble to handwriting and writes a row of loops. */

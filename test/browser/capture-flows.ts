@@ -8,8 +8,8 @@ import {
   type FakePoseDetector,
 } from '../fakes/fake-pose-detector';
 import { createLaunchOptions } from './chromium';
-import { getButton, getStage } from './editor-flows';
-import { getTranslator } from './project-flows';
+import { getButton, getTranslator } from './controls';
+import { getStage } from './editor-flows';
 import { waitForRecordedSeconds } from './recording-timer';
 
 const CAMERA_VIDEO_PATH = resolve('build/fixtures/waving-performer.mjpeg');

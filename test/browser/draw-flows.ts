@@ -4,8 +4,8 @@ import { convertToView, fitViewport } from '../../src/drawing/canvas/viewport';
 import { addPoints, type Point } from '../../src/geometry/point';
 import type { Size } from '../../src/geometry/rect';
 import { CHARACTER_CANVAS_SIZE } from '../../src/project/scene-size';
+import { getTranslator } from './controls';
 import { waitForFrame } from './preview';
-import { getTranslator } from './project-flows';
 import { createLinePath, dragAlongPaths, tapPoints } from './touch';
 
 type ToolName = 'ink' | 'neon' | 'pastel' | 'eraser' | 'lasso' | 'fill';

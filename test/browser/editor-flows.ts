@@ -13,13 +13,13 @@ import { computeBoneMatrices } from '../../src/rig/forward-kinematics';
 import { getHandlePosition } from '../../src/rig/pose-handles';
 import type { ProjectContent } from '../../src/storage/project-manifest';
 import { buildProject } from '../builders/scenes';
+import { getButton, getTranslator } from './controls';
 import {
   listPreviewFiles,
   openApp,
   readPreviewFile,
   waitForFrame,
 } from './preview';
-import { getTranslator } from './project-flows';
 import { seedProjects } from './seed-projects';
 import { tapPoints } from './touch';
 
@@ -28,10 +28,6 @@ const FIRST_FRAME_X = 25;
 const RULER_HEIGHT = 44;
 /** Longer than the autosave delay. */
 const SAVE_TIMEOUT_MS = 700;
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Returns the stage once its artwork has loaded. */
 export async function getStage(page: Page): Promise<Locator> {
@@ -42,14 +38,21 @@ export async function getStage(page: Page): Promise<Locator> {
   return stage;
 }
 
-/** Loads the app with one stored project that has `scene`, and opens it. */
-export async function openScene(page: Page, scene: Scene): Promise<void> {
-  const project = buildProject(scene);
+/** Loads the app with `project` stored, and opens it in the editor. */
+export async function openStoredProject(
+  page: Page,
+  project: Project,
+): Promise<void> {
   await openApp(page);
   await seedProjects(page, [project]);
   await page.reload();
   await page.getByText(project.title, { exact: true }).tap();
   await getStage(page);
+}
+
+/** Loads the app with one stored project that has `scene`, and opens it. */
+export async function openScene(page: Page, scene: Scene): Promise<void> {
+  await openStoredProject(page, buildProject(scene));
 }
 
 /** Converts a point of the output frame to a page position, for a stage whose page bounds are `box`. */

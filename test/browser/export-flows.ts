@@ -5,30 +5,14 @@ import {
   type Resolution,
 } from '../../src/project/resolution';
 import type { FilmFormat } from '../../src/project/schema/film';
-import type { Project } from '../../src/project/schema/project';
-import { getButton, getStage } from './editor-flows';
+import { getButton, getTranslator } from './controls';
 import type { DecodedFrame } from './ffmpeg';
-import { openApp } from './preview';
-import { getTranslator } from './project-flows';
-import { seedProjects } from './seed-projects';
 
 const EXPORT_TIMEOUT_MS = 150_000;
 
 export interface ExportChoices {
   format?: FilmFormat;
   resolution?: Resolution;
-}
-
-/** Loads the app with `project` stored, and opens it in the editor. */
-export async function openStoredProject(
-  page: Page,
-  project: Project,
-): Promise<void> {
-  await openApp(page);
-  await seedProjects(page, [project]);
-  await page.reload();
-  await page.getByText(project.title, { exact: true }).tap();
-  await getStage(page);
 }
 
 /** The app sees the subscription when the next screen gains focus. */

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { addPoints, type Point } from '../../src/geometry/point';
 import type { Aspect } from '../../src/project/schema/project';
-import { chooseAddOption, getButton, getStagePoint } from './editor-flows';
-import { getTranslator } from './project-flows';
+import { getButton, getTranslator } from './controls';
+import { chooseAddOption, getStagePoint } from './editor-flows';
 import { createLinePath, dispatchTouch } from './touch';
 
 /** A take runs on the clock, so its drags must take time. */

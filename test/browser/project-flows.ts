@@ -1,15 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { createI18n } from '../../src/i18n/create-i18n';
-import { resolveLanguage } from '../../src/i18n/language';
 import type { Project } from '../../src/project/schema/project';
+import { getTranslator } from './controls';
 
 type ProjectOptions = Partial<Pick<Project, 'aspect' | 'fps' | 'title'>>;
-
-/** Returns the app's `t` function for the page's language. */
-export async function getTranslator(page: Page) {
-  const locale = await page.evaluate(() => navigator.language);
-  return createI18n(resolveLanguage(locale)).t;
-}
 
 /** Opens New Project from Home and fills in the form. */
 export async function fillNewProjectForm(

@@ -7,9 +7,10 @@ import { listCharacters } from '../../src/project/node-operations';
 import type { Character } from '../../src/project/schema/character';
 import { listVisibleBitmaps } from '../../src/project/visible-bitmaps';
 import { getFitMatrix } from '../../src/screens/rig/canvas/fit-matrix';
+import { getButton, getTranslator } from './controls';
 import { ARM_JOINTS, drawArm, drawBiped, finishDrawing } from './draw-flows';
-import { getButton, readSavedScene } from './editor-flows';
-import { createDrawingProject, getTranslator } from './project-flows';
+import { readSavedScene } from './editor-flows';
+import { createDrawingProject } from './project-flows';
 import { dragFinger, tapPoints } from './touch';
 
 type PointConverter = (point: Point) => Point;

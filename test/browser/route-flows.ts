@@ -2,16 +2,15 @@ import './register-assets';
 import { expect, type Page } from '@playwright/test';
 import type { RouteParameters } from '../../src/types/routes';
 import { buildDanceScene } from '../builders/cartoons';
-import { goBack, tapButton } from './account-flows';
 import { openMotionCapture, replayLandmarks } from './capture-flows';
-import { chooseAddOption, getButton, openScene } from './editor-flows';
+import { getButton, getTranslator, goBack, tapButton } from './controls';
+import { chooseAddOption, openScene } from './editor-flows';
 import {
   openExport,
   openFilms,
   startExport,
   waitForExport,
 } from './export-flows';
-import { getTranslator } from './project-flows';
 import { openVoiceRecord } from './voice-flows';
 
 type RouteName = keyof RouteParameters;

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import type { Character } from '../../src/project/schema/character';
 import type { Project } from '../../src/project/schema/project';
 import { buildStickFigure } from '../builders/stick-figure';
-import { chooseAddOption, getButton } from './editor-flows';
-import { getTranslator } from './project-flows';
+import { getButton, getTranslator } from './controls';
+import { chooseAddOption } from './editor-flows';
 import { seedProjects } from './seed-projects';
 
 /** Stores the bitmap of a stick figure in the open app, and returns its rigged character. */

@@ -2,9 +2,8 @@ import { resolve } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { buildCharacter, buildScene } from '../builders/scenes';
 import { createLaunchOptions } from './chromium';
-import { getButton } from './editor-flows';
+import { getButton, getTranslator } from './controls';
 import type { DecodedFrame } from './ffmpeg';
-import { getTranslator } from './project-flows';
 import { waitForRecordedSeconds } from './recording-timer';
 
 /** Each recording hears the WAV file at `wavPath` from its start, repeated. */

@@ -5,9 +5,9 @@ import {
   openAppOnServer,
   openSignIn,
   submitEmail,
-  tapButton,
 } from '../browser/account-flows';
-import { chooseAddOption, getButton, openScene } from '../browser/editor-flows';
+import { getButton, tapButton } from '../browser/controls';
+import { chooseAddOption, openScene } from '../browser/editor-flows';
 import { openApp } from '../browser/preview';
 import { fillNewProjectForm } from '../browser/project-flows';
 import { visitEveryRoute } from '../browser/route-flows';

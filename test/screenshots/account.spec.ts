@@ -4,7 +4,6 @@ import {
   fetchVerificationCode,
   getSyncBadge,
   getWrongCode,
-  goBack,
   openAppOnServer,
   openSignIn,
   openSyncedApp,
@@ -12,8 +11,8 @@ import {
   signIn,
   signInAndReturnHome,
   submitEmail,
-  tapButton,
 } from '../browser/account-flows';
+import { goBack, tapButton } from '../browser/controls';
 import { getStage } from '../browser/editor-flows';
 import { openApp } from '../browser/preview';
 import { createPuppetProject } from '../browser/project-flows';

@@ -1,4 +1,5 @@
-import { getButton, getStage, getTimelinePoint } from '../browser/editor-flows';
+import { getButton } from '../browser/controls';
+import { getStage, getTimelinePoint } from '../browser/editor-flows';
 import { writeOnPad } from '../browser/bubble-flows';
 import { test } from '../browser/fixtures';
 import { openApp } from '../browser/preview';

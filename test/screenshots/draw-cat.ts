@@ -2,13 +2,13 @@
 import type { Page } from '@playwright/test';
 import { svgPathProperties } from 'svg-path-properties';
 import type { Point } from '../../src/geometry/point';
+import { getTranslator } from '../browser/controls';
 import {
   drawStroke,
   selectTool,
   setSlider,
   tapCanvas,
 } from '../browser/draw-flows';
-import { getTranslator } from '../browser/project-flows';
 
 const SAMPLE_SPACING = 48;
 

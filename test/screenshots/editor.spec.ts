@@ -1,8 +1,8 @@
 import { addPoints } from '../../src/geometry/point';
+import { getButton } from '../browser/controls';
 import {
   addKeyAtFrame,
   chooseAddOption,
-  getButton,
   getJointPosition,
   getStage,
   getStagePoint,

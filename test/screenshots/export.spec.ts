@@ -1,22 +1,17 @@
 import '../browser/register-assets';
+import { getButton, goBack, tapButton } from '../browser/controls';
 import {
   buildCartoon,
   buildDancer,
   buildDanceScene,
   buildTitleCard,
 } from '../builders/cartoons';
-import {
-  goBack,
-  openAppOnServer,
-  signIn,
-  tapButton,
-} from '../browser/account-flows';
-import { getButton } from '../browser/editor-flows';
+import { openAppOnServer, signIn } from '../browser/account-flows';
+import { openStoredProject } from '../browser/editor-flows';
 import {
   exportScene,
   openExport,
   openFilms,
-  openStoredProject,
   startExport,
   waitForExport,
 } from '../browser/export-flows';

@@ -8,7 +8,8 @@ import {
   stopMotion,
   writeCameraVideo,
 } from '../browser/capture-flows';
-import { getButton, openScene } from '../browser/editor-flows';
+import { getButton } from '../browser/controls';
+import { openScene } from '../browser/editor-flows';
 import { expect, test } from '../browser/fixtures';
 import { openApp, setAppState } from '../browser/preview';
 import { createPuppetProject } from '../browser/project-flows';

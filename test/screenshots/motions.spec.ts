@@ -4,9 +4,9 @@ import {
   createPuppetCharacter,
   createSceneLayer,
 } from '../../src/project/create-node';
+import { getButton } from '../browser/controls';
 import {
   chooseAddOption,
-  getButton,
   getJointPosition,
   getStage,
   openScene,

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { getRestTip } from '../../src/rig/forward-kinematics';
+import { getButton } from '../browser/controls';
 import { drawStroke, finishDrawing } from '../browser/draw-flows';
-import { chooseAddOption, getButton, getStage } from '../browser/editor-flows';
+import { chooseAddOption, getStage } from '../browser/editor-flows';
 import { expect, test } from '../browser/fixtures';
 import { openApp } from '../browser/preview';
 import {

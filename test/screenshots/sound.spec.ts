@@ -1,4 +1,5 @@
-import { chooseAddOption, getButton } from '../browser/editor-flows';
+import { getButton } from '../browser/controls';
+import { chooseAddOption } from '../browser/editor-flows';
 import { expect, test } from '../browser/fixtures';
 import { openApp, setAppState } from '../browser/preview';
 import {
