@@ -6,9 +6,8 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 import { createRasterImage } from './raster/paint-raster';
-import { getCanvasRect } from './raster/pixel-rect';
 import { renderImage } from '../render/surface';
-import type { Rect } from '../geometry/rect';
+import { convertToRect, type Rect } from '../geometry/rect';
 import type { Mask } from '../rig/mask/mask';
 import { drawImageInRect } from '../render/draw-image';
 
@@ -29,8 +28,8 @@ function createBlurredImage(mask: Mask): SkImage {
   const pixels = new Uint32Array(mask.values).map(
     value => value * OPAQUE_WHITE,
   );
-  const image = createRasterImage({ bounds: getCanvasRect(mask), pixels });
-  const bounds = getCanvasRect({
+  const image = createRasterImage({ bounds: convertToRect(mask), pixels });
+  const bounds = convertToRect({
     width: mask.width * SMOOTHING_SCALE,
     height: mask.height * SMOOTHING_SCALE,
   });

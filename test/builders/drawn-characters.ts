@@ -5,10 +5,9 @@ import {
   createRasterImage,
   paintRaster,
 } from '../../src/drawing/raster/paint-raster';
-import { getCanvasRect } from '../../src/drawing/raster/pixel-rect';
 import type { Raster } from '../../src/drawing/raster/raster';
 import { renderPixels } from '../../src/render/surface';
-import type { Rect } from '../../src/geometry/rect';
+import { convertToRect, type Rect } from '../../src/geometry/rect';
 import {
   createCharacterLayer,
   createDrawnCharacter,
@@ -17,7 +16,7 @@ import { CHARACTER_CANVAS_SIZE } from '../../src/project/scene-size';
 import type { Character } from '../../src/project/schema/character';
 import { drawCharacter } from '../../src/render/draw-character';
 
-const CANVAS_RECT = getCanvasRect(CHARACTER_CANVAS_SIZE);
+const CANVAS_RECT = convertToRect(CHARACTER_CANVAS_SIZE);
 
 export interface PaintedCharacter {
   character: Character;

@@ -21,11 +21,11 @@ import {
 import { DrawingEditor } from '../../src/drawing/document/drawing-editor';
 import { DrawingHistory } from '../../src/drawing/document/drawing-history';
 import { LAYER_BUDGET_BYTES } from '../../src/drawing/document/layer-memory';
-import { getCanvasRect } from '../../src/drawing/raster/pixel-rect';
 import type { Raster } from '../../src/drawing/raster/raster';
 import type { StrokeStyle } from '../../src/drawing/stroke/live-stroke';
 import type { CanvasEvent, Tool } from '../../src/drawing/tools/tool';
 import type { Point } from '../../src/geometry/point';
+import { convertToRect } from '../../src/geometry/rect';
 import {
   buildDrawing,
   buildRasterStore,
@@ -117,7 +117,7 @@ export class TestCanvas {
   renderFrame(): Raster {
     return renderRaster(
       canvas => drawSession(canvas, this.session),
-      getCanvasRect(this.session.viewport.viewSize),
+      convertToRect(this.session.viewport.viewSize),
     );
   }
 

@@ -1,7 +1,7 @@
 'worklet';
 
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
-import { getCanvasRect } from '../raster/pixel-rect';
+import { convertToRect } from '../../geometry/rect';
 import { drawSelectionHandles } from '../tools/transform-tool';
 import type { CanvasSession } from './canvas-session';
 import { drawLayers } from './draw-layers';
@@ -15,7 +15,7 @@ export function drawSession(canvas: SkCanvas, session: CanvasSession): void {
   canvas.save();
   canvas.translate(viewport.x, viewport.y);
   canvas.scale(viewport.scale, viewport.scale);
-  canvas.clipRect(getCanvasRect(viewport.canvasSize), ClipOp.Intersect, false);
+  canvas.clipRect(convertToRect(viewport.canvasSize), ClipOp.Intersect, false);
   drawLayers(canvas, session, content);
   canvas.drawPicture(content.pictures.guides);
   canvas.restore();

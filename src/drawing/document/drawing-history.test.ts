@@ -8,9 +8,8 @@ import {
 } from '../../../test/builders/drawings';
 import { TestCanvas } from '../../../test/builders/test-canvas';
 import { createFakeServices } from '../../../test/fakes/create-fake-services';
-import { getRectCorners } from '../../geometry/rect';
+import { convertToRect, getRectCorners } from '../../geometry/rect';
 import { CHARACTER_CANVAS_SIZE } from '../../project/scene-size';
-import { getCanvasRect } from '../raster/pixel-rect';
 import { copyRaster } from '../raster/raster';
 import { getActiveLayer, getRaster, setActiveRaster } from './drawing-document';
 import { DrawingEditor } from './drawing-editor';
@@ -159,7 +158,7 @@ test('100 full-canvas steps stay within 128 MB', async () => {
   // Encoding 95 canvases would take most of a minute, and the next test covers it.
   const file = { mediaKey: '', type: 'png', byteLength: 0 } as const;
   editor.rasterStore.saveRaster = async ({ bounds }) => ({ file, bounds });
-  const raster = copyRaster(null, getCanvasRect(CHARACTER_CANVAS_SIZE));
+  const raster = copyRaster(null, convertToRect(CHARACTER_CANVAS_SIZE));
   const byteCounts: number[] = [];
   editor.store.subscribe(() => byteCounts.push(history.getMemoryBytes()));
   for (let index = 0; index < 100; index++) {
@@ -207,7 +206,7 @@ test('an edit clears the redo steps', async () => {
   await editor.applyEdit(drawing =>
     setActiveRaster(
       drawing,
-      buildSolidRaster(getCanvasRect(SMALL_SIZE), 'blue'),
+      buildSolidRaster(convertToRect(SMALL_SIZE), 'blue'),
     ),
   );
   expect(editor.store.getState().redoCount).toBe(0);

@@ -1,11 +1,10 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { convertToRowMajor } from '../../geometry/matrix';
 import { addPoints, type Point } from '../../geometry/point';
-import { getBoundingRect, type Rect } from '../../geometry/rect';
+import { convertToRect, getBoundingRect, type Rect } from '../../geometry/rect';
 import { drawRaster, paintRaster } from '../raster/paint-raster';
 import {
   expandToPixels,
-  getCanvasRect,
   intersectRects,
   uniteRects,
 } from '../raster/pixel-rect';
@@ -86,7 +85,7 @@ function paintSelection(
 ): Raster | null {
   const rect = intersectRects(
     getFrameRect(frame),
-    getCanvasRect(drawing.canvasSize),
+    convertToRect(drawing.canvasSize),
   );
   if (rect === null) {
     return base;
@@ -112,7 +111,7 @@ function updateSelection(
   );
   const dirtyRect = intersectRects(
     changedRect,
-    getCanvasRect(drawing.canvasSize),
+    convertToRect(drawing.canvasSize),
   );
   return dirtyRect === null
     ? { selection }

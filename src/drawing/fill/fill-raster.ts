@@ -1,7 +1,7 @@
 import type { Point } from '../../geometry/point';
-import type { Rect, Size } from '../../geometry/rect';
+import { convertToRect, type Rect, type Size } from '../../geometry/rect';
 import { convertToPixel } from '../raster/pixel-color';
-import { getCanvasRect, uniteRects } from '../raster/pixel-rect';
+import { uniteRects } from '../raster/pixel-rect';
 import {
   copyRaster,
   cropRaster,
@@ -43,7 +43,7 @@ export async function fillRaster(
   { seed, color, tolerance }: FillOptions,
   slicer = new TimeSlicer(),
 ): Promise<FillResult> {
-  const canvasRect = getCanvasRect(sources.canvasSize);
+  const canvasRect = convertToRect(sources.canvasSize);
   const { width, height } = canvasRect;
   const active = cropRaster(sources.active, canvasRect);
   const lower =

@@ -1,10 +1,10 @@
 import { Skia } from '@shopify/react-native-skia';
-import type { Rect, Size } from '../../geometry/rect';
+import { convertToRect, type Rect, type Size } from '../../geometry/rect';
 import type { Bitmap } from '../../project/schema/layer';
 import type { ImageCodec } from '../../services/image-codec';
 import type { BlobStore } from '../../storage/blob-store';
 import { createRasterImage } from './paint-raster';
-import { expandToPixels, getCanvasRect } from './pixel-rect';
+import { expandToPixels } from './pixel-rect';
 import {
   isRaster,
   type LayerRaster,
@@ -75,7 +75,7 @@ export class RasterStore {
       return source;
     }
     const bitmap = await this.saveRaster(source);
-    const previewRect = getCanvasRect(this.getPreviewSize(bitmap.bounds));
+    const previewRect = convertToRect(this.getPreviewSize(bitmap.bounds));
     return { ...bitmap, preview: await this.decodeRaster(bitmap, previewRect) };
   }
 

@@ -8,12 +8,8 @@ import {
   type SkPicture,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import type { Rect, Size } from '../../geometry/rect';
-import {
-  getCanvasRect,
-  intersectRects,
-  uniteRects,
-} from '../raster/pixel-rect';
+import { convertToRect, type Rect, type Size } from '../../geometry/rect';
+import { intersectRects, uniteRects } from '../raster/pixel-rect';
 import { createSurface, drawSmoothImage } from '../../render/surface';
 import { recordPicture } from '../record-picture';
 
@@ -52,7 +48,7 @@ export function stampMask(
   rect: Rect,
   stamp: (canvas: SkCanvas) => void,
 ): void {
-  const area = intersectRects(rect, getCanvasRect(mask.canvasSize));
+  const area = intersectRects(rect, convertToRect(mask.canvasSize));
   if (area === null) {
     return;
   }

@@ -4,11 +4,11 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { getDirectionAngle } from '../../geometry/angle';
 import { invertMatrix, transformPoint } from '../../geometry/matrix';
 import { getDistance, type Point } from '../../geometry/point';
-import { containsPoint } from '../../geometry/rect';
+import { containsPoint, convertToRect } from '../../geometry/rect';
 import { clampNumber } from '../../geometry/scalar';
 import type { CanvasSession } from '../canvas/canvas-session';
 import { convertToView, type Viewport } from '../canvas/viewport';
-import { expandToPixels, getCanvasRect } from '../raster/pixel-rect';
+import { expandToPixels } from '../raster/pixel-rect';
 import {
   drawDashedLine,
   drawDisc,
@@ -48,7 +48,7 @@ export function getHandles(frame: SelectionFrame, viewport: Viewport): Handles {
   const getViewPoint = (edge: 'top' | 'bottom', margin: number): Point =>
     convertToView(viewport, getEdgePoint(frame, edge, margin / viewport.scale));
   const reachableRect = expandToPixels(
-    getCanvasRect(viewport.viewSize),
+    convertToRect(viewport.viewSize),
     -FRAME_MARGIN,
   );
   const edge = containsPoint(

@@ -1,7 +1,6 @@
 // Small pictures as data URIs. An `Image` is far cheaper than a Skia canvas in each of 30 rows.
 import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
 import { drawRaster } from '../../drawing/raster/paint-raster';
-import { getCanvasRect } from '../../drawing/raster/pixel-rect';
 import {
   getDisplayRaster,
   type LayerRaster,
@@ -14,7 +13,7 @@ import {
   type StrokeStyle,
 } from '../../drawing/stroke/live-stroke';
 import type { PointerSample } from '../../drawing/stroke/stroke-path';
-import { fitRect, type Size } from '../../geometry/rect';
+import { convertToRect, fitRect, type Size } from '../../geometry/rect';
 import { interpolateNumber } from '../../geometry/scalar';
 import { memoizeByReference } from '../../project/memoize-by-reference';
 
@@ -28,7 +27,7 @@ const MAX_SAMPLE_WIDTH = 52;
 const ERASER_SAMPLE_COLOR = '#B9B3C7';
 
 function renderDataUri(size: Size, draw: (canvas: SkCanvas) => void): string {
-  const image = renderImage(getCanvasRect(size), draw);
+  const image = renderImage(convertToRect(size), draw);
   const uri = `data:image/png;base64,${image.encodeToBase64()}`;
   image.dispose();
   return uri;
