@@ -1,9 +1,9 @@
 import { MAX_CARTOON_SECONDS } from './limits';
-import type { CartoonItem, Project } from './schema/project';
+import type { CartoonContent, Project } from './schema/project';
 import type { Scene } from './schema/scene';
 
 export function getContentFrameCount(
-  content: CartoonItem['content'],
+  content: CartoonContent,
   fps: number,
 ): number {
   return content.kind === 'scene'

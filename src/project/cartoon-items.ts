@@ -3,13 +3,11 @@ import { createId } from './create-id';
 import { createCartoonItem } from './create-project';
 import { moveToIndex } from './list-operations';
 import type {
-  CartoonItem,
+  CartoonContent,
   Project,
   TitleCard,
   Transition,
 } from './schema/project';
-
-export type CartoonContent = CartoonItem['content'];
 
 export const TITLE_CARD_COLORS = [
   '#1F7A80',

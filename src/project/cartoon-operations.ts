@@ -1,7 +1,7 @@
 import { createId } from './create-id';
 import { createCartoonItem } from './create-project';
 import { getById, insertAtIndex } from './list-operations';
-import type { CartoonItem, Project } from './schema/project';
+import type { CartoonContent, Project } from './schema/project';
 import type { Scene } from './schema/scene';
 
 export function listScenes(project: Project): Scene[] {
@@ -21,7 +21,7 @@ function getItemIndex(project: Project, contentId: string): number {
 /** Replaces the scene or title card that has the id of `content`. */
 export function replaceContent(
   project: Project,
-  content: CartoonItem['content'],
+  content: CartoonContent,
 ): Project {
   const items = project.items.map(item =>
     item.content.id === content.id ? { ...item, content } : item,
@@ -45,7 +45,7 @@ export function updateScene(
 export function insertContent(
   project: Project,
   index: number,
-  content: CartoonItem['content'],
+  content: CartoonContent,
 ): Project {
   return {
     ...project,
@@ -56,13 +56,13 @@ export function insertContent(
 export function insertContentAfter(
   project: Project,
   contentId: string,
-  content: CartoonItem['content'],
+  content: CartoonContent,
 ): Project {
   return insertContent(project, getItemIndex(project, contentId) + 1, content);
 }
 
 /** Ids inside a scene need only be unique in that scene, so the copy shares them. */
-export function copyContent<Content extends CartoonItem['content']>(
+export function copyContent<Content extends CartoonContent>(
   content: Content,
 ): Content {
   return { ...content, id: createId() };

@@ -1,6 +1,7 @@
 import { createId } from './create-id';
 import { createTrack, IDENTITY_TRANSFORM } from './create-track';
 import type {
+  CartoonContent,
   CartoonItem,
   FrameRate,
   Project,
@@ -24,9 +25,7 @@ export function createScene(fps: FrameRate, background: Background): Scene {
   };
 }
 
-export function createCartoonItem(
-  content: CartoonItem['content'],
-): CartoonItem {
+export function createCartoonItem(content: CartoonContent): CartoonItem {
   return { content, transition: { type: 'cut', durationSec: 1 } };
 }
 

@@ -1,9 +1,13 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { evaluateScene } from '../animation/evaluate-scene';
 import type { CartoonPosition } from '../animation/locate-cartoon-frame';
-import type { CartoonContent } from '../project/cartoon-items';
 import { getSceneSize } from '../project/scene-size';
-import type { Aspect, CartoonItem, Project } from '../project/schema/project';
+import type {
+  Aspect,
+  CartoonContent,
+  CartoonItem,
+  Project,
+} from '../project/schema/project';
 import { drawScene } from './draw-scene';
 import { drawTitleCard, FELT_TEXTURE } from './draw-title-card';
 import { drawTransition } from './draw-transition';

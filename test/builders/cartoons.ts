@@ -1,13 +1,11 @@
 import { getPuppet } from '../../src/catalog/puppets';
-import {
-  type CartoonContent,
-  createTitleCard,
-} from '../../src/project/cartoon-items';
+import { createTitleCard } from '../../src/project/cartoon-items';
 import { createPuppetCharacter } from '../../src/project/create-node';
 import { createCartoonItem } from '../../src/project/create-project';
 import { createRestPose } from '../../src/project/create-track';
 import type { Character } from '../../src/project/schema/character';
 import type {
+  CartoonContent,
   Project,
   TitleCard,
   Transition,

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { CartoonContent } from '../../project/cartoon-items';
 import { listScenes } from '../../project/cartoon-operations';
-import type { Project } from '../../project/schema/project';
+import type { CartoonContent, Project } from '../../project/schema/project';
 import { normalizeLine } from '../../project/text';
 
 /** Returns `Title card`, or a text such as `Scene 2`. */

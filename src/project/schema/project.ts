@@ -55,6 +55,7 @@ const cartoonItemSchema = z.object({
   transition: transitionSchema,
 });
 export type CartoonItem = z.infer<typeof cartoonItemSchema>;
+export type CartoonContent = CartoonItem['content'];
 
 const soundtrackSchema = z.object({ musicId: idSchema, volume: volumeSchema });
 export type Soundtrack = z.infer<typeof soundtrackSchema>;

@@ -1,8 +1,7 @@
 import { assertLimits } from '../../project/assert-limits';
-import type { CartoonContent } from '../../project/cartoon-items';
 import { insertContent } from '../../project/cartoon-operations';
 import { LimitExceededError, type LimitName } from '../../project/limits';
-import type { Project } from '../../project/schema/project';
+import type { CartoonContent, Project } from '../../project/schema/project';
 
 /** Returns the limit that adding `content` would exceed, or null. */
 export function findExceededLimit(

@@ -1,8 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { fitRect, type Size } from '../../../geometry/rect';
-import type { CartoonContent } from '../../../project/cartoon-items';
 import { getSceneSize } from '../../../project/scene-size';
-import type { Project } from '../../../project/schema/project';
+import type { CartoonContent, Project } from '../../../project/schema/project';
 import { useContentThumbnail } from '../hooks/useContentThumbnail';
 
 interface ContentThumbnailProps {

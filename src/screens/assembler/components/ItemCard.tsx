@@ -9,8 +9,7 @@ import {
 } from '../../../components/film/content-name';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { getContentFrameCount } from '../../../project/cartoon-duration';
-import type { CartoonContent } from '../../../project/cartoon-items';
-import type { Project } from '../../../project/schema/project';
+import type { CartoonContent, Project } from '../../../project/schema/project';
 import { ContentThumbnail } from './ContentThumbnail';
 
 const THUMBNAIL_SIZE = { width: 78, height: 44 };

@@ -5,13 +5,13 @@ import { useEditor } from '../../../app/useEditor';
 import { getContentName } from '../../../components/film/content-name';
 import { ReorderableList } from '../../../components/ReorderableList';
 import { useEdit } from '../../../components/useEdit';
-import {
-  type CartoonContent,
-  moveItem,
-  setTransition,
-} from '../../../project/cartoon-items';
+import { moveItem, setTransition } from '../../../project/cartoon-items';
 import { insertContent } from '../../../project/cartoon-operations';
-import type { CartoonItem, Project } from '../../../project/schema/project';
+import type {
+  CartoonContent,
+  CartoonItem,
+  Project,
+} from '../../../project/schema/project';
 import type { Scene } from '../../../project/schema/scene';
 import { useLayout } from '../../../theme/useLayout';
 import { useTitleCardSheet } from '../hooks/useTitleCardSheet';

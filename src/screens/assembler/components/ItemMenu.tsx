@@ -7,7 +7,6 @@ import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { PromptDialog } from '../../../components/PromptDialog';
 import { useEdit } from '../../../components/useEdit';
-import type { CartoonContent } from '../../../project/cartoon-items';
 import {
   copyContent,
   insertContentAfter,
@@ -15,7 +14,7 @@ import {
   updateScene,
 } from '../../../project/cartoon-operations';
 import { MAX_NAME_LENGTH } from '../../../project/limits';
-import type { Project } from '../../../project/schema/project';
+import type { CartoonContent, Project } from '../../../project/schema/project';
 import { findExceededLimit } from '../find-exceeded-limit';
 
 export interface ItemMenuState {

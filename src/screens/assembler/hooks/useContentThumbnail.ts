@@ -3,12 +3,9 @@ import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApplication } from '../../../app/useApplication';
 import { renderPoster } from '../../../export/render-poster';
-import {
-  type CartoonContent,
-  isolateContent,
-} from '../../../project/cartoon-items';
+import { isolateContent } from '../../../project/cartoon-items';
 import { getFrameSize } from '../../../project/resolution';
-import type { Project } from '../../../project/schema/project';
+import type { CartoonContent, Project } from '../../../project/schema/project';
 import { TimeSlicer } from '../../../render/time-slicer';
 
 const SHORT_SIDE = 270;
