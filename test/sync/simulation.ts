@@ -2,7 +2,7 @@ import { InMemoryBackend } from '../../dev/in-memory-server/backend';
 import {
   createRandom,
   type RandomGenerator,
-} from '../../scripts/artwork/svg/random';
+} from '../../scripts/support/random';
 import type { Project } from '../../src/project/schema/project';
 import { hasPendingChange } from '../../src/storage/record-state';
 import {
