@@ -1,7 +1,7 @@
 import { type AudioSignal, FULL_SCALE, type Samples } from './audio-signal';
 
 /** -1 dBFS, which leaves headroom for the overshoot of AAC. */
-export const LIMITER_CEILING = 0.891 * FULL_SCALE;
+const LIMITER_CEILING = 0.891 * FULL_SCALE;
 /** 5 ms at 44.1 kHz: the look-ahead, and the length of each gain ramp. */
 const WINDOW_LENGTH = 225;
 /** From -6 dB back to unity in about 130 ms. */

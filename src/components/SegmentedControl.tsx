@@ -8,7 +8,7 @@ import { SelectionLayer } from './SelectionLayer';
 import { useControlFill } from './surface';
 import { Touchable } from './Touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   icon?: LucideIcon;

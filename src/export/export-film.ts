@@ -14,7 +14,7 @@ import { type FilmContext, saveFilm } from './save-film';
 import { writeFrames } from './write-frames';
 
 export const EXPORT_STAGES = ['mixing', 'drawing', 'saving'] as const;
-export type ExportStage = (typeof EXPORT_STAGES)[number];
+type ExportStage = (typeof EXPORT_STAGES)[number];
 
 export interface ExportProgress {
   stage: ExportStage;

@@ -9,7 +9,7 @@ import type { AssetModule } from '../services/bundled-assets';
 import type { FallbackFonts } from '../services/fallback-fonts';
 import type { Services } from '../services/services';
 
-export type FontName = 'display' | 'handwriting';
+type FontName = 'display' | 'handwriting';
 
 const FONT_ASSETS: Record<FontName, AssetModule> = {
   display: require('../../assets/fonts/Fredoka-SemiBold.ttf'),

@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Without an id, the screen creates the character or layer. */
-export type DrawTarget =
+type DrawTarget =
   | { kind: 'character'; characterId?: string }
   | { kind: 'sceneLayer'; layerId?: string };
 

@@ -60,7 +60,7 @@ export async function tapPoints(page: Page, ...points: Point[]): Promise<void> {
   await waitForFrame(page);
 }
 
-export async function longPressPoint(page: Page, point: Point): Promise<void> {
+async function longPressPoint(page: Page, point: Point): Promise<void> {
   await dispatchTouch(page, 'touchStart', [point]);
   await page.evaluate(
     delay => new Promise(resolve => setTimeout(resolve, delay)),
@@ -125,7 +125,7 @@ export function pinchFingers(
   return dragAlongPaths(page, ...paths);
 }
 
-export async function dispatchPen(
+async function dispatchPen(
   page: Page,
   type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',
   { x, y, pressure }: PenPoint,

@@ -61,5 +61,3 @@ export function createServicesOnFileSystem<Files extends FileSystem>(
 export function createFakeServices(fileSystem = new MemoryFileSystem()) {
   return createServicesOnFileSystem(fileSystem);
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

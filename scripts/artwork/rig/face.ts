@@ -26,7 +26,7 @@ const MID_MOUTH = buildSymmetric('0,-1 8,0 15,-3 20,-2 24,6 12,18 0,18');
 const OPEN_MOUTH = buildSymmetric('0,-2 9,-1 18,-6 24,-4 30,12 18,33 0,33');
 const TONGUE = buildSymmetric('0,17 5,12 14,14 15,22 11,28 6,31 0,31');
 
-export function transformStates<State extends string>(
+function transformStates<State extends string>(
   transform: Transform,
   states: Record<State, Markup>,
 ): Record<State, Markup> {

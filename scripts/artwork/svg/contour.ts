@@ -7,7 +7,7 @@ import { mapRange } from '../collections';
 const VERTEX_SPACING = 3;
 const MIN_SEGMENT_COUNT = 32;
 
-export interface ContourSample extends Point {
+interface ContourSample extends Point {
   /** Direction towards the interior, in degrees. */
   normalAngle: number;
 }

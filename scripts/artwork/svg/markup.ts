@@ -11,7 +11,7 @@ export interface Transform {
   scale?: number;
 }
 
-export function joinMarkup(markup: Markup): string {
+function joinMarkup(markup: Markup): string {
   return typeof markup === 'string' ? markup : markup.map(joinMarkup).join('');
 }
 

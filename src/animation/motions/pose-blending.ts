@@ -16,7 +16,7 @@ import { applyEasing } from '../easing';
 import { samplePose } from '../sample-pose';
 import { getStandingOffset, listLegs, locateAnkle } from './legs';
 
-export const BLEND_SECONDS = 0.25;
+const BLEND_SECONDS = 0.25;
 
 /** Eases from 1 at a seam to 0 at `BLEND_SECONDS` from it. */
 export function getSeamWeight(seconds: number): number {

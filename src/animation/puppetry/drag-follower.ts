@@ -1,7 +1,7 @@
 import type { Point } from '../../geometry/point';
 import type { Pose, Transform } from '../../project/schema/track';
 
-export interface DragSample {
+interface DragSample {
   frame: number;
   /** The finger's displacement since the start of the drag, in scene space. */
   offset: Point;
@@ -9,7 +9,7 @@ export interface DragSample {
   secondsSinceRelease: number;
 }
 
-export interface FollowerFrame {
+interface FollowerFrame {
   pose?: Pose;
   transform?: Transform;
   /** Whether the movement can end on this frame. */

@@ -3,7 +3,7 @@ import type { Size } from '../../geometry/rect';
 import { PictureView } from './PictureView';
 import { type DrawFunction, usePublishedPicture } from './usePublishedPicture';
 
-export interface Subscribable {
+interface Subscribable {
   subscribe(listener: () => void): () => void;
 }
 

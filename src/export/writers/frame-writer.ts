@@ -2,7 +2,7 @@ import type { Services } from '../../services/services';
 import type { ExportPlan } from '../export-plan';
 
 /** Resolves to the premultiplied RGBA of an output frame. Rejects once the export is cancelled. */
-export type RenderFrame = (frameIndex: number) => Promise<Uint8Array>;
+type RenderFrame = (frameIndex: number) => Promise<Uint8Array>;
 
 export interface WriterOptions {
   services: Pick<Services, 'fileSystem' | 'imageCodec' | 'videoEncoder'>;

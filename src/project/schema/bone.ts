@@ -25,7 +25,7 @@ export type BoneRole = (typeof BONE_ROLES)[number];
 
 const limitAngleSchema = z.number().min(-180).max(180);
 
-export const boneSchema = z
+const boneSchema = z
   .object({
     id: idSchema,
     parentId: idSchema.nullable(),

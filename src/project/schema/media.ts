@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const mediaKeySchema = z.string().regex(/^[0-9a-f]{64}$/);
 
 /** Also the blob's file extension. */
-export const mediaTypeSchema = z.enum([
+const mediaTypeSchema = z.enum([
   'json',
   'png',
   'jpg',

@@ -75,7 +75,7 @@ export function getGridBounds(grid: SampleGrid): Rect {
 }
 
 /** Returns `ink` with the areas that it encloses. `gapRadius` is in pixels. */
-export function fillEnclosedAreas(
+function fillEnclosedAreas(
   ink: Mask,
   gapRadius = GAP_RADIUS_FRACTION * Math.max(ink.width, ink.height),
 ): Mask {

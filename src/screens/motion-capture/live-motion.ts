@@ -12,7 +12,7 @@ const PUBLISH_INTERVAL_MS = 30;
 const FRAMING_DEBOUNCE_MS = 300;
 
 /** Each field is null until the first frame. */
-export interface LiveState {
+interface LiveState {
   /** The last frame that showed a person, oriented like the camera preview. */
   landmarkFrame: LandmarkFrame | null;
   pose: Pose | null;

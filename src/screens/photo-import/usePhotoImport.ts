@@ -7,9 +7,9 @@ import type { Bitmap } from '../../project/schema/layer';
 import { ImageDecodeError } from '../../services/image-codec';
 import { BlankPhotoError, loadCutout, PhotoTooLargeError } from './load-cutout';
 
-export type FailureCause = 'unreadable' | 'tooLarge' | 'blank' | 'storage';
+type FailureCause = 'unreadable' | 'tooLarge' | 'blank' | 'storage';
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' }
   | { status: 'processing' }
   | { status: 'ready'; bitmap: Bitmap }

@@ -6,7 +6,7 @@ import type { FacePart } from '../../rig/face-placement';
 import type { PoseHandle } from '../../rig/pose-handles';
 
 export type RigMode = 'build' | 'test' | 'face';
-export type BuildTool = 'add' | 'move';
+type BuildTool = 'add' | 'move';
 
 /** What the screen shows besides the document. None of it is saved or undone. */
 export interface RigView {

@@ -53,11 +53,7 @@ function resizeNode(
 }
 
 /** Returns the scene-space vector between two points of view space. */
-export function getSceneOffset(
-  model: StageModel,
-  from: Point,
-  to: Point,
-): Point {
+function getSceneOffset(model: StageModel, from: Point, to: Point): Point {
   const matrix = invertMatrix(model.sceneMatrix);
   return subtractPoints(
     transformPoint(matrix, to),

@@ -8,7 +8,7 @@ import { LiveMotion } from '../live-motion';
 import { usePoseDetection } from './usePoseDetection';
 import { type TakeControls, useTakeRecorder } from './useTakeRecorder';
 
-export type CaptureFailure = 'cameraFailed' | 'modelFailed';
+type CaptureFailure = 'cameraFailed' | 'modelFailed';
 
 export interface CaptureOptions {
   /** Has a bone with a role. */

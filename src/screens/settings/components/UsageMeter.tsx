@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { joinClassNames } from '../../../components/class-names';
 import { Skeleton } from '../../../components/Skeleton';
 
-export interface UsageSegment {
+interface UsageSegment {
   byteCount: number;
   colorClass: string;
   /** Shown in the legend. */
