@@ -8,6 +8,7 @@ import { createFakeServices } from '../../../test/fakes/create-fake-services';
 import { createApplication } from '../../app/create-application';
 import { ApplicationContext } from '../../app/useApplication';
 import { ToastProvider } from '../../components/ToastProvider';
+import { DrawingEditor } from '../../drawing/document/drawing-editor';
 import { createPropLayer, createSceneLayer } from '../../project/create-node';
 import { createScene } from '../../project/create-project';
 import { MAX_LAYER_COUNT } from '../../project/limits';
@@ -22,6 +23,8 @@ const KEYED_SUN = {
   transformTrack: buildTrack({ 0: SKY.transformTrack.constantValue }),
 };
 
+// With a cold cache, the first render waits for Babel to transform React Native.
+jest.setTimeout(180_000);
 // The autosave timer never fires, so only an explicit flush saves.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
 
@@ -79,13 +82,16 @@ async function moveToBackground() {
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
-test('moving to the background saves at once', async () => {
+test('moving to the background saves finished edits while another edit runs', async () => {
   const { readSavedScene } = await renderScreen([SKY], {
     kind: 'sceneLayer',
     layerId: SKY.id,
   });
   await pressButton('Layers');
   await pressButton('Hide Sky');
+  jest
+    .spyOn(DrawingEditor.prototype, 'waitForEdits')
+    .mockReturnValueOnce(new Promise(() => {}));
   await moveToBackground();
   expect(await readSavedScene()).toMatchObject({ nodes: [{ visible: false }] });
 });
