@@ -10,6 +10,7 @@ import { renderImage, renderPixels } from '../../render/surface';
 import { fitRect, type Rect } from '../../geometry/rect';
 import { CHARACTER_CANVAS_SIZE } from '../../project/scene-size';
 import { drawImageInRect } from '../../render/draw-image';
+import { drawReducedImage } from '../../render/draw-reduced-image';
 import { drawMask } from '../../drawing/draw-mask';
 import type { Checkpoint } from '../../rig/checkpoint';
 import {
@@ -44,7 +45,7 @@ function readAnalysisPixels(photo: SkImage): RgbaImage {
     height: Math.ceil(photo.height() * scale),
   });
   const pixels = renderPixels(bounds, canvas =>
-    drawImageInRect(canvas, photo, bounds),
+    drawReducedImage(canvas, photo, bounds),
   );
   return { ...bounds, bytes: new Uint8Array(pixels.buffer) };
 }

@@ -59,6 +59,15 @@ test('whitens the shaded paper inside the outline of a WebP', async () => {
   expect(Math.min(...getCenterChannels(cutout))).toBeGreaterThan(245);
 });
 
+test('finds a line that is thinner than a pixel of the analysis', async () => {
+  const photo = renderPhoto(
+    PAPER,
+    buildFigureMarkup('stroke="#888" stroke-width="0.7"'),
+  ).resize({ height: 2400 });
+  const { bounds } = await importFile(await photo.jpeg().toBuffer());
+  expect(bounds.height / bounds.width).toBeCloseTo(1.44, 1);
+});
+
 test('keeps the transparency of a PNG', async () => {
   const cutout = await importFile(
     await renderPhoto(buildFigureMarkup()).png().toBuffer(),
