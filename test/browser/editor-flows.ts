@@ -7,7 +7,7 @@ import { fitRect, type Rect } from '../../src/geometry/rect';
 import { listCharacters } from '../../src/project/node-operations';
 import { getSceneSize } from '../../src/project/scene-size';
 import type { BoneRole } from '../../src/project/schema/bone';
-import type { Aspect } from '../../src/project/schema/project';
+import type { Aspect, Project } from '../../src/project/schema/project';
 import type { Scene } from '../../src/project/schema/scene';
 import { computeBoneMatrices } from '../../src/rig/forward-kinematics';
 import { getHandlePosition } from '../../src/rig/pose-handles';
