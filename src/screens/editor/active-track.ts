@@ -1,4 +1,5 @@
 import type { AnyTrackAccessor } from '../../animation/track-edits';
+import type { EditorState } from '../../editor/editor';
 import {
   CAMERA_ACCESSOR,
   createPoseAccessor,
@@ -32,14 +33,20 @@ export function getActiveAccessor(
     : createTransformAccessor(node.id);
 }
 
+export function getSelectedNode({
+  scene,
+  selectedNodeId,
+}: EditorState): SceneNode | undefined {
+  return scene.nodes.find(node => node.id === selectedNodeId);
+}
+
 /** Reads the active track from the stores, for an event handler or a canvas. */
 export function getCurrentAccessor({
   editor,
   view,
 }: EditorContext): AnyTrackAccessor | null {
-  const { scene, selectedNodeId } = editor.store.getState();
   return getActiveAccessor(
     view.store.getState().mode,
-    scene.nodes.find(node => node.id === selectedNodeId),
+    getSelectedNode(editor.store.getState()),
   );
 }

@@ -2,13 +2,11 @@ import { useMemo } from 'react';
 import type { AnyTrackAccessor } from '../../../animation/track-edits';
 import { useEditorState } from '../../../app/useEditor';
 import type { SceneNode } from '../../../project/schema/scene';
-import { getActiveAccessor } from '../active-track';
+import { getActiveAccessor, getSelectedNode } from '../active-track';
 import { useViewState } from '../editor-context';
 
 export function useSelectedNode(): SceneNode | undefined {
-  return useEditorState(({ scene, selectedNodeId }) =>
-    scene.nodes.find(node => node.id === selectedNodeId),
-  );
+  return useEditorState(getSelectedNode);
 }
 
 export function useActiveAccessor(): AnyTrackAccessor | null {

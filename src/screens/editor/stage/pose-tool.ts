@@ -9,7 +9,7 @@ import { createPoseAccessor, updateTrack } from '../../../project/scene-tracks';
 import type { Character } from '../../../project/schema/character';
 import { hasReachedLimit } from '../../../rig/angle-limits';
 import { dragPoseHandle } from '../../../rig/drag-pose-handle';
-import { getRiggedCharacter } from '../active-track';
+import { getRiggedCharacter, getSelectedNode } from '../active-track';
 import { createDraftInteraction } from '../draft-interaction';
 import type { EditorContext } from '../editor-context';
 import {
@@ -52,9 +52,8 @@ export function selectAdjacentJoint(
   { editor, view }: EditorContext,
   indexOffset: -1 | 1,
 ): void {
-  const { scene, selectedNodeId } = editor.store.getState();
   const character = getRiggedCharacter(
-    scene.nodes.find(node => node.id === selectedNodeId),
+    getSelectedNode(editor.store.getState()),
   );
   if (character) {
     const handles = listDraggableHandles(character.bones);
