@@ -1,10 +1,6 @@
 'worklet';
 
-import type { Rect, Size } from '../../geometry/rect';
-
-export function getCanvasRect({ width, height }: Size): Rect {
-  return { x: 0, y: 0, width, height };
-}
+import type { Rect } from '../../geometry/rect';
 
 /** Grows `rect` by `margin` on each side, and then to whole pixels. */
 export function expandToPixels(rect: Rect, margin: number): Rect {

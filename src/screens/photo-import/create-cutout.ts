@@ -5,9 +5,9 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 import { createRasterImage } from '../../drawing/raster/paint-raster';
-import { expandToPixels, getCanvasRect } from '../../drawing/raster/pixel-rect';
+import { expandToPixels } from '../../drawing/raster/pixel-rect';
 import { renderImage, renderPixels } from '../../render/surface';
-import { fitRect, type Rect } from '../../geometry/rect';
+import { convertToRect, fitRect, type Rect } from '../../geometry/rect';
 import { CHARACTER_CANVAS_SIZE } from '../../project/scene-size';
 import { drawImageInRect } from '../../render/draw-image';
 import { drawReducedImage } from '../../render/draw-reduced-image';
@@ -40,7 +40,7 @@ export interface Cutout {
 
 function readAnalysisPixels(photo: SkImage): RgbaImage {
   const scale = ANALYSIS_LONG_SIDE / Math.max(photo.width(), photo.height());
-  const bounds = getCanvasRect({
+  const bounds = convertToRect({
     width: Math.ceil(photo.width() * scale),
     height: Math.ceil(photo.height() * scale),
   });
@@ -57,7 +57,7 @@ function placeFigure(
 ): Omit<Cutout, 'image'> {
   const fitted = fitRect(
     figureBounds,
-    expandToPixels(getCanvasRect(CHARACTER_CANVAS_SIZE), -CANVAS_MARGIN),
+    expandToPixels(convertToRect(CHARACTER_CANVAS_SIZE), -CANVAS_MARGIN),
   );
   const bounds = expandToPixels(
     { ...fitted, x: fitted.x + CANVAS_MARGIN, y: fitted.y + CANVAS_MARGIN },
@@ -86,7 +86,7 @@ function whitenPaper(
     pixel => pixel ^ COLOR_CHANNEL_BITS,
   );
   const invertedImage = createRasterImage({
-    bounds: getCanvasRect(paperColor),
+    bounds: convertToRect(paperColor),
     pixels,
   });
   const paint = Skia.Paint();
