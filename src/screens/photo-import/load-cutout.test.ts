@@ -8,14 +8,10 @@ import {
 import { createFakeServices } from '../../../test/fakes/create-fake-services';
 import { getPixel } from '../../drawing/raster/raster';
 import { readPixels } from '../../render/surface';
+import { CancelledError } from '../../services/cancellation';
 import { ImageDecodeError } from '../../services/image-codec';
 import type { Cutout } from './create-cutout';
-import {
-  BlankPhotoError,
-  ImportCancelledError,
-  loadCutout,
-  PhotoTooLargeError,
-} from './load-cutout';
+import { BlankPhotoError, loadCutout, PhotoTooLargeError } from './load-cutout';
 
 const services = createFakeServices();
 const PICKED_PATH = `${services.fileSystem.cacheDirectory}/picked`;
@@ -107,7 +103,7 @@ test('yields the thread, so that a timer can cancel it', async () => {
     importFile(content, PHOTO_SIZE, controller.signal).finally(() =>
       clock.mockRestore(),
     ),
-  ).rejects.toThrow(ImportCancelledError);
+  ).rejects.toThrow(CancelledError);
 });
 
 test('deletes the picked copy after a failure', async () => {

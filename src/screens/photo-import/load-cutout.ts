@@ -2,6 +2,7 @@ import { type SkData, Skia } from '@shopify/react-native-skia';
 import type { Size } from '../../geometry/rect';
 import { TimeSlicer } from '../../render/time-slicer';
 import type { Checkpoint } from '../../rig/checkpoint';
+import { assertNotAborted } from '../../services/cancellation';
 import { type ImageCodec, ImageDecodeError } from '../../services/image-codec';
 import type { PickedImage } from '../../services/image-picker';
 import type { Services } from '../../services/services';
@@ -13,7 +14,6 @@ const MAX_DECODED_SIDE = 2800;
 
 export class PhotoTooLargeError extends Error {}
 export class BlankPhotoError extends Error {}
-export class ImportCancelledError extends Error {}
 
 function createCheckpoint(signal: AbortSignal | undefined): Checkpoint {
   const slicer = new TimeSlicer();
@@ -21,9 +21,7 @@ function createCheckpoint(signal: AbortSignal | undefined): Checkpoint {
     if (slicer.isSliceOver()) {
       await slicer.yieldThread();
     }
-    if (signal?.aborted) {
-      throw new ImportCancelledError('signal was aborted');
-    }
+    assertNotAborted(signal);
   };
 }
 
@@ -46,7 +44,7 @@ function readImageSize(data: SkData): Size {
   return size;
 }
 
-/** Rejects with `ImageDecodeError`, `PhotoTooLargeError`, `BlankPhotoError` or `ImportCancelledError`. */
+/** Rejects with `ImageDecodeError`, `PhotoTooLargeError`, `BlankPhotoError` or `CancelledError`. */
 export async function decodeCutout(
   bytes: Uint8Array,
   imageCodec: ImageCodec,
