@@ -1,10 +1,5 @@
 import type { Point } from '../geometry/point';
-import {
-  getBoundingRect,
-  getRectCenter,
-  getRectCorners,
-  type Rect,
-} from '../geometry/rect';
+import { getRectCenter, type Rect } from '../geometry/rect';
 import { createId } from './create-id';
 import {
   createRestPose,
@@ -15,7 +10,7 @@ import { listScenes } from './cartoon-operations';
 import { listCharacters } from './node-operations';
 import type { Character } from './schema/character';
 import type { Project } from './schema/project';
-import { listVisibleBitmaps } from './visible-bitmaps';
+import { getBitmapBounds, listVisibleBitmaps } from './visible-bitmaps';
 
 /** Scene units, so that a character from a close-up fits its new scene. */
 const MAX_COPY_HEIGHT = 860;
@@ -50,9 +45,7 @@ export function listReusableCharacters(project: Project): Character[] {
 }
 
 export function getArtworkBounds({ layers }: Character): Rect {
-  return getBoundingRect(
-    listVisibleBitmaps(layers).flatMap(bitmap => getRectCorners(bitmap.bounds)),
-  );
+  return getBitmapBounds(listVisibleBitmaps(layers));
 }
 
 /** Returns a copy of a reusable character whose artwork stands on `groundPoint`. */

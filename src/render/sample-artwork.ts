@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { getBoundingRect, getRectCorners, type Rect } from '../geometry/rect';
+import type { Rect } from '../geometry/rect';
 import type { Bitmap } from '../project/schema/layer';
+import { getBitmapBounds } from '../project/visible-bitmaps';
 import {
   getGridBounds,
   type SampledArtwork,
@@ -32,9 +33,7 @@ export function sampleBitmaps(
   images: LoadedImages,
   createGrid: (bounds: Rect) => SampleGrid,
 ): SampledArtwork {
-  const bounds = getBoundingRect(
-    bitmaps.flatMap(bitmap => getRectCorners(bitmap.bounds)),
-  );
+  const bounds = getBitmapBounds(bitmaps);
   // The paint's antialiasing keeps the samples that the edge of a bitmap covers only in part.
   const paint = createLayerPaint(1);
   const artwork = sampleDrawing(createGrid(bounds), canvas =>
