@@ -40,6 +40,17 @@ function getBubbleOffset(bubble: Bubble, scene: Scene, frame: number): Point {
   );
 }
 
+/** Returns the first frame at which the bubble is as large as it gets. */
+export function getFullSizeFrame(
+  { startFrame, endFrame }: Bubble,
+  fps: number,
+): number {
+  return Math.min(
+    startFrame + Math.ceil(POP_SECONDS * fps) - 1,
+    Math.floor((startFrame + endFrame) / 2),
+  );
+}
+
 /** `frame` is in the bubble's range. */
 export function evaluateBubble(
   bubble: Bubble,

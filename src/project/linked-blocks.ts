@@ -24,6 +24,7 @@ import {
   insertBlock,
   listKeyframesInRange,
   mapRangeValues,
+  overlapsRange,
   setKeyframe,
 } from './track-operations';
 
@@ -57,8 +58,7 @@ function listOverlappingWalks(
 ): MotionBlock[] {
   return getCharacter(scene, characterId).poseTrack.blocks.filter(
     block =>
-      block.startFrame <= range.endFrame &&
-      block.endFrame >= range.startFrame &&
+      overlapsRange(block, range) &&
       listLinkedAccessors(scene, createPoseAccessor(characterId), block)
         .length > 1,
   );

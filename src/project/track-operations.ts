@@ -12,6 +12,12 @@ export function containsFrame(range: FrameRange, frame: number): boolean {
   return frame >= range.startFrame && frame <= range.endFrame;
 }
 
+export function overlapsRange(first: FrameRange, second: FrameRange): boolean {
+  return (
+    first.startFrame <= second.endFrame && second.startFrame <= first.endFrame
+  );
+}
+
 export function listKeyframesInRange<Value>(
   { keyframes }: Track<Value>,
   range: FrameRange,

@@ -1,8 +1,10 @@
 import {
+  type EvaluatedNode,
   type EvaluatedScene,
   evaluateScene,
 } from '../../animation/evaluate-scene';
 import { DEFAULT_SWATCHES } from '../../components/ColorSwatches';
+import { intersectRects } from '../../drawing/raster/pixel-rect';
 import { invertMatrix } from '../../geometry/matrix';
 import {
   convertToRect,
@@ -19,9 +21,8 @@ import type { Bubble, BubbleStyle } from '../../project/schema/bubble';
 import type { ProjectFormat } from '../../project/schema/project';
 import type { Scene } from '../../project/schema/scene';
 import { getNodeBounds } from '../../render/node-bounds';
+import { getNewBubbleRange } from './bubble-range';
 
-const DEFAULT_SECONDS = 2.5;
-const MIN_SECONDS = 1;
 /** Fractions of the visible area's short side. */
 const WIDTH_FRACTION = 0.48;
 const HEIGHT_FRACTION = 0.26;
@@ -37,23 +38,54 @@ export function getVisibleArea({ aspect, cameraMatrix }: EvaluatedScene): Rect {
   );
 }
 
+function getSceneBounds(node: EvaluatedNode): Rect {
+  return getBoundingRect(transformCorners(node.matrix, getNodeBounds(node)));
+}
+
+/** `side` is -1 for the left and 1 for the right. */
+function moveBesideBody(
+  bubble: Bubble,
+  body: Rect,
+  side: number,
+  area: Rect,
+): Bubble {
+  const { width, height } = bubble.bounds;
+  const tailX = getRectCenter(body).x + side * body.width * 0.42;
+  const tailY = body.y + body.height * 0.36;
+  const position = {
+    x: tailX + side * width * 0.4 - width / 2,
+    y: tailY - height * 1.45,
+  };
+  return moveBubble({ ...bubble, tailX, tailY }, position, area);
+}
+
+/** Rounded, so that symmetric positions compare as equal. */
+function getCoveredArea({ bounds }: Bubble, bodies: readonly Rect[]): number {
+  return bodies.reduce((sum, body) => {
+    const overlap = intersectRects(bounds, body);
+    return overlap ? sum + Math.round(overlap.width * overlap.height) : sum;
+  }, 0);
+}
+
 interface NewBubble {
   style: BubbleStyle;
   frame: number;
   speakerId: string | null;
 }
 
-/** Returns an empty bubble at `frame`, beside the speaker's head or else at the top of the picture. */
+/** Returns an empty bubble at `frame`, on the freer side of the speaker's head or else at the top of the picture. */
 export function createBubble(
   scene: Scene,
   format: ProjectFormat,
   { style, frame, speakerId }: NewBubble,
 ): Bubble {
-  const startFrame = Math.max(
-    0,
-    Math.min(frame, scene.durationFrames - MIN_SECONDS * format.fps),
+  const range = getNewBubbleRange(
+    scene,
+    frame,
+    style === 'text' ? null : speakerId,
+    format.fps,
   );
-  const evaluatedScene = evaluateScene(scene, startFrame, format);
+  const evaluatedScene = evaluateScene(scene, range.startFrame, format);
   const visibleArea = getVisibleArea(evaluatedScene);
   const shortSide = Math.min(visibleArea.width, visibleArea.height);
   const area = insetRect(visibleArea, shortSide * MARGIN_FRACTION);
@@ -72,33 +104,29 @@ export function createBubble(
     tailX: center.x - width / 4,
     tailY: area.y + height * 1.45,
     attachedCharacterId: null,
-    startFrame,
-    endFrame:
-      Math.min(
-        startFrame + DEFAULT_SECONDS * format.fps,
-        scene.durationFrames,
-      ) - 1,
+    ...range,
   };
 
-  const speaker = evaluatedScene.nodes.find(
-    node => node.id === speakerId && node.kind === 'character',
+  const characters = evaluatedScene.nodes.filter(
+    node => node.kind === 'character',
   );
+  const speaker = characters.find(({ id }) => id === speakerId);
   if (speaker === undefined || style === 'text') {
     return bubble;
   }
-  const body = getBoundingRect(
-    transformCorners(speaker.matrix, getNodeBounds(speaker)),
+  const body = getSceneBounds(speaker);
+  const bodies = characters.map(getSceneBounds);
+  const inwardSide = getRectCenter(body).x > center.x + 1 ? -1 : 1;
+  const [inwardBubble, outwardBubble] = [inwardSide, -inwardSide].map(side =>
+    moveBesideBody(
+      { ...bubble, attachedCharacterId: speaker.id },
+      body,
+      side,
+      area,
+    ),
   );
-  const side = getRectCenter(body).x > center.x + 1 ? -1 : 1;
-  const tailX = getRectCenter(body).x + side * body.width * 0.42;
-  const tailY = body.y + body.height * 0.36;
-  const position = {
-    x: tailX + side * width * 0.4 - width / 2,
-    y: tailY - height * 1.45,
-  };
-  return moveBubble(
-    { ...bubble, tailX, tailY, attachedCharacterId: speaker.id },
-    position,
-    area,
-  );
+  return getCoveredArea(outwardBubble, bodies) <
+    getCoveredArea(inwardBubble, bodies)
+    ? outwardBubble
+    : inwardBubble;
 }

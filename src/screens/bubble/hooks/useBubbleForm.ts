@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getFullSizeFrame } from '../../../animation/evaluate-bubble';
 import { useEditor, useProjectFormat } from '../../../app/useEditor';
 import {
   type InkPadController,
@@ -8,6 +9,7 @@ import {
 import { useEdit } from '../../../components/useEdit';
 import { useToast } from '../../../components/useToast';
 import { removeBubble, saveBubble } from '../../../project/bubble-operations';
+import { createId } from '../../../project/create-id';
 import { getById } from '../../../project/list-operations';
 import type { Bubble } from '../../../project/schema/bubble';
 import type { Bitmap } from '../../../project/schema/layer';
@@ -60,6 +62,8 @@ export function useBubbleForm(
     ink === null ? 'type' : 'handwrite',
   );
   const [isFinished, setIsFinished] = useState(false);
+  // A second press of Save must not add a second undo step.
+  const [mergeId] = useState(createId);
   const inkPad = useInkPad(INK_CANVAS_SIZE, initialBubble.ink);
   const isTyped = inputMode === 'type';
 
@@ -76,16 +80,23 @@ export function useBubbleForm(
 
   async function submitBubble(): Promise<void> {
     const storedInk = isTyped ? null : await storeInk();
-    if (storedInk !== undefined) {
-      setIsFinished(
-        editScene(scene =>
-          saveBubble(scene, {
-            ...fields,
-            text: normalizeLines(fields.text),
-            ink: storedInk,
-          }),
-        ),
-      );
+    if (storedInk === undefined) {
+      return;
+    }
+    const bubble = {
+      ...fields,
+      text: normalizeLines(fields.text),
+      ink: storedInk,
+    };
+    if (editScene(scene => saveBubble(scene, bubble), { mergeId })) {
+      // On its first frame the bubble is too small to read.
+      if (editor.playhead.getFrame() === bubble.startFrame) {
+        const lastFrame = editor.store.getState().scene.durationFrames - 1;
+        editor.playhead.seekFrame(
+          Math.min(lastFrame, getFullSizeFrame(bubble, format.fps)),
+        );
+      }
+      setIsFinished(true);
     }
   }
 

@@ -78,6 +78,9 @@ export function useVoiceSession(): VoiceSession {
       )
     ) {
       editor.playhead.seekFrame(getFrameAfterClip(clip, project.fps));
+      if (speakerId !== null) {
+        editor.selectNode(speakerId);
+      }
       // The autosave timer does not run in the background.
       editor.flushChanges();
     }
