@@ -50,6 +50,8 @@ export const editor: Translations<typeof english> = {
     'Tippe auf das Plus, um eine Puppe, Zeichnung oder Requisite zu holen.',
   'editor.hint.camera':
     'Zieh zum Schwenken, zoome und drehe mit zwei Fingern. Tippe dann auf Key.',
+  'editor.hint.editBlock':
+    'Tippe auf einen Block und ziehe, um ihn zu verschieben oder zu kürzen.',
   'editor.hint.editKeys':
     'Tippe auf einen Key, um ihn zu ändern. Halte und zieh, um mehrere zu wählen.',
   'editor.hint.pose': 'Zieh an einem Punkt. Zoome mit zwei Fingern heran.',
@@ -73,7 +75,7 @@ export const editor: Translations<typeof english> = {
   'editor.resetZoom': 'Herauszoomen',
   'editor.save.failed': 'Deine Änderungen konnten nicht gespeichert werden.',
   'editor.save.storageFull':
-    'Nicht genug Speicher für deine Änderungen. Schaffe etwas Platz.',
+    'Nicht gespeichert: Der Speicher ist voll. Schaffe etwas Platz.',
   'editor.stage': 'Bühne',
   'editor.unsavedMessage':
     'Deine letzten Änderungen konnten nicht gespeichert werden. Schaffe Platz und versuch es noch einmal, oder verwirf sie.',

@@ -45,6 +45,7 @@ export const editor = {
   'editor.fullScreen': 'Full screen',
   'editor.hint.add': 'Tap Add to bring in a puppet, a drawing or a prop.',
   'editor.hint.camera': 'Drag to pan, pinch to zoom and turn. Then tap Key.',
+  'editor.hint.editBlock': 'Tap a block, then drag to move or trim it.',
   'editor.hint.editKeys':
     'Tap a key to edit it. Hold and drag to select several.',
   'editor.hint.pose': 'Drag a dot to pose. Pinch to look closer.',

@@ -11,7 +11,13 @@ import { IconButton } from '../../../components/IconButton';
 import { useActiveAccessor } from '../hooks/useActiveTrack';
 
 type HintName =
-  'add' | 'pose' | 'transform' | 'camera' | 'secondKey' | 'editKeys';
+  | 'add'
+  | 'pose'
+  | 'transform'
+  | 'camera'
+  | 'secondKey'
+  | 'editKeys'
+  | 'editBlock';
 
 /** Returns the hint for the next step on the active track. */
 function useHintName(): HintName {
@@ -20,7 +26,11 @@ function useHintName(): HintName {
   if (accessor === null) {
     return 'add';
   }
-  const keyframeCount = accessor.getTrack(scene).keyframes.length;
+  const { keyframes, blocks } = accessor.getTrack(scene);
+  const keyframeCount = keyframes.length;
+  if (blocks.length > 0) {
+    return 'editBlock';
+  }
   if (keyframeCount === 0) {
     return accessor.targetType;
   }
