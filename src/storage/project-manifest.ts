@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { getCartoonFrameCount } from '../project/cartoon-duration';
 import { listSceneMedia } from '../project/media-references';
+import { SceneSerializer } from '../project/scene-serializer';
 import {
   type MediaReference,
   mediaReferenceSchema,
@@ -51,6 +52,7 @@ export async function buildProjectManifest(
   project: Project,
   blobs: BlobStore,
   sceneFiles: SceneFiles,
+  serializer = new SceneSerializer(),
 ): Promise<Manifest> {
   const { title, updatedAt, thumbnail, aspect, fps, createdAt, soundtrack } =
     project;
@@ -60,7 +62,7 @@ export async function buildProjectManifest(
     if (content.kind === 'scene') {
       const file =
         sceneFiles.get(content) ??
-        (await blobs.putText(JSON.stringify(content), 'json'));
+        (await blobs.putText(serializer.serializeScene(content), 'json'));
       sceneFiles.set(content, file);
       references.push(file, ...listSceneMedia(content));
       items.push({

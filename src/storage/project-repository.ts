@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createId } from '../project/create-id';
+import { SceneSerializer } from '../project/scene-serializer';
 import { type Project, titleSchema } from '../project/schema/project';
 import { getNextTimestamp } from '../project/timestamp';
 import { listManifestBlobs, type Manifest } from './manifest';
@@ -40,7 +41,9 @@ export class ProjectRepository {
   readonly store: StoreApi<ProjectLists>;
   private readonly sessions = new Map<
     string,
-    Pick<LoadedProject, 'revision' | 'sceneFiles'>
+    Pick<LoadedProject, 'revision' | 'sceneFiles'> & {
+      serializer: SceneSerializer;
+    }
   >();
 
   constructor(
@@ -83,7 +86,11 @@ export class ProjectRepository {
         });
       }
       await this.detachIfOutdated(id, revision);
-      this.sessions.set(id, { revision, sceneFiles });
+      this.sessions.set(id, {
+        revision,
+        sceneFiles,
+        serializer: new SceneSerializer(),
+      });
       this.records.setTransientFields(id, { isOpen: true });
       return { project, recovery };
     });
@@ -100,6 +107,7 @@ export class ProjectRepository {
         project,
         this.context.blobs,
         session.sceneFiles,
+        session.serializer,
       );
       await this.pinOpenedRevision(project.id, session.revision);
       await this.records.appendManifest(project.id, manifest);
