@@ -255,9 +255,9 @@ export class PuppetrySession {
     }
     const { mergeId, sceneId, hasMovement, ...placement } = this.finishedTake;
     const clip = { ...voiceTake.clip, ...placement };
-    const { project } = editor.store.getState();
+    const scenes = listScenes(editor.store.getState().project);
     // The scene can be deleted in the assembler before a retry.
-    if (!listScenes(project).some(({ id }) => id === sceneId)) {
+    if (!scenes.some(({ id }) => id === sceneId)) {
       return;
     }
     if (!hasSpeech(clip)) {
