@@ -9,7 +9,11 @@ import {
   trimRaster,
 } from '../raster/raster';
 import { findFillArea } from './find-fill-area';
-import { createEdgeTracer, getSeedShare, replaceShare } from './line-edge';
+import {
+  createEdgeTracer,
+  getSeedFraction,
+  replaceSeedFraction,
+} from './line-edge';
 import { TimeSlicer } from '../../render/time-slicer';
 
 export const MAX_TOLERANCE = 100;
@@ -78,18 +82,23 @@ export async function fillRaster(
       // A line on a lower layer would be covered, so its edge is repeated on the active layer.
       const { pixels } =
         active.pixels[peakIndex] === active.pixels[seedIndex] ? lower : active;
-      const share = getSeedShare(
+      const fraction = getSeedFraction(
         pixels[index],
         pixels[seedIndex],
         pixels[peakIndex],
       );
-      if (share > 0) {
+      if (fraction > 0) {
         const x = index % width;
         writeSpan(
           (index - x) / width,
           x,
           x + 1,
-          replaceShare(pixels[index], pixels[seedIndex], fillPixel, share),
+          replaceSeedFraction(
+            pixels[index],
+            pixels[seedIndex],
+            fillPixel,
+            fraction,
+          ),
         );
       }
     },

@@ -1,5 +1,5 @@
 // The soft edge of a line is a mix of the line and the colour being replaced.
-// Exchanging that share for the fill colour leaves no halo and keeps the line smooth.
+// Exchanging that fraction for the fill colour leaves no halo and keeps the line smooth.
 import { clampNumber } from '../../geometry/scalar';
 import { getPixelDifference } from '../raster/pixel-color';
 import type { Raster } from '../raster/raster';
@@ -50,8 +50,8 @@ export function createEdgeTracer(
   };
 }
 
-/** Returns the share of `seedPixel` in `pixel`, which is a mix of it and `linePixel`. */
-export function getSeedShare(
+/** Returns the fraction of `seedPixel` in `pixel`, which is a mix of it and `linePixel`. */
+export function getSeedFraction(
   pixel: number,
   seedPixel: number,
   linePixel: number,
@@ -69,18 +69,18 @@ export function getSeedShare(
       );
 }
 
-/** Replaces `share` of `seedPixel` in `pixel` by `fillPixel`. */
-export function replaceShare(
+/** Replaces `fraction` of `seedPixel` in `pixel` by `fillPixel`. */
+export function replaceSeedFraction(
   pixel: number,
   seedPixel: number,
   fillPixel: number,
-  share: number,
+  fraction: number,
 ): number {
   const mixChannel = (shift: number, max: number): number =>
     clampNumber(
       Math.round(
         ((pixel >>> shift) & 0xff) +
-          share *
+          fraction *
             (((fillPixel >>> shift) & 0xff) - ((seedPixel >>> shift) & 0xff)),
       ),
       0,

@@ -14,8 +14,8 @@ import { countBorderPixels, labelAreasBetweenLines } from './regions';
 const MIN_INK_ALPHA = 20;
 /** Half the widest opening in an outline that still counts as closed, as a fraction of the long side. */
 const GAP_RADIUS_FRACTION = 0.01;
-/** Artwork is an unfilled outline if more than this share of its silhouette is empty. */
-const MIN_OUTLINE_EMPTY_SHARE = 0.15;
+/** Artwork is an unfilled outline if more than this fraction of its silhouette is empty. */
+const MIN_OUTLINE_EMPTY_FRACTION = 0.15;
 
 /** Square samples over a part of character space. */
 export interface SampleGrid extends Size {
@@ -88,7 +88,8 @@ export function extractSilhouette(artwork: RgbaImage): Silhouette {
   const ink = createAlphaMask(artwork, MIN_INK_ALPHA);
   const solid = fillEnclosedAreas(ink);
   const isUnfilledOutline =
-    countSetPixels(ink) < (1 - MIN_OUTLINE_EMPTY_SHARE) * countSetPixels(solid);
+    countSetPixels(ink) <
+    (1 - MIN_OUTLINE_EMPTY_FRACTION) * countSetPixels(solid);
   return { shape: isUnfilledOutline ? solid : ink, isUnfilledOutline };
 }
 

@@ -5,8 +5,8 @@ import { type Regions, sumByRegion } from '../mask/regions';
 const MIN_OPENING_LENGTH = 36;
 /** A cropped part of the figure narrows to this fraction of its bounds at the border. */
 const MAX_CROPPED_FRACTION = 0.4;
-/** An area that fills this share of its bounds, as a head does, need narrow only to this fraction. */
-const MIN_COMPACT_SHARE = 0.62;
+/** An area that fills this fraction of its bounds, as a head does, need narrow only to this fraction. */
+const MIN_COMPACT_FRACTION = 0.62;
 const MAX_COMPACT_CROPPED_FRACTION = 0.88;
 const SAMPLE_STRIDE = 13;
 
@@ -66,7 +66,7 @@ export function listBorderAreas(areas: Regions): number[] {
       lengths => lengths[label],
     );
     const isCompact =
-      pixelCounts[label] > MIN_COMPACT_SHARE * size.width * size.height;
+      pixelCounts[label] > MIN_COMPACT_FRACTION * size.width * size.height;
     const maxFraction = isCompact
       ? MAX_COMPACT_CROPPED_FRACTION
       : MAX_CROPPED_FRACTION;

@@ -24,8 +24,8 @@ const RIM_WIDTH = 2;
 const MIN_MARK_AREA = 12;
 const MIN_PART_AREA = 60;
 const MIN_FIGURE_SIDE = 32;
-/** A part that covers more than this share of the photo's border is the table. */
-const MAX_BORDER_SHARE = 0.4;
+/** A part that covers more than this fraction of the photo's border is the table. */
+const MAX_BORDER_FRACTION = 0.4;
 const SAMPLE_STRIDE = 13;
 
 export interface PhotoMasks {
@@ -66,7 +66,7 @@ async function selectMainGroup(
     marks,
     (area, borderCount) =>
       area >= MIN_PART_AREA &&
-      borderCount < MAX_BORDER_SHARE * 2 * (width + height),
+      borderCount < MAX_BORDER_FRACTION * 2 * (width + height),
     checkpoint,
   );
   const dilatedParts = dilateMask(parts, GROUP_RADIUS);

@@ -11,12 +11,12 @@ import { type Regions, sumByRegion } from '../mask/regions';
 import type { Contact } from './area-contacts';
 import { DisjointSets } from './disjoint-sets';
 
-/** A table is at most this bright, as a fraction of the sheet on it, along this share of the photo's border. */
+/** A table is at most this bright, as a fraction of the sheet on it, along this fraction of the photo's border. */
 const MAX_TABLE_BRIGHTNESS = 0.72;
-const MIN_TABLE_BORDER_SHARE = 0.8;
-/** On a light table, a sheet is an area that covers these shares of the photo and of its own bounds. */
-const MIN_SHEET_PHOTO_SHARE = 0.45;
-const MIN_SHEET_BOUNDS_SHARE = 0.85;
+const MIN_TABLE_BORDER_FRACTION = 0.8;
+/** On a light table, a sheet is an area that covers these fractions of the photo and of its own bounds. */
+const MIN_SHEET_PHOTO_FRACTION = 0.45;
+const MIN_SHEET_BOUNDS_FRACTION = 0.85;
 /** In pixels. A narrower opening may be a gap in the sheet's edge. */
 const MIN_PASSAGE_RADIUS = 5;
 const SAMPLE_STRIDE = 13;
@@ -61,8 +61,8 @@ function isLargeRectangle(mask: Mask): boolean {
   return (
     countSetPixels(mask) >
     Math.max(
-      MIN_SHEET_PHOTO_SHARE * mask.values.length,
-      MIN_SHEET_BOUNDS_SHARE * width * height,
+      MIN_SHEET_PHOTO_FRACTION * mask.values.length,
+      MIN_SHEET_BOUNDS_FRACTION * width * height,
     )
   );
 }
@@ -105,7 +105,7 @@ export function findSurroundedSheet(
     index => getBrightness(index) <= maxTableBrightness,
   );
   const hasDarkSurround =
-    darkIndices.length > MIN_TABLE_BORDER_SHARE * tableIndices.length;
+    darkIndices.length > MIN_TABLE_BORDER_FRACTION * tableIndices.length;
   const isEnclosed = tableIndices.length === borderIndices.length;
   const extent = fillRowSpans(
     createMask(areas, index => surfaces.values[index] === sheetLabel),

@@ -11,15 +11,15 @@ import {
 } from './scanline-runs';
 import { findMedian } from './statistics';
 
-/** Paper is ruled if this many parallel lines each cross this share of the photo. */
+/** Paper is ruled if this many parallel lines each cross this fraction of the photo. */
 const MIN_LINE_COUNT = 6;
-const MIN_LINE_SHARE = 0.5;
+const MIN_LINE_FRACTION = 0.5;
 /** Parallel lines with a greater weight are drawn stripes. */
 const MAX_RULING_WEIGHT = 240;
 /** A stroke on a ruled line raises its weight by at least this factor. */
 const MIN_STROKE_FACTOR = 1.4;
-/** A margin line crosses this share of the photo, and has at most this multiple of the ruling's weight. */
-const MIN_MARGIN_SHARE = 0.4;
+/** A margin line crosses this fraction of the photo, and has at most this multiple of the ruling's weight. */
+const MIN_MARGIN_FRACTION = 0.4;
 const MAX_MARGIN_FACTOR = 2;
 
 /** Adjacent scanlines count as one line, so a filled area does too. */
@@ -39,7 +39,7 @@ function findRulingWeight(runs: readonly Run[], axis: ScanAxis): number {
   const weights = runs
     .map(run => run.weight)
     .filter(weight => weight <= MAX_RULING_WEIGHT);
-  const lineCount = countLines(runs, MIN_LINE_SHARE * axis.length);
+  const lineCount = countLines(runs, MIN_LINE_FRACTION * axis.length);
   return Math.min(lineCount, weights.length) >= MIN_LINE_COUNT
     ? findMedian(weights)
     : 0;
@@ -51,7 +51,7 @@ function isMarginLine(
   rulingWeight: number,
 ): boolean {
   return (
-    pixelIndices.length >= MIN_MARGIN_SHARE * axis.length &&
+    pixelIndices.length >= MIN_MARGIN_FRACTION * axis.length &&
     weight < MAX_MARGIN_FACTOR * rulingWeight
   );
 }
