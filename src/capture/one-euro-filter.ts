@@ -7,7 +7,7 @@ const CUTOFF_SLOPE = 0.035;
 /** Landmark noise alone reaches about this speed, in degrees per second. */
 const NOISE_SPEED = 60;
 
-function getSmoothingFactor(cutoffHz: number, intervalSeconds: number): number {
+function getLowPassFactor(cutoffHz: number, intervalSeconds: number): number {
   return 1 / (1 + 1 / (2 * Math.PI * cutoffHz * intervalSeconds));
 }
 
@@ -26,7 +26,7 @@ export class OneEuroFilter {
       this.speed = interpolateNumber(
         this.speed,
         (this.degreesPerUnit * (value - this.value)) / intervalSeconds,
-        getSmoothingFactor(SPEED_CUTOFF_HZ, intervalSeconds),
+        getLowPassFactor(SPEED_CUTOFF_HZ, intervalSeconds),
       );
       const cutoffHz =
         MIN_CUTOFF_HZ +
@@ -34,7 +34,7 @@ export class OneEuroFilter {
       this.value = interpolateNumber(
         this.value,
         value,
-        getSmoothingFactor(cutoffHz, intervalSeconds),
+        getLowPassFactor(cutoffHz, intervalSeconds),
       );
     }
     return this.value;

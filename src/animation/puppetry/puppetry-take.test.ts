@@ -49,7 +49,7 @@ function recordDrag(
   return take.getScene().nodes[0];
 }
 
-function createLinePath(unitsPerFrame) {
+function createHorizontalPath(unitsPerFrame) {
   return frame => ({ x: frame * unitsPerFrame, y: 0 });
 }
 
@@ -71,7 +71,7 @@ function countSteps(character) {
 test('a prop ends where the finger leaves it', () => {
   expect(
     sampleTransform(
-      recordDrag(PROP, createLinePath(10)).transformTrack,
+      recordDrag(PROP, createHorizontalPath(10)).transformTrack,
       END_FRAME,
     ).x,
   ).toBeCloseTo(480, 0);
@@ -86,7 +86,7 @@ test('a held prop stays under the finger while the camera pans', () => {
   });
   expect(
     sampleTransform(
-      recordDrag(PROP, createLinePath(0), { scene }).transformTrack,
+      recordDrag(PROP, createHorizontalPath(0), { scene }).transformTrack,
       24,
     ).x,
   ).toBe(300);
@@ -95,7 +95,7 @@ test('a held prop stays under the finger while the camera pans', () => {
 test('dropped frames do not change the recording', () => {
   const [smooth, dropped] = [1, 6].map(
     frameStep =>
-      recordDrag(BIPED, createLinePath(10), { frameStep }).transformTrack
+      recordDrag(BIPED, createHorizontalPath(10), { frameStep }).transformTrack
         .keyframes,
   );
   expect(dropped).toEqual(smooth);
@@ -103,23 +103,23 @@ test('dropped frames do not change the recording', () => {
 
 test('no keyframe lies past the range', () => {
   expect(
-    recordDrag(BIPED, createLinePath(10), {
+    recordDrag(BIPED, createHorizontalPath(10), {
       endFrame: 30,
     }).poseTrack.keyframes.at(-1).frame,
   ).toBe(30);
 });
 
 test('a faster drag takes more steps', () => {
-  expect(countSteps(recordDrag(BIPED, createLinePath(30)))).toBeGreaterThan(
-    countSteps(recordDrag(BIPED, createLinePath(6))),
-  );
+  expect(
+    countSteps(recordDrag(BIPED, createHorizontalPath(30))),
+  ).toBeGreaterThan(countSteps(recordDrag(BIPED, createHorizontalPath(6))));
 });
 
 test.each([2, 9, 16, 26, 36])(
   'planted feet neither slide nor sink at %d units per frame',
   unitsPerFrame => {
     expect(
-      measureFootErrors(recordDrag(BIPED, createLinePath(unitsPerFrame))),
+      measureFootErrors(recordDrag(BIPED, createHorizontalPath(unitsPerFrame))),
     ).toEqual({
       maxSinking: expect.closeTo(0, 0),
       maxSliding: expect.closeTo(0, 0),
@@ -128,7 +128,7 @@ test.each([2, 9, 16, 26, 36])(
 );
 
 test('a released biped comes to stand with its feet side by side', () => {
-  const character = recordDrag(BIPED, createLinePath(12));
+  const character = recordDrag(BIPED, createHorizontalPath(12));
   const [start, end] = [0, END_FRAME].map(frame =>
     subtractPoints(
       locateJoint(character, 'leftFoot', frame),
@@ -181,7 +181,7 @@ test('a released hand returns to its earlier pose', () => {
 });
 
 test('a hand take keeps the steps of an earlier walk', () => {
-  const walking = recordDrag(BIPED, createLinePath(10));
+  const walking = recordDrag(BIPED, createHorizontalPath(10));
   const waving = recordDrag(walking, getRaisingPointer, { handle: LEFT_HAND });
   expect(locateJoint(waving, 'leftFoot', 24)).toEqual(
     locateJoint(walking, 'leftFoot', 24),
@@ -190,14 +190,14 @@ test('a hand take keeps the steps of an earlier walk', () => {
 
 test('a walk keeps the arm of an earlier hand take', () => {
   const waving = recordDrag(BIPED, getRaisingPointer, { handle: LEFT_HAND });
-  const walking = recordDrag(waving, createLinePath(10));
+  const walking = recordDrag(waving, createHorizontalPath(10));
   expect(samplePose(walking, 24).angles[LEFT_HAND.boneIndex]).toBe(
     samplePose(waving, 24).angles[LEFT_HAND.boneIndex],
   );
 });
 
 test('a hand take becomes part of the walk under it', () => {
-  const walker = recordDrag(BIPED, createLinePath(9));
+  const walker = recordDrag(BIPED, createHorizontalPath(9));
   const { poseTrack, transformTrack } = recordDrag(walker, getRaisingPointer, {
     handle: LEFT_HAND,
     releaseFrame: 12,
@@ -206,8 +206,8 @@ test('a hand take becomes part of the walk under it', () => {
 });
 
 test('a shorter retake ends where the finger leaves the character', () => {
-  const walker = recordDrag(BIPED, createLinePath(9));
-  const { transformTrack } = recordDrag(walker, createLinePath(2), {
+  const walker = recordDrag(BIPED, createHorizontalPath(9));
+  const { transformTrack } = recordDrag(walker, createHorizontalPath(2), {
     releaseFrame: 10,
   });
   expect(sampleTransform(transformTrack, END_FRAME).x).toBeCloseTo(

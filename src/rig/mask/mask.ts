@@ -2,12 +2,12 @@ import type { Point } from '../../geometry/point';
 import type { Rect, Size } from '../../geometry/rect';
 
 /** Row-major values, one per pixel. */
-export interface Raster<Values> extends Size {
+export interface PixelGrid<Values> extends Size {
   values: Values;
 }
 
 /** Each value is 0 or 1. */
-export type Mask = Raster<Uint8Array>;
+export type Mask = PixelGrid<Uint8Array>;
 
 /** Row-major RGBA bytes with premultiplied alpha. */
 export interface RgbaImage extends Size {

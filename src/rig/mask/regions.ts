@@ -4,11 +4,11 @@ import {
   invertMask,
   listBorderIndices,
   type Mask,
-  type Raster,
+  type PixelGrid,
 } from './mask';
 
 /** Each value is a region's label, from 1 to `regionCount`, or 0 outside every region. */
-export interface Regions extends Raster<Int32Array> {
+export interface Regions extends PixelGrid<Int32Array> {
   regionCount: number;
 }
 

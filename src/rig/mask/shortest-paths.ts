@@ -1,4 +1,4 @@
-import type { Raster } from './mask';
+import type { PixelGrid } from './mask';
 import { MinHeap } from './min-heap';
 
 const STEP_XS = [1, -1, 0, 0, 1, 1, -1, -1];
@@ -21,7 +21,7 @@ export interface ShortestPaths {
 
 /** Dijkstra's algorithm over 8-connected pixels. `stepCosts` is the cost per unit length of entering a pixel. */
 export function findShortestPaths(
-  stepCosts: Raster<Float32Array>,
+  stepCosts: PixelGrid<Float32Array>,
   sources: readonly PathSource[],
   maxCost = Infinity,
 ): ShortestPaths {

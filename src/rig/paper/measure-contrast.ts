@@ -1,6 +1,6 @@
 // A contrast is how much darker a pixel is than the paper next to it, from 0 to 255.
 import type { Checkpoint } from '../checkpoint';
-import type { Raster, RgbaImage } from '../mask/mask';
+import type { PixelGrid, RgbaImage } from '../mask/mask';
 import { applyMaximumFilter, invertValues } from './rank-filters';
 
 /** In pixels. A line is at most four times this wide, which is narrower than a finger's shadow. */
@@ -53,7 +53,7 @@ function hasHueChange(
 export async function measureContrast(
   photo: RgbaImage,
   checkpoint: Checkpoint,
-): Promise<Raster<Uint8Array>> {
+): Promise<PixelGrid<Uint8Array>> {
   const { width, height } = photo;
   const filterValues = async (values: Uint8Array): Promise<Uint8Array> => {
     await checkpoint();

@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../checkpoint';
 import { findBestIndex } from '../find-best';
-import type { Raster } from '../mask/mask';
+import type { PixelGrid } from '../mask/mask';
 import {
   listRuns,
   measureWeight,
@@ -58,7 +58,7 @@ function isMarginLine(
 
 /** Returns the contrasts with 0 for the lines of ruled or squared paper, except under a stroke. */
 export async function eraseRuledLines(
-  { width, height, values }: Raster<Uint8Array>,
+  { width, height, values }: PixelGrid<Uint8Array>,
   threshold: number,
   checkpoint: Checkpoint,
 ): Promise<Uint8Array> {

@@ -9,7 +9,7 @@ import {
   getPixelPosition,
   invertMask,
   type Mask,
-  type Raster,
+  type PixelGrid,
 } from '../mask/mask';
 import { growLabels } from '../mask/regions';
 import { findShortestPaths, type PathSource } from '../mask/shortest-paths';
@@ -48,7 +48,7 @@ function findClosestPixels(shape: Mask): Int32Array {
  */
 function listBoneSources(
   { joint, tip }: BoneSegment,
-  radii: Raster<Float32Array>,
+  radii: PixelGrid<Float32Array>,
   closestPixels: Int32Array,
 ): PathSource[] {
   const sourceCount = Math.ceil(
@@ -66,7 +66,7 @@ function listBoneSources(
 
 /** Returns the index of each pixel's closest bone. */
 function assignClosestBones(
-  stepCosts: Raster<Float32Array>,
+  stepCosts: PixelGrid<Float32Array>,
   sourcesByBone: PathSource[][],
 ): Int32Array {
   const { costs, predecessors, visitOrder } = findShortestPaths(
