@@ -1,6 +1,5 @@
 // Handles and guides, in view space. They lie over artwork, so they look the same in both themes.
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { samplePose } from '../../../animation/sample-pose';
 import type { AnyTrackAccessor } from '../../../animation/track-edits';
 import {
   drawDot,
@@ -16,18 +15,17 @@ import { getSceneSize } from '../../../project/scene-size';
 import type { Character } from '../../../project/schema/character';
 import { drawLine } from '../../../render/draw-shapes';
 import { listDraggedBoneIndices } from '../../../rig/drag-pose-handle';
-import { computeBoneMatrices } from '../../../rig/forward-kinematics';
 import { isHandlePinned } from '../../../rig/pose-handles';
 import { DARK_COLORS } from '../../../theme/colors';
 import type { ViewState } from '../editor-view';
 import {
+  computeHandleMatrices,
   isSameHandle,
   listStageHandles,
   type StageHandle,
 } from './stage-handles';
 import {
   getNodeOutline,
-  getNodeViewMatrix,
   getResizeHandle,
   type StageModel,
 } from './stage-model';
@@ -40,14 +38,7 @@ function drawActiveChain(
   { handle, position }: StageHandle,
 ): void {
   const { bones } = character;
-  const viewMatrix = getNodeViewMatrix(
-    model,
-    getById(model.evaluatedScene.nodes, character.id),
-  );
-  const boneMatrices = computeBoneMatrices(
-    bones,
-    samplePose(character, model.frame),
-  );
+  const { viewMatrix, boneMatrices } = computeHandleMatrices(model, character);
   const joints = [...listDraggedBoneIndices(bones, handle)]
     .sort((first, second) => first - second)
     .map(index =>

@@ -1,6 +1,10 @@
 import { samplePose } from '../../../animation/sample-pose';
 import { TOUCH_RADIUS } from '../../../components/stage/draw-handles';
-import { getMatrixScale, transformPoint } from '../../../geometry/matrix';
+import {
+  getMatrixScale,
+  type Matrix,
+  transformPoint,
+} from '../../../geometry/matrix';
 import { getDistance, type Point } from '../../../geometry/point';
 import { getById } from '../../../project/list-operations';
 import type { Bone } from '../../../project/schema/bone';
@@ -49,19 +53,28 @@ export function listDraggableHandles(bones: readonly Bone[]): PoseHandle[] {
 }
 
 /** Handles follow the keyed pose, without secondary motion. */
+export function computeHandleMatrices(
+  model: StageModel,
+  character: Character,
+): { viewMatrix: Matrix; boneMatrices: Matrix[] } {
+  return {
+    viewMatrix: getNodeViewMatrix(
+      model,
+      getById(model.evaluatedScene.nodes, character.id),
+    ),
+    boneMatrices: computeBoneMatrices(
+      character.bones,
+      samplePose(character, model.frame),
+    ),
+  };
+}
+
 export function listStageHandles(
   model: StageModel,
   character: Character,
 ): StageHandle[] {
   const { bones } = character;
-  const viewMatrix = getNodeViewMatrix(
-    model,
-    getById(model.evaluatedScene.nodes, character.id),
-  );
-  const boneMatrices = computeBoneMatrices(
-    bones,
-    samplePose(character, model.frame),
-  );
+  const { viewMatrix, boneMatrices } = computeHandleMatrices(model, character);
   const minLength = MIN_HANDLE_SPACING / getMatrixScale(viewMatrix);
   return listDraggableHandles(bones)
     .filter(
