@@ -39,7 +39,6 @@ test('a wrong code is reported, and a pasted code then signs in', async ({
 
   await page.keyboard.insertText(`${code.slice(0, 3)}-${code.slice(3)}`);
   await expect(page.getByText(t('sync.status.synced'))).toBeVisible();
-  expect(await listAccessibilityFaults(page)).toEqual([]);
 });
 
 test('an expired code is replaced once the countdown has ended', async ({
@@ -223,4 +222,15 @@ test('preferences last across a restart', async ({ page, t }) => {
   await tapButton(page, 'Einstellungen');
   await expect(page.getByRole('radio', { name: 'Hell' })).toBeChecked();
   await expect(page.getByRole('switch', { name: 'Haptik' })).not.toBeChecked();
+});
+
+test('every control of the signed-in Settings has a role, a label and a 44 px target', async ({
+  page,
+  memoryServer,
+  t,
+}) => {
+  await openAppOnServer(page, memoryServer.url);
+  await signIn(page, memoryServer.url, EMAIL);
+  await expect(page.getByText(t('sync.status.synced'))).toBeVisible();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });

@@ -47,7 +47,6 @@ test('check 2: the elbow never passes its limit of 90°', async ({ page }) => {
     );
   }
   await expect(page.getByText('0° to 90°')).toBeVisible();
-  expect(await listAccessibilityFaults(page)).toEqual([]);
 
   await getButton(page, 'Test').tap();
   await dragFinger(
@@ -168,4 +167,13 @@ test('three drawn mouths replace the catalog set', async ({ page }) => {
     'mid',
     'open',
   ]);
+});
+
+test('every control of a selected joint has a role, a label and a 44 px target', async ({
+  page,
+}) => {
+  const convertPoint = await createRiggedArm(page);
+  await tapPoints(page, convertPoint(elbow));
+  await expect(page.getByRole('switch', { name: 'IK' })).toBeChecked();
+  expect(await listAccessibilityFaults(page)).toEqual([]);
 });
