@@ -3,6 +3,7 @@ import type { VoiceClip } from '../../project/schema/audio-clip';
 import { StorageFullError } from '../../services/file-system';
 import type { RecordingProgress } from '../../services/microphone';
 import { createTemporaryPath } from '../../storage/temporary-files';
+import type { StopReason } from '../../types/stop-reason';
 import {
   type Recording,
   type RecordingContext,
@@ -16,8 +17,6 @@ export const MAX_STALLED_CHECK_COUNT = 4;
 const MIN_TAKE_MS = 200;
 /** The longest take, as recorded and as decoded. */
 const REQUIRED_FREE_BYTES = 16 * 2 ** 20;
-
-export type StopReason = 'user' | 'limit' | 'interruption';
 
 /** After `decoding`, the recording is kept for `retryProcessing`. */
 export type RecorderFailure =

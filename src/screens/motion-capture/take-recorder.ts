@@ -3,14 +3,13 @@ import { bakeTake } from '../../capture/bake-take';
 import type { Take } from '../../capture/take';
 import type { FrameRange } from '../../project/schema/track';
 import type { HapticType } from '../../services/haptics';
+import type { StopReason } from '../../types/stop-reason';
 import type { LiveMotion } from './live-motion';
 import { TakePlayer, type TakePlayerOptions } from './take-player';
 
 const COUNTDOWN_SECONDS = 3;
 /** A take needs a distinct start and end to trim between. */
 const MIN_FRAME_COUNT = 2;
-
-export type StopReason = 'user' | 'limit' | 'interruption';
 
 export interface ReviewState {
   phase: 'review';

@@ -3,7 +3,6 @@ import { PuppetryTake } from '../../../animation/puppetry/puppetry-take';
 import { hasSpeech } from '../../../audio/analyze-speech';
 import { GAIT_MOTIONS } from '../../../catalog/motions';
 import type {
-  StopReason,
   Take,
   VoiceRecorder,
 } from '../../../components/audio/voice-recorder';
@@ -11,6 +10,7 @@ import { type PlayOptions, startSilentClock } from '../../../editor/playhead';
 import { addAudioClip } from '../../../project/audio-clip-operations';
 import { listScenes, updateScene } from '../../../project/cartoon-operations';
 import { createId } from '../../../project/create-id';
+import type { StopReason } from '../../../types/stop-reason';
 import type { EditorContext } from '../editor-context';
 import { NO_DRAFT } from '../editor-view';
 import { playRange } from '../play-range';
