@@ -6,6 +6,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useDeferredAction } from './modal/useDeferredAction';
 
 interface DiscardGuardProps {
   hasUnsavedWork: boolean;
@@ -27,6 +28,7 @@ export function DiscardGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
+  const { deferAction, runDeferredAction } = useDeferredAction();
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
     if (saveWork === undefined || !(await saveWork())) {
       setBlockedAction(data.action);
@@ -43,7 +45,11 @@ export function DiscardGuard({
       confirmLabel={t('common.discard')}
       isDestructive
       onCancel={() => setBlockedAction(null)}
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        setBlockedAction(null);
+        deferAction(() => blockedAction && navigation.dispatch(blockedAction));
+      }}
+      onHidden={runDeferredAction}
     />
   );
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { MAX_CHROME_FONT_SCALE, MAX_FONT_SCALE } from '../theme/typography';
 import { useLayout } from '../theme/useLayout';
 import { MaxFontScaleContext } from './AppText';
+import { CappedFontScale } from './CappedFontScale';
 import { joinClassNames } from './class-names';
 import { Footer } from './Footer';
 import { FormScrollView } from './FormScrollView';
@@ -54,7 +55,7 @@ export function Screen({
       <View className="flex-1 bg-background" style={insetStyle}>
         {/* Android does not resize an edge-to-edge window for the keyboard, so both platforms pad. */}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          {header}
+          <CappedFontScale>{header}</CappedFontScale>
           {variant === 'form' ? (
             <FormScrollView
               contentClassName={joinClassNames('grow pb-3', columnClassName)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLayout } from '../theme/useLayout';
+import { CappedFontScale } from './CappedFontScale';
 import { Footer } from './Footer';
 import { Screen } from './Screen';
 
@@ -37,7 +38,7 @@ export function SplitScreen({
             className="flex-1 justify-center"
             style={{ paddingHorizontal: margin }}
           >
-            {artwork}
+            <CappedFontScale>{artwork}</CappedFontScale>
           </View>
         </View>
         <View className="flex-1" style={{ paddingHorizontal: margin }}>

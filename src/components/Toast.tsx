@@ -51,26 +51,28 @@ export function Toast({
       style={[styles.shadow, { top: insets.top + NAVIGATION_BAR_HEIGHT + 4 }]}
     >
       <Icon {...KIND_ICONS[kind]} size={20} />
-      <AppText
-        variant="footnote"
-        weight="medium"
-        tone="primary"
-        className="flex-1 p-2.5"
-      >
-        {message}
-      </AppText>
-      {action && (
-        <Button
-          label={action.label}
-          variant="link"
-          size="small"
-          className="max-w-[36%]"
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        />
-      )}
+      {/* A long action wraps under the message. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end">
+        <AppText
+          variant="footnote"
+          weight="medium"
+          tone="primary"
+          className="min-w-[170px] flex-1 p-2.5"
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            label={action.label}
+            variant="link"
+            size="small"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
       {isInteractive && (
         <IconButton
           icon={X}

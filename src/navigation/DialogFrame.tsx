@@ -6,7 +6,7 @@ import { DialogSizeContext } from '../theme/dialog-size-context';
 import { useLayout } from '../theme/useLayout';
 
 const DIALOG_WIDTH = 520;
-const MAX_DIALOG_HEIGHT = 840;
+const MAX_DIALOG_HEIGHT = 880;
 
 interface DialogFrameProps {
   children: ReactNode;

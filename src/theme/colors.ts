@@ -40,6 +40,7 @@ export const DARK_COLORS = {
   successText: '#34C759',
   warningText: '#FF9F1A',
   dangerText: '#FF8A82',
+  bubbleIcon: '#FF7EB0',
 };
 
 export type Colors = typeof DARK_COLORS;
@@ -63,6 +64,7 @@ export const LIGHT_COLORS: Colors = {
   successText: '#19722F',
   warningText: '#985000',
   dangerText: '#C22018',
+  bubbleIcon: '#C2306F',
 };
 
 export function convertToKebabCase(name: string): string {

@@ -22,7 +22,7 @@ import { captureScreen } from './capture-screen';
 async function keyWave(page, aspect) {
   const wrist = getJointPosition(await readSavedScene(page), 'leftHand');
   await addKeyAtFrame(page, 0);
-  await addKeyAtFrame(page, 84);
+  await addKeyAtFrame(page, 72);
   await scrubToFrame(page, 48);
   await dragFinger(
     page,

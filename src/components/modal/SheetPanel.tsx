@@ -9,6 +9,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { SHEET_SPRING } from '../../theme/motion';
 import { useLayout } from '../../theme/useLayout';
+import { joinClassNames } from '../class-names';
 import { useScreenInsets } from '../useScreenInsets';
 
 const ENTRY_OFFSET = 240;
@@ -23,13 +24,13 @@ interface SheetPanelProps {
   children: ReactNode;
 }
 
-/** The surface of a Sheet: it springs in from the bottom, or from the side in landscape. */
+/** The surface of a Sheet: it springs in from the bottom, or from the side in landscape. On a tablet it floats. */
 export function SheetPanel({
   header,
   onClose,
   children,
 }: SheetPanelProps): React.JSX.Element {
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet, margin } = useLayout();
   const insets = useScreenInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offset.set(withSpring(0, SHEET_SPRING)), [offset]);
@@ -68,16 +69,20 @@ export function SheetPanel({
         isLandscape
           ? styles.side
           : [styles.bottom, { paddingTop: insets.top + 24 }],
+        isTablet && [styles.floating, { marginBottom: insets.bottom + margin }],
         offsetStyle,
       ]}
     >
       <View
-        className={
-          isLandscape
-            ? 'flex-1 rounded-l-sheet bg-card'
-            : 'shrink rounded-t-sheet bg-card'
-        }
-        style={[isLandscape && sideInsets, { paddingBottom: insets.bottom }]}
+        className={joinClassNames(
+          'bg-card',
+          isLandscape ? 'flex-1 rounded-l-sheet' : 'shrink rounded-t-sheet',
+          isTablet && 'overflow-hidden rounded-b-sheet pb-2',
+        )}
+        style={[
+          isLandscape && sideInsets,
+          !isTablet && { paddingBottom: insets.bottom },
+        ]}
       >
         <View className={isLandscape ? 'w-[360px] flex-1' : 'shrink'}>
           <GestureDetector gesture={dragGesture}>
@@ -99,4 +104,5 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     alignSelf: 'center',
   },
+  floating: { maxWidth: 472 },
 });

@@ -85,7 +85,7 @@ export function AssemblerScreen({
           theme="dark"
           className={joinClassNames(
             'justify-center bg-workspace',
-            isLandscape && 'w-[48%] rounded-r-canvas',
+            isLandscape && 'w-[48%] overflow-hidden rounded-r-canvas',
           )}
         >
           {isPlayerOpen ? (

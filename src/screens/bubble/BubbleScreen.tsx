@@ -6,6 +6,7 @@ import { useProjectFormat } from '../../app/useEditor';
 import { Button } from '../../components/Button';
 import { joinClassNames } from '../../components/class-names';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { Footer } from '../../components/Footer';
 import { FormScrollView } from '../../components/FormScrollView';
 import { IconButton } from '../../components/IconButton';
 import { NavigationBar } from '../../components/NavigationBar';
@@ -48,6 +49,15 @@ export function BubbleScreen({
     }
   }, [form.isFinished, navigation]);
 
+  const saveButton = (
+    <Button
+      label={t(isLandscape ? 'common.save' : `bubble.${kind}.save`)}
+      aria-label={t(`bubble.${kind}.save`)}
+      size={isLandscape ? 'compact' : 'regular'}
+      isDisabled={form.isEmpty}
+      onPress={form.submitBubble}
+    />
+  );
   return (
     <Screen
       variant="editor"
@@ -57,13 +67,16 @@ export function BubbleScreen({
           subtitle={t(`bubble.${kind}.subtitle`)}
           onClose={navigation.goBack}
           trailing={
-            'bubbleId' in route.params && (
-              <IconButton
-                icon={Trash}
-                label={t('common.delete')}
-                onPress={form.deleteBubble}
-              />
-            )
+            <>
+              {'bubbleId' in route.params && (
+                <IconButton
+                  icon={Trash}
+                  label={t('common.delete')}
+                  onPress={form.deleteBubble}
+                />
+              )}
+              {isLandscape && saveButton}
+            </>
           }
         />
       }
@@ -95,13 +108,9 @@ export function BubbleScreen({
           <FormScrollView contentStyle={{ paddingHorizontal: margin }}>
             <BubbleFields form={form} isTyping={isTyping} />
           </FormScrollView>
-          {!(isTyping && isLandscape) && (
-            <View className="pb-1.5 pt-2" style={{ paddingHorizontal: margin }}>
-              <Button
-                label={t(`bubble.${kind}.save`)}
-                isDisabled={form.isEmpty}
-                onPress={form.submitBubble}
-              />
+          {!isLandscape && (
+            <View style={{ paddingHorizontal: margin }}>
+              <Footer>{saveButton}</Footer>
             </View>
           )}
         </View>

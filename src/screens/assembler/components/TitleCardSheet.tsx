@@ -43,7 +43,7 @@ export function TitleCardSheet({
   onHidden,
 }: TitleCardSheetProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { height } = useLayout();
+  const { height, isLandscape } = useLayout();
   const { formatSeconds } = useFormatters();
   const [draft, setDraft] = useState(card);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -53,19 +53,23 @@ export function TitleCardSheet({
     setDraft(previous => ({ ...previous, ...change }));
   }
 
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      size={isLandscape ? 'compact' : 'regular'}
+      isDisabled={limit !== null}
+      onPress={() => onSave(draft)}
+    />
+  );
   return (
     <Sheet
       isVisible={isVisible}
       title={t('assembler.titleCard')}
       subtitle={limit === null ? undefined : t(`limit.${limit}`)}
       subtitleTone="warning"
-      footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={limit !== null}
-          onPress={() => onSave(draft)}
-        />
-      }
+      // In landscape, a footer above the keyboard would leave no room for the field.
+      trailing={isLandscape && saveButton}
+      footer={!isLandscape && saveButton}
       onClose={
         draft.text === card.text ? onClose : () => setIsConfirmingDiscard(true)
       }

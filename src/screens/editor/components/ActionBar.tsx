@@ -42,13 +42,13 @@ export const ActionBar = memo(function ActionBarContent(): React.JSX.Element {
     {
       name: 'bubble',
       icon: MessageCircle,
-      iconColor: colors.trackBubble,
+      iconColor: colors.bubbleIcon,
       onPress: () => navigate('Bubble', { newStyle: 'speech' }),
     },
     {
       name: 'text',
       icon: Type,
-      iconColor: colors.trackBubble,
+      iconColor: colors.bubbleIcon,
       onPress: () => navigate('Bubble', { newStyle: 'text' }),
     },
   ] as const;

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useScreenInsets } from '../../../components/useScreenInsets';
+import { clampNumber } from '../../../geometry/scalar';
 import { getSceneSize } from '../../../project/scene-size';
 import { useLayout } from '../../../theme/useLayout';
 import { useEditorContext, useViewState } from '../editor-context';
@@ -14,6 +15,10 @@ import { Transport } from './Transport';
 
 const MAX_STAGE_FRACTION = 0.42;
 const MAX_COMPACT_STAGE_FRACTION = 0.38;
+const MIN_STAGE_FRACTION = 0.25;
+/** The navigation bar, the transport, the ruler, two tracks, a hint and the action bar. */
+const CONTROLS_HEIGHT = 378;
+const MODE_STRIP_HEIGHT = 52;
 
 function useBottomInsetStyle(): { paddingBottom: number } {
   return { paddingBottom: useScreenInsets().bottom };
@@ -21,11 +26,16 @@ function useBottomInsetStyle(): { paddingBottom: number } {
 
 function useStageHeight(): number {
   const { width, height, isCompact } = useLayout();
+  const insets = useScreenInsets();
   const { aspect } = useEditorContext().format;
   const sceneSize = getSceneSize(aspect);
   const stageWidth = aspect === '16:9' ? width : width - 2 * RAIL_WIDTH;
-  const maxHeight =
-    height * (isCompact ? MAX_COMPACT_STAGE_FRACTION : MAX_STAGE_FRACTION);
+  const stripHeight = aspect === '16:9' ? MODE_STRIP_HEIGHT : 0;
+  const maxHeight = clampNumber(
+    height - insets.top - insets.bottom - CONTROLS_HEIGHT - stripHeight,
+    height * MIN_STAGE_FRACTION,
+    height * (isCompact ? MAX_COMPACT_STAGE_FRACTION : MAX_STAGE_FRACTION),
+  );
   return Math.ceil(
     Math.min(maxHeight, (stageWidth * sceneSize.height) / sceneSize.width),
   );

@@ -23,7 +23,7 @@ export function ToolRow({ tools }: ToolRowProps): React.JSX.Element {
       !isHidden && (
         <ToolButton
           key={tool.label}
-          className="min-w-[56px] px-1.5"
+          className={isTablet ? 'w-1/3' : 'min-w-[56px] px-1.5'}
           {...tool}
         />
       ),

@@ -15,6 +15,7 @@ import { useEditorState } from '../../../app/useEditor';
 import { AppText } from '../../../components/AppText';
 import { Grid } from '../../../components/Grid';
 import { Icon } from '../../../components/Icon';
+import { useDeferredAction } from '../../../components/modal/useDeferredAction';
 import { Sheet } from '../../../components/Sheet';
 import { Tile } from '../../../components/Tile';
 import { MAX_LAYER_COUNT } from '../../../project/limits';
@@ -106,13 +107,14 @@ export function AddSheet({
   const { t } = useTranslation();
   const colors = useColors();
   const options = useAddOptions();
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const isAtLayerLimit = useEditorState(
     ({ scene }) => countLayers(scene) >= MAX_LAYER_COUNT,
   );
 
   function selectOption(option: AddOption): void {
     onClose();
-    option.onPress();
+    deferAction(option.onPress);
   }
 
   return (
@@ -122,6 +124,7 @@ export function AddSheet({
       subtitle={isAtLayerLimit ? t('limit.layerCount') : undefined}
       subtitleTone="warning"
       onClose={onClose}
+      onHidden={runDeferredAction}
     >
       <Grid columnCount={3} gap={8}>
         {options.map(option => (

@@ -21,9 +21,15 @@ export function ArtworkTile({
 }: ArtworkTileProps): React.JSX.Element {
   const title = item.title[useLanguage()];
   return (
-    <Tile label={title} isSelected={isSelected} onPress={onPress}>
+    <Tile
+      label={title}
+      isSelected={isSelected}
+      className="grow"
+      onPress={onPress}
+    >
       <Illustration source={item.thumbnail} className={pictureClassName} />
       <ControlText
+        numberOfLines={2}
         variant="caption"
         tone="primary"
         weight="semibold"

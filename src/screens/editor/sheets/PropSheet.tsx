@@ -36,7 +36,7 @@ export function PropSheet({
 
   return (
     <Sheet isVisible={isVisible} title={t('add.props')} onClose={onClose}>
-      <Grid columnCount={4} gap={8}>
+      <Grid columnCount={3} gap={8}>
         {PROPS.map(prop => (
           <ArtworkTile
             key={prop.id}

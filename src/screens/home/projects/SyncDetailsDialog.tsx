@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../../app/useAccount';
 import { useApplication } from '../../../app/useApplication';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { useDeferredAction } from '../../../components/modal/useDeferredAction';
 import { useFailureToast } from '../../../components/useFailureToast';
 import type { ProjectSummary } from '../../../storage/project-summary';
 import { addToAccount } from '../../../sync/unowned-work';
@@ -32,6 +33,7 @@ export function SyncDetailsDialog({
   const reportFailure = useFailureToast();
   const kind = useBadgeKind(project);
   const isOnline = useSyncStatus(status => status.isOnline);
+  const { deferAction, runDeferredAction } = useDeferredAction();
   if (kind === null) {
     return null;
   }
@@ -76,8 +78,9 @@ export function SyncDetailsDialog({
       onCancel={onClose}
       onConfirm={() => {
         onClose();
-        remedy.applyRemedy().catch(reportFailure);
+        deferAction(() => remedy.applyRemedy().catch(reportFailure));
       }}
+      onHidden={runDeferredAction}
     />
   );
 }
