@@ -117,6 +117,24 @@ describe('GIF', () => {
     );
   });
 
+  test('shows a colour of an unsampled frame although the palette is full', async () => {
+    const size = { width: 32, height: 32 };
+    const gradient = Array.from(
+      { length: 1024 },
+      (_, offset) =>
+        0xff000000 + (offset % 32) * 0x80000 + Math.floor(offset / 32) * 0x800,
+    );
+    const frames = [
+      createFrame(gradient),
+      createFrame([COLORS[2], ...gradient.slice(1)]),
+    ];
+    const gif = await writeFile(
+      { ...planFrames('gif', 64, 12), size },
+      index => frames[Number(index === 1)],
+    );
+    expect(getPixel(decodeFrame(gif, 1), 0, 0)).toEqual([255, 0, 0, 255]);
+  });
+
   test('decodes to the input frames if they have few colours', async () => {
     const pixelChange = fc.tuple(
       fc.nat(PIXEL_COUNT - 1),

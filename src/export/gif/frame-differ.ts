@@ -1,8 +1,16 @@
 import type { Rect, Size } from '../../geometry/rect';
-import { findNearestIndex, type Palette, TRANSPARENT_INDEX } from './palette';
+import {
+  findNearestEntry,
+  getSquaredDistance,
+  insertColor,
+  type Palette,
+  TRANSPARENT_INDEX,
+} from './palette';
 
 /** The lookup table has 6 bits per channel. */
 const LOOKUP_TABLE_LENGTH = 1 << 18;
+/** A colour farther than this from every palette colour, in RGB units, is added to the palette. */
+const MAX_COLOR_DISTANCE = 40;
 
 export interface FramePatch extends Rect {
   /** Row by row. A pixel that keeps its colour is `TRANSPARENT_INDEX`. */
@@ -50,8 +58,22 @@ function getSpanBounds(spans: readonly RowSpan[], frameWidth: number): Rect {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
+function replaceIndex(
+  indices: Uint8Array,
+  index: number,
+  substituteIndex: number,
+): void {
+  let offset = indices.indexOf(index);
+  while (offset >= 0) {
+    indices[offset] = substituteIndex;
+    offset = indices.indexOf(index, offset + 1);
+  }
+}
+
 /** Converts each opaque frame to the palette indices of the rectangle that changed since the previous one. */
 export class FrameDiffer {
+  /** Whether a patch has added a colour to the palette. */
+  isPaletteModified = false;
   /** Filled on demand. `TRANSPARENT_INDEX` marks a colour that has not occurred. */
   private readonly lookupTable = new Uint8Array(LOOKUP_TABLE_LENGTH).fill(
     TRANSPARENT_INDEX,
@@ -71,7 +93,7 @@ export class FrameDiffer {
 
   /** Keeps `rgba` until the next call. */
   createPatch(rgba: Uint8Array): FramePatch {
-    const { lookupTable, palette, previousPixels, shownIndices, size } = this;
+    const { lookupTable, previousPixels, shownIndices, size } = this;
     const pixels = new Int32Array(rgba.buffer);
     const spans = listChangedSpans(pixels, previousPixels, size);
     const bounds = getSpanBounds(spans, size.width);
@@ -91,7 +113,7 @@ export class FrameDiffer {
           ((pixel >> 6) & 0x3f000);
         let index = lookupTable[colorKey];
         if (index === TRANSPARENT_INDEX) {
-          index = findNearestIndex(palette, pixel);
+          index = this.resolveIndex(pixel, indices);
           lookupTable[colorKey] = index;
         }
         if (index !== shownIndices[offset]) {
@@ -102,5 +124,30 @@ export class FrameDiffer {
     }
     this.previousPixels = pixels;
     return { ...bounds, indices };
+  }
+
+  /** `pixel` is packed as 0xAABBGGRR, and `patchIndices` is the patch so far. */
+  private resolveIndex(pixel: number, patchIndices: Uint8Array): number {
+    const color = {
+      red: pixel & 0xff,
+      green: (pixel >> 8) & 0xff,
+      blue: (pixel >> 16) & 0xff,
+    };
+    const nearestEntry = findNearestEntry(this.palette, color);
+    if (getSquaredDistance(nearestEntry, color) <= MAX_COLOR_DISTANCE ** 2) {
+      return nearestEntry.index;
+    }
+    const { index, substituteIndex } = insertColor(this.palette, color);
+    this.isPaletteModified = true;
+    if (substituteIndex !== null) {
+      for (const indices of [
+        this.lookupTable,
+        this.shownIndices,
+        patchIndices,
+      ]) {
+        replaceIndex(indices, index, substituteIndex);
+      }
+    }
+    return index;
   }
 }

@@ -47,6 +47,7 @@ export async function openGifWriter({
       gif.addFrame(x, y, width, height, indices, {
         delay: getFrameDelay(frameIndex++, fps),
         disposal: KEEP_FRAME,
+        palette: differ.isPaletteModified ? packPalette(palette) : undefined,
         transparent: TRANSPARENT_INDEX,
       });
       await flushBuffer();
