@@ -37,3 +37,39 @@ test('an unlimited bone that is turned by 300 degrees plays as a spin', () => {
   );
   expect(samplePose({ bones, poseTrack }, 15).angles[0]).toBe(150);
 });
+
+describe('an edit inside a block', () => {
+  const blocks = [{ id: 'block', name: 'Take', startFrame: 0, endFrame: 1 }];
+
+  test('moves the whole block and no keyframe outside it', () => {
+    const track = buildTrack({
+      0: buildTransform({ x: 0 }),
+      1: buildTransform({ x: 10 }),
+      9: buildTransform({ x: 50 }),
+    });
+    const { keyframes } = storeTransform(
+      { ...track, blocks },
+      1,
+      buildTransform({ x: 110 }),
+    );
+    expect(keyframes.map(({ value }) => value.x)).toEqual([100, 110, 50]);
+  });
+
+  test('turns a bone throughout the block, within its limits', () => {
+    const bones = buildArm().map(bone => ({
+      ...bone,
+      minAngle: -45,
+      maxAngle: 45,
+    }));
+    const track = buildTrack({
+      0: { x: 0, y: 0, angles: [0, 0] },
+      1: { x: 0, y: 0, angles: [30, 0] },
+    });
+    const { keyframes } = storePose(bones, { ...track, blocks }, 0, {
+      x: 0,
+      y: 0,
+      angles: [20, 0],
+    });
+    expect(keyframes.map(({ value }) => value.angles[0])).toEqual([20, 45]);
+  });
+});

@@ -5,7 +5,12 @@ import { findPreviousKeyframe } from '../project/keyframe-search';
 import { roundPose, roundTransform } from '../project/round-values';
 import type { Bone } from '../project/schema/bone';
 import type { Pose, Track, Transform } from '../project/schema/track';
-import { setKeyframe, setTrackValue } from '../project/track-operations';
+import {
+  containsFrame,
+  setKeyframe,
+  setTrackValue,
+} from '../project/track-operations';
+import { offsetPoseBlock, offsetTransformBlocks } from './offset-blocks';
 import { interpolatePose, samplePose } from './sample-pose';
 import { interpolateTransform, sampleTransform } from './sample-transform';
 
@@ -54,6 +59,9 @@ export function storeTransform(
   frame: number,
   transform: Transform,
 ): Track<Transform> {
+  if (track.blocks.some(block => containsFrame(block, frame))) {
+    return offsetTransformBlocks(track, frame, transform);
+  }
   const editedTrack = setTrackValue(track, frame, roundTransform(transform));
   const previous = findPreviousKeyframe(track.keyframes, frame);
   if (previous === undefined) {
@@ -83,19 +91,23 @@ export function storePose(
   frame: number,
   pose: Pose,
 ): Track<Pose> {
+  const original = samplePose({ bones, poseTrack }, frame);
+  const block = poseTrack.blocks.find(range => containsFrame(range, frame));
+  if (block !== undefined) {
+    return offsetPoseBlock(bones, poseTrack, block, { original, edited: pose });
+  }
   const editedTrack = setTrackValue(poseTrack, frame, roundPose(pose));
   const previous = findPreviousKeyframe(poseTrack.keyframes, frame);
   if (previous === undefined) {
     return editedTrack;
   }
   const keyedAngles = previous.value.angles;
-  const startAngles = samplePose({ bones, poseTrack }, frame).angles;
   const rotations = bones.map(({ minAngle, maxAngle }, index) =>
     maxAngle - minAngle < 360
       ? 0
       : getTotalRotation(
           keyedAngles[index],
-          startAngles[index],
+          original.angles[index],
           pose.angles[index],
         ),
   );

@@ -1,7 +1,11 @@
 // A walk is a pose block and a position block with the same range. These operations keep the two aligned.
 import { addPoints, type Point, subtractPoints } from '../geometry/point';
 import { createId } from './create-id';
-import { findKeyframeIndex } from './keyframe-search';
+import {
+  findKeyframeIndex,
+  findNextKeyframe,
+  findPreviousKeyframe,
+} from './keyframe-search';
 import { getCharacter, listCharacters } from './node-operations';
 import { roundTransform } from './round-values';
 import {
@@ -79,18 +83,29 @@ export function translatePath(
   );
 }
 
+/** Returns the frames around `frame` up to the nearest keyframes that are outside every block. */
+export function getBlockSequenceRange(
+  { keyframes, blocks }: Track<Transform>,
+  frame: number,
+): FrameRange {
+  const ungroupedKeyframes = keyframes.filter(
+    keyframe => !blocks.some(block => containsFrame(block, keyframe.frame)),
+  );
+  return {
+    startFrame:
+      (findPreviousKeyframe(ungroupedKeyframes, frame)?.frame ?? -1) + 1,
+    endFrame:
+      (findNextKeyframe(ungroupedKeyframes, frame)?.frame ?? Infinity) - 1,
+  };
+}
+
 /** Makes the blocks after `frame` continue from `position`, up to the first keyframe outside a block. */
 export function joinLaterBlocks(
   track: Track<Transform>,
   frame: number,
   position: Point,
 ): Track<Transform> {
-  const looseKeyframe = track.keyframes.find(
-    keyframe =>
-      keyframe.frame > frame &&
-      !track.blocks.some(block => containsFrame(block, keyframe.frame)),
-  );
-  const endFrame = (looseKeyframe?.frame ?? Infinity) - 1;
+  const { endFrame } = getBlockSequenceRange(track, frame);
   return translatePath(track, { startFrame: frame + 1, endFrame }, position);
 }
 
