@@ -8,16 +8,12 @@ import {
   beginPan,
   beginZoom,
 } from '../../../components/stage/zoom-interactions';
-import { invertMatrix, transformPoint } from '../../../geometry/matrix';
-import {
-  getDistance,
-  type Point,
-  subtractPoints,
-} from '../../../geometry/point';
-import { containsPoint, type Size } from '../../../geometry/rect';
+import { getDistance, type Point } from '../../../geometry/point';
+import type { Size } from '../../../geometry/rect';
 import { getById } from '../../../project/list-operations';
 import { getActiveAccessor } from '../active-track';
 import type { EditorContext } from '../editor-context';
+import { beginBubbleDrag, findBubbleAt } from './bubble-tool';
 import { beginJointDrag, findJointAt, selectJoint } from './pose-tool';
 import {
   createStageModel,
@@ -33,29 +29,24 @@ import {
   beginNodeResize,
 } from './transform-tools';
 
-function findBubbleIdAt(model: StageModel, point: Point): string | undefined {
-  const scenePoint = transformPoint(invertMatrix(model.sceneMatrix), point);
-  return model.evaluatedScene.bubbles.find(({ bubble, offset }) =>
-    containsPoint(bubble.bounds, subtractPoints(scenePoint, offset)),
-  )?.bubble.id;
-}
-
 function handleTap(
   context: EditorContext,
   model: StageModel,
   point: Point,
 ): void {
   const { editor, view } = context;
-  const { mode } = view.store.getState();
+  const { mode, selection } = view.store.getState();
   const jointHit = mode === 'pose' ? findJointAt(model, point) : undefined;
-  const bubbleId = findBubbleIdAt(model, point);
+  const bubbleId = findBubbleAt(model, point)?.id;
   const node = findNodeAt(model, point);
   if (jointHit && jointHit.character === model.selectedNode) {
     selectJoint(context, jointHit);
     view.store.setState({ selection: { kind: 'joint' } });
   } else if (bubbleId !== undefined) {
     view.store.setState({ selection: { kind: 'span', spanId: bubbleId } });
-  } else if (node !== undefined && mode !== 'camera') {
+  } else if (mode === 'camera') {
+    view.store.setState({ selection: selection ? null : { kind: 'node' } });
+  } else if (node !== undefined) {
     editor.selectNode(node.id);
     view.store.setState({ selection: { kind: 'node' }, activeJoint: null });
   } else {
@@ -68,7 +59,11 @@ function beginDrag(
   model: StageModel,
   point: Point,
 ): Interaction<Point> {
-  const { mode } = context.view.store.getState();
+  const { mode, selection } = context.view.store.getState();
+  const bubble = findBubbleAt(model, point);
+  if (bubble && selection?.kind === 'span' && selection.spanId === bubble.id) {
+    return beginBubbleDrag(context, model, bubble, point);
+  }
   if (mode === 'camera') {
     return beginCameraDrag(context, model, point);
   }

@@ -53,7 +53,11 @@ function resizeNode(
 }
 
 /** Returns the scene-space vector between two points of view space. */
-function getSceneOffset(model: StageModel, from: Point, to: Point): Point {
+export function getSceneOffset(
+  model: StageModel,
+  from: Point,
+  to: Point,
+): Point {
   const matrix = invertMatrix(model.sceneMatrix);
   return subtractPoints(
     transformPoint(matrix, to),
