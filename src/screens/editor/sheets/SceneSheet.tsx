@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditorState } from '../../../app/useEditor';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Grid } from '../../../components/Grid';
 import { PromptDialog } from '../../../components/PromptDialog';
 import { Sheet } from '../../../components/Sheet';
@@ -35,6 +36,7 @@ export function SceneSheet({
   const scenes = listScenes(project);
   const activeScene = useEditorState(state => state.scene);
   const [isRenaming, setIsRenaming] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   const isAtLimit = scenes.length >= MAX_SCENE_COUNT;
 
   function openScene(sceneId: string): void {
@@ -54,6 +56,11 @@ export function SceneSheet({
   function renameScene(name: string): void {
     setIsRenaming(false);
     editScene(scene => ({ ...scene, name }));
+  }
+
+  function deleteScene(): void {
+    setIsDeleting(false);
+    editProject(current => removeContent(current, activeScene.id));
   }
 
   const tools = [
@@ -78,8 +85,7 @@ export function SceneSheet({
       label: t('common.delete'),
       icon: Trash,
       isDisabled: scenes.length === 1,
-      onPress: () =>
-        editProject(current => removeContent(current, activeScene.id)),
+      onPress: () => setIsDeleting(true),
     },
   ];
 
@@ -126,6 +132,17 @@ export function SceneSheet({
         maxLength={MAX_NAME_LENGTH}
         onConfirm={renameScene}
         onCancel={() => setIsRenaming(false)}
+      />
+      <ConfirmDialog
+        isVisible={isDeleting}
+        title={t('assembler.deleteTitle', {
+          name: getContentName(project, activeScene, t),
+        })}
+        message={t('assembler.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirm={deleteScene}
+        onCancel={() => setIsDeleting(false)}
       />
     </Sheet>
   );
