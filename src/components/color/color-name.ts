@@ -20,7 +20,7 @@ export function getBasicColorName(hex: string): BasicColorName {
   if (brightness < 28) {
     return 'black';
   }
-  if (saturation < 12) {
+  if (saturation < 16) {
     return brightness > 90 ? 'white' : 'grey';
   }
   return HUE_RANGES.find(({ maxHue }) => hue < maxHue)?.name ?? 'red';
