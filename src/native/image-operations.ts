@@ -1,15 +1,13 @@
 'worklet';
 
 import {
-  BlendMode,
-  FilterMode,
   ImageFormat,
-  MipmapMode,
   type SkData,
   type SkImage,
   Skia,
 } from '@shopify/react-native-skia';
 import type { Size } from '../geometry/rect';
+import { drawImageInRect } from '../render/draw-image';
 
 const JPEG_QUALITY = 90;
 
@@ -19,20 +17,8 @@ function rasterizeImage(image: SkImage, { width, height }: Size): SkImage {
   if (!surface) {
     throw new Error(`cannot allocate a ${width}x${height} raster surface`);
   }
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Src);
-  surface
-    .getCanvas()
-    .drawImageRectOptions(
-      image,
-      { x: 0, y: 0, width: image.width(), height: image.height() },
-      { x: 0, y: 0, width, height },
-      FilterMode.Linear,
-      MipmapMode.Nearest,
-      paint,
-    );
+  drawImageInRect(surface.getCanvas(), image, { x: 0, y: 0, width, height });
   const snapshot = surface.makeImageSnapshot();
-  paint.dispose();
   surface.dispose();
   return snapshot;
 }

@@ -1,3 +1,5 @@
+'worklet';
+
 import {
   FilterMode,
   MipmapMode,
@@ -7,20 +9,27 @@ import {
 } from '@shopify/react-native-skia';
 import type { Rect } from '../geometry/rect';
 
-/** Scales the whole of `image` to `bounds`. */
+/**
+ * Scales the whole of `image` to `bounds`. It avoids `drawImageRectOptions`,
+ * which ignores mipmaps and so breaks thin lines below half size.
+ */
 export function drawImageInRect(
   canvas: SkCanvas,
   image: SkImage,
   bounds: Rect,
   paint?: SkPaint,
 ): void {
-  canvas.drawImageRectOptions(
+  canvas.save();
+  canvas.translate(bounds.x, bounds.y);
+  canvas.scale(bounds.width / image.width(), bounds.height / image.height());
+  // The native binding accepts a null paint but throws on undefined.
+  canvas.drawImageOptions(
     image,
-    { x: 0, y: 0, width: image.width(), height: image.height() },
-    bounds,
+    0,
+    0,
     FilterMode.Linear,
     MipmapMode.Nearest,
-    // The native binding accepts null but throws on undefined.
     paint ?? null,
   );
+  canvas.restore();
 }

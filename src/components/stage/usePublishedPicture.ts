@@ -1,5 +1,5 @@
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { recordPicture, replacePicture } from '../../drawing/record-picture';
@@ -11,14 +11,34 @@ interface PublishedPicture {
   publishPicture: (draw: DrawFunction) => void;
 }
 
+function createEmptyPicture(): SkPicture {
+  return recordPicture(() => {});
+}
+
+/** Disposal lags by one picture, because a mounting canvas reads the current one on the JavaScript thread. */
+function presentPicture(
+  picture: SharedValue<SkPicture>,
+  previousPicture: SharedValue<SkPicture>,
+  nextPicture: SkPicture,
+): void {
+  'worklet';
+  replacePicture(previousPicture, picture.get());
+  picture.set(nextPicture);
+}
+
 /** Sends drawings to a Skia `Picture` element without a React render. */
 export function usePublishedPicture(): PublishedPicture {
-  const [emptyPicture] = useState(() => recordPicture(() => {}));
-  const picture = useSharedValue(emptyPicture);
+  const picture = useSharedValue(createEmptyPicture);
+  const previousPicture = useSharedValue(createEmptyPicture);
   const publishPicture = useCallback(
     (draw: DrawFunction) =>
-      scheduleOnUI(replacePicture, picture, recordPicture(draw)),
-    [picture],
+      scheduleOnUI(
+        presentPicture,
+        picture,
+        previousPicture,
+        recordPicture(draw),
+      ),
+    [picture, previousPicture],
   );
   return { picture, publishPicture };
 }
