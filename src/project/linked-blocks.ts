@@ -1,11 +1,12 @@
 // A walk is a pose block and a position block with the same range. These operations keep the two aligned.
-import { addPoints, type Point, subtractPoints } from '../geometry/point';
-import { createId } from './create-id';
 import {
-  findKeyframeIndex,
-  findNextKeyframe,
-  findPreviousKeyframe,
-} from './keyframe-search';
+  addPoints,
+  getDistance,
+  type Point,
+  subtractPoints,
+} from '../geometry/point';
+import { createId } from './create-id';
+import { findNextKeyframe, findPreviousKeyframe } from './keyframe-search';
 import { getCharacter, listCharacters } from './node-operations';
 import { roundTransform } from './round-values';
 import {
@@ -121,13 +122,17 @@ export function pauseWalks(
   }
   return updateTrack(scene, createTransformAccessor(characterId), track => {
     const startFrame = Math.max(range.startFrame, firstWalk.startFrame);
-    const { value } =
-      track.keyframes[
-        Math.max(0, findKeyframeIndex(track.keyframes, startFrame))
-      ];
+    const value =
+      findPreviousKeyframe(track.keyframes, startFrame + 1)?.value ??
+      track.constantValue;
+    const previous = findPreviousKeyframe(track.keyframes, startFrame);
+    // Without a keyframe there, the character would slide to this position during the pause.
+    const isPositionKeyed =
+      firstWalk.startFrame < startFrame ||
+      (previous !== undefined && getDistance(previous.value, value) === 0);
     const pausedTrack = clearRange(track, { ...range, startFrame });
     return joinLaterBlocks(
-      firstWalk.startFrame < startFrame
+      isPositionKeyed
         ? pausedTrack
         : setKeyframe(pausedTrack, startFrame, value),
       range.endFrame,

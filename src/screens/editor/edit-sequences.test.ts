@@ -26,11 +26,8 @@ import {
 } from '../../project/cartoon-operations';
 import { createId } from '../../project/create-id';
 import { createSceneLayer } from '../../project/create-node';
-import {
-  copyRange,
-  deleteRange,
-  pasteFragment,
-} from '../../project/keyframe-edits';
+import { deleteRange } from '../../project/keyframe-edits';
+import { addLayeredPoses, addNodeMovement } from '../../project/node-movement';
 import {
   addNode,
   copyNode,
@@ -41,9 +38,29 @@ import {
 import { addMotionBlock, updateTrack } from '../../project/scene-tracks';
 import { projectSchema } from '../../project/schema/project';
 import { setRangeEasing } from '../../project/track-operations';
+import {
+  copyKeyframes,
+  listPasteTargets,
+  pasteKeyframes,
+} from './inspectors/track-clipboard';
 import { moveKeyframes } from './timeline/timeline-edit-tools';
 import { listTimelineRows } from './timeline/timeline-rows';
 import { moveSpan, trimSpan } from './timeline/timeline-spans';
+
+function createMovementEdit(addMovement, { hasPath }) {
+  return ({ scene, range: { startFrame, endFrame } }) => {
+    const [character] = listCharacters(scene);
+    const indices = [...Array(endFrame - startFrame + 1).keys()];
+    return character
+      ? addMovement(scene, 'Take', {
+          nodeId: character.id,
+          startFrame,
+          poses: indices.map(() => character.poseTrack.constantValue),
+          transforms: hasPath ? indices.map(x => buildTransform({ x })) : [],
+        })
+      : scene;
+  };
+}
 
 const SCENE_EDITS = {
   addCharacter: ({ scene }) => addNode(scene, buildCharacter(buildBody())),
@@ -65,10 +82,21 @@ const SCENE_EDITS = {
     insertCut(scene, accessor, frame + 1),
   moveKeyframes: ({ scene, accessor, range, frame }) =>
     moveKeyframes(scene, accessor, range, frame - range.startFrame),
-  paste: ({ scene, accessor, range, frame }) =>
-    updateTrack(scene, accessor, track =>
-      pasteFragment(track, copyRange(track, range), frame),
-    ),
+  paste: ({ scene, accessor, range, frame }) => {
+    const clipboard = copyKeyframes(
+      scene,
+      accessor,
+      accessor.getTrack(scene).blocks[0] ?? range,
+    );
+    return pasteKeyframes(
+      scene,
+      listPasteTargets(scene, accessor, clipboard),
+      frame,
+    );
+  },
+  addWalk: createMovementEdit(addNodeMovement, { hasPath: true }),
+  addGesture: createMovementEdit(addNodeMovement, { hasPath: false }),
+  addHandTake: createMovementEdit(addLayeredPoses, { hasPath: false }),
   mirror: ({ scene, accessor, range }) =>
     mirrorRange(scene, accessor, range, FORMAT.aspect),
   setEasing: ({ scene, accessor, range }) =>
