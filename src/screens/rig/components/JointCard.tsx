@@ -36,7 +36,7 @@ export function JointCard({ handle }: JointCardProps): React.JSX.Element {
     <Card hasSeparators className="grow">
       <JointHeader handle={handle} />
       <View className="flex-row">
-        <View className="flex-1 border-r border-separator">
+        <View className="flex-[1.3] border-r border-separator">
           <SwitchCell
             icon={Pin}
             iconTone="warning"
