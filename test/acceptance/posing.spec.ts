@@ -48,7 +48,10 @@ async function keyArmSwing(page) {
 test.beforeEach(async ({ page }) => {
   await openApp(page);
   await createPuppetProject(page, { title: 'Picnic' });
-  restScene = await readSavedScene(page);
+  await expect(async () => {
+    restScene = await readSavedScene(page);
+    expect(restScene.nodes).toHaveLength(1);
+  }).toPass();
 });
 
 test('check 4: a bone keyed at 0° and 90° shows 45° halfway', async ({
