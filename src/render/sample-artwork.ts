@@ -7,8 +7,7 @@ import {
   type SampledArtwork,
   type SampleGrid,
 } from '../rig/mask/silhouette';
-import { findArtworkImage } from './draw-artwork';
-import { drawReducedImage } from './draw-reduced-image';
+import { drawArtwork } from './draw-artwork';
 import { createLayerPaint } from './layer-paint';
 import type { LoadedImages } from './render-resources';
 import { renderPixels } from './surface';
@@ -37,12 +36,7 @@ export function sampleBitmaps(
   // The paint's antialiasing keeps the samples that the edge of a bitmap covers only in part.
   const paint = createLayerPaint(1);
   const artwork = sampleDrawing(createGrid(bounds), canvas =>
-    bitmaps.forEach(bitmap => {
-      const image = findArtworkImage(bitmap, images);
-      if (image !== undefined) {
-        drawReducedImage(canvas, image, bitmap.bounds, paint);
-      }
-    }),
+    bitmaps.forEach(bitmap => drawArtwork(canvas, bitmap, images, paint)),
   );
   paint.dispose();
   return artwork;

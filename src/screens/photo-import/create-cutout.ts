@@ -10,7 +10,6 @@ import { renderImage, renderPixels } from '../../render/surface';
 import { convertToRect, fitRect, type Rect } from '../../geometry/rect';
 import { CHARACTER_CANVAS_SIZE } from '../../project/scene-size';
 import { drawImageInRect } from '../../render/draw-image';
-import { drawReducedImage } from '../../render/draw-reduced-image';
 import { drawMask } from '../../drawing/draw-mask';
 import type { Checkpoint } from '../../rig/checkpoint';
 import {
@@ -45,7 +44,7 @@ function readAnalysisPixels(photo: SkImage): RgbaImage {
     height: Math.ceil(photo.height() * scale),
   });
   const pixels = renderPixels(bounds, canvas =>
-    drawReducedImage(canvas, photo, bounds),
+    drawImageInRect(canvas, photo, bounds),
   );
   return { ...bounds, bytes: new Uint8Array(pixels.buffer) };
 }
