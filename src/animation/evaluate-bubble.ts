@@ -58,8 +58,12 @@ export function evaluateBubble(
   frame: number,
   fps: number,
 ): EvaluatedBubble {
-  const edgeDistance =
-    Math.min(frame - bubble.startFrame, bubble.endFrame - frame) + 1;
+  const { startFrame, endFrame } = bubble;
+  // A transition freezes a scene's first and last frames, so a bubble does not pop there.
+  const startDistance = startFrame > 0 ? frame - startFrame : Infinity;
+  const endDistance =
+    endFrame < scene.durationFrames - 1 ? endFrame - frame : Infinity;
+  const edgeDistance = Math.min(startDistance, endDistance) + 1;
   return {
     bubble,
     offset: getBubbleOffset(bubble, scene, frame),

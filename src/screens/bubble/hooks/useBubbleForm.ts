@@ -90,7 +90,10 @@ export function useBubbleForm(
     };
     if (editScene(scene => saveBubble(scene, bubble), { mergeId })) {
       // On its first frame the bubble is too small to read.
-      if (editor.playhead.getFrame() === bubble.startFrame) {
+      if (
+        bubble.startFrame > 0 &&
+        editor.playhead.getFrame() === bubble.startFrame
+      ) {
         const lastFrame = editor.store.getState().scene.durationFrames - 1;
         editor.playhead.seekFrame(
           Math.min(lastFrame, getFullSizeFrame(bubble, format.fps)),
