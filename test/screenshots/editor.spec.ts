@@ -20,6 +20,9 @@ import { dragFinger, tapPoints } from '../browser/touch';
 import { captureScreen } from './capture-screen';
 
 async function keyWave(page, aspect) {
+  await expect
+    .poll(async () => (await readSavedScene(page)).nodes)
+    .toHaveLength(1);
   const wrist = getJointPosition(await readSavedScene(page), 'leftHand');
   await addKeyAtFrame(page, 0);
   await addKeyAtFrame(page, 72);

@@ -57,6 +57,7 @@ export const editor: Translations<typeof english> = {
   'editor.hint.pose': 'Zieh an einem Punkt. Zoome mit zwei Fingern heran.',
   'editor.hint.secondKey':
     'Verschiebe jetzt den Abspielkopf und ändere etwas. Bobbin ergänzt den Rest.',
+  'editor.hint.select': 'Tippe etwas auf der Bühne an, um es auszuwählen.',
   'editor.hint.transform':
     'Zieh zum Verschieben. An der Ecke änderst du Größe und Drehung.',
   'editor.imagesFailed': 'Einige Bilder konnten nicht geladen werden.',

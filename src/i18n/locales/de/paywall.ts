@@ -30,7 +30,7 @@ export const paywall: Translations<typeof english> = {
   'paywall.unavailableDetail':
     'Diese Version von Bobbin ist mit keinem Store verbunden. Alles Kostenlose funktioniert weiter.',
   'paywall.restore': 'Wiederherstellen',
-  'paywall.terms': 'Bedingungen',
+  'paywall.terms': 'AGB',
   'paywall.privacy': 'Datenschutz',
   'paywall.purchased': 'Willkommen bei Bobbin Pro',
   'paywall.restored': 'Bobbin Pro ist wiederhergestellt',

@@ -10,6 +10,7 @@ export const puppetLibrary: Translations<typeof english> = {
   'puppetLibrary.mine.emptyTitle': 'Noch keine Figuren',
   'puppetLibrary.mine.emptyMessage':
     'Zeichne eine und gib ihr Knochen, dann kann sie in all deinen Trickfilmen mitspielen.',
+  'puppetLibrary.mine.failedTitle': 'Figuren nicht geladen',
   'puppetLibrary.mine.failed': 'Nicht alle Projekte ließen sich durchsuchen.',
   'puppetLibrary.mine.layerLimit':
     'Zu viele Ebenen: Diese Figur hat {{layerCount}}, in der Szene ist Platz für {{freeLayerCount}}.',

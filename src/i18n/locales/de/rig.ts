@@ -34,7 +34,7 @@ export const rig: Translations<typeof english> = {
   'rig.fill.failed':
     'Die Füllung konnte nicht gespeichert werden. Gib Speicher frei und versuch es noch einmal.',
   'rig.fill.layerName': 'Füllung',
-  'rig.fill.offer': 'Der Hintergrund scheint durch deinen Umriss.',
+  'rig.fill.offer': 'Die Kulisse scheint durch deinen Umriss.',
   'rig.followThrough': 'Nachschwingen',
   'rig.hint.add': 'Tippen setzt ein Gelenk, Ziehen einen Knochen.',
   'rig.hint.move': 'Ziehen verschiebt ein Gelenk, Tippen wählt es aus.',
@@ -69,7 +69,7 @@ export const rig: Translations<typeof english> = {
     'Speichern fehlgeschlagen. Gib Speicher frei und versuch es noch einmal.',
   'rig.ownMouth.shape': 'Mundform',
   'rig.ownMouth.title': 'Drei Münder',
-  'rig.pin': 'Pin',
+  'rig.pin': 'Fixieren',
   'rig.puppetEmpty': 'Tippe, um ein Gelenk zu setzen, oder wähle „Original“',
   'rig.puppetReady': '{{name}} kann sich schon bewegen',
   'rig.resetZoom': 'Ganze Figur zeigen',

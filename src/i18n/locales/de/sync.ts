@@ -11,7 +11,7 @@ export const sync: Translations<typeof english> = {
   'sync.status.syncedAt': 'Zuletzt: {{date}}',
   'sync.status.syncing': 'Sync läuft …',
   'sync.status.offline': 'Du bist offline',
-  'sync.status.failed': 'Nicht synchronisiert',
+  'sync.status.failed': 'Sync-Fehler',
   'sync.status.pending_one': '{{count}} Änderung wartet',
   'sync.status.pending_other': '{{count}} Änderungen warten',
   'sync.status.nothingPending': 'Keine Änderungen offen',

@@ -51,6 +51,7 @@ export const editor = {
   'editor.hint.pose': 'Drag a dot to pose. Pinch to look closer.',
   'editor.hint.secondKey':
     'Now move the playhead and change something. Bobbin fills in the rest.',
+  'editor.hint.select': 'Tap a character or prop to select it.',
   'editor.hint.transform':
     'Drag to move. Pinch or pull the corner to resize and turn.',
   'editor.imagesFailed': 'Some pictures couldn’t be loaded.',

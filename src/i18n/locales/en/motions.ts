@@ -1,6 +1,6 @@
 export const motions = {
   'motions.title': 'Motions',
-  'motions.subtitle': 'Adds keys to {{name}} that you can edit',
+  'motions.subtitle': 'Editable keys for {{name}}',
   'motions.preview': 'Preview',
   'motions.speed': 'Speed',
   'motions.speed.slow': 'Slow',

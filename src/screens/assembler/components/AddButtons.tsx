@@ -31,7 +31,7 @@ export function AddButtons({
   const sceneLimit = findExceededLimit(project, scene);
   return (
     <View className="gap-2 pt-3">
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('assembler.sceneButton')}
           aria-label={t('assembler.addScene')}
@@ -39,7 +39,7 @@ export function AddButtons({
           variant="neutral"
           size="compact"
           isDisabled={sceneLimit !== null}
-          className="flex-1"
+          className="min-w-[48%] grow"
           onPress={() => onAddScene(scene)}
         />
         <Button
@@ -49,7 +49,7 @@ export function AddButtons({
           variant="neutral"
           size="compact"
           isDisabled={findExceededLimit(project, card) !== null}
-          className="flex-1"
+          className="min-w-[48%] grow"
           onPress={() => onAddTitleCard(card)}
         />
       </View>

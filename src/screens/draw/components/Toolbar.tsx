@@ -33,7 +33,7 @@ export function Toolbar({
       {TOOL_NAMES.map(name => (
         <ToolButton
           key={name}
-          className="grow"
+          className="shrink grow"
           icon={TOOL_ICONS[name]}
           label={t(`draw.tool.${name}`)}
           isSelected={name === toolName}
@@ -41,7 +41,7 @@ export function Toolbar({
         />
       ))}
       <ToolButton
-        className="grow"
+        className="shrink grow"
         label={t('draw.color')}
         isSelected={toolName === 'eyedropper'}
         onPress={onColorPress}

@@ -55,7 +55,7 @@ export function EasingPicker({
               key={easing}
               label={label}
               isSelected={easing === value}
-              className="items-center gap-0.5 px-1 py-1.5"
+              className="grow items-center gap-0.5 px-1 py-1.5"
               onPress={() => onChange(easing)}
             >
               <View aria-hidden>
@@ -75,7 +75,8 @@ export function EasingPicker({
                 </Svg>
               </View>
               <ControlText
-                adjustsFontSizeToFit
+                numberOfLines={2}
+                className="text-center"
                 variant="tool"
                 tone="primary"
                 weight="semibold"

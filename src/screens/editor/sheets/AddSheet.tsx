@@ -132,7 +132,7 @@ export function AddSheet({
             key={option.label}
             label={option.label}
             isDisabled={option.needsLayer && isAtLayerLimit}
-            className="grow items-center gap-2 px-1 py-3"
+            className="grow items-center gap-1.5 px-1 py-2.5"
             onPress={() => selectOption(option)}
           >
             <View

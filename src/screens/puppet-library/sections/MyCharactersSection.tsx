@@ -72,7 +72,16 @@ export function MyCharactersSection(
       }
     >
       <PuppetFilterBar {...filterProps} />
-      {hasFailed && (
+      {hasFailed && !selectedCharacter && (
+        <EmptyState
+          mood="concerned"
+          title={t('puppetLibrary.mine.failedTitle')}
+          message={t('puppetLibrary.mine.failed')}
+        >
+          <Button label={t('common.retry')} onPress={retryLoading} />
+        </EmptyState>
+      )}
+      {hasFailed && selectedCharacter && (
         <View className="flex-row items-center pl-4 pr-1">
           <InlineMessage
             message={t('puppetLibrary.mine.failed')}

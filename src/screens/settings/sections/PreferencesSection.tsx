@@ -41,6 +41,7 @@ export function PreferencesSection(): React.JSX.Element {
                   label: t(`settings.theme.${value}`),
                 }))}
                 value={theme}
+                className="max-w-[60%]"
                 onChange={value => preferences.setState({ theme: value })}
               />
             }

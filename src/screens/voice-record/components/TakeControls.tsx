@@ -100,7 +100,11 @@ export function TakeControls({
       <View className="min-h-[104px] flex-row items-center gap-3">
         <TakeButtons session={session} />
       </View>
-      <ControlText variant="caption" className="text-center">
+      <ControlText
+        adjustsFontSizeToFit
+        variant="caption"
+        className="text-center"
+      >
         {t(PHASE_HINTS[session.phase], {
           time: formatTimecode(session.startSeconds),
         })}
