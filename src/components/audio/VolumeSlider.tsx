@@ -22,7 +22,7 @@ export function VolumeSlider({
       max={MAX_VOLUME * 100}
       step={5}
       value={Math.round(volume * 100)}
-      formatValue={percent => t('sounds.volumeValue', { percent })}
+      formatValue={percent => t('common.percent', { percent })}
       isDisabled={isDisabled}
       onCommit={percent => onCommit(percent / 100)}
     />

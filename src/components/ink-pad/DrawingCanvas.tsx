@@ -72,7 +72,7 @@ export function DrawingCanvas({
         >
           <Badge
             size="large"
-            label={t('draw.percent', { percent: zoomPercent })}
+            label={t('common.percent', { percent: zoomPercent })}
           />
         </Touchable>
       )}

@@ -21,6 +21,7 @@ export const common: Translations<typeof english> = {
   'common.rename': 'Umbenennen',
   'common.retry': 'Erneut versuchen',
   'common.save': 'Speichern',
+  'common.percent': '{{percent}} %',
   'common.seconds': '{{seconds}} s',
   'common.share': 'Teilen',
   'common.undo': 'Rückgängig',

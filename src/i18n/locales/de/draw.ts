@@ -65,7 +65,6 @@ export const draw: Translations<typeof english> = {
   'draw.movedLayersHint':
     'Auf der Bühne verschobene Ebenen siehst du hier dort, wo du sie gezeichnet hast',
   'draw.opacity': 'Deckkraft',
-  'draw.percent': '{{percent}} %',
   'draw.pixels': '{{size}} px',
   'draw.recentColors': 'Zuletzt verwendet',
   'draw.renameLayer': 'Ebene umbenennen',

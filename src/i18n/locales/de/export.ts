@@ -27,7 +27,6 @@ export const exporting: Translations<typeof english> = {
   'export.start': '{{format}} exportieren',
   'export.progress.title': 'Export läuft',
   'export.progress.heading': 'Dein Film wird genäht',
-  'export.progress.percent': '{{percent}} %',
   'export.progress.secondsLeft_one': 'noch etwa 1 Sekunde',
   'export.progress.secondsLeft_other': 'noch etwa {{count}} Sekunden',
   'export.progress.minutesLeft_one': 'noch etwa 1 Minute',

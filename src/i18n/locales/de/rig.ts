@@ -27,7 +27,6 @@ export const rig: Translations<typeof english> = {
     'Wähle einen Mund aus, dann kann deine Figur sprechen.',
   'rig.face.none': 'Ohne',
   'rig.face.own': 'Eigener',
-  'rig.face.percent': '{{percent}} %',
   'rig.face.size': 'Größe',
   'rig.face.tilt': 'Neigung',
   'rig.fill.action': 'Füllen',

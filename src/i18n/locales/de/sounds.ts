@@ -9,7 +9,6 @@ export const sounds: Translations<typeof english> = {
   'sounds.stopListening': 'Anhören beenden',
   'sounds.deleteClip': 'Clip löschen',
   'sounds.volume': 'Lautstärke',
-  'sounds.volumeValue': '{{percent}} %',
   'sounds.playbackFailed':
     'Der Ton lässt sich nicht abspielen. Versuch es noch einmal.',
   'sounds.storageFull':

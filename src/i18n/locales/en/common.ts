@@ -18,6 +18,7 @@ export const common = {
   'common.rename': 'Rename',
   'common.retry': 'Retry',
   'common.save': 'Save',
+  'common.percent': '{{percent}}%',
   'common.seconds': '{{seconds}} s',
   'common.share': 'Share',
   'common.undo': 'Undo',

@@ -60,7 +60,6 @@ export const draw = {
   'draw.movedLayersHint':
     'Layers that you moved on the stage appear here where you drew them',
   'draw.opacity': 'Opacity',
-  'draw.percent': '{{percent}}%',
   'draw.pixels': '{{size}} px',
   'draw.recentColors': 'Recent',
   'draw.renameLayer': 'Rename layer',

@@ -24,7 +24,6 @@ export const exporting = {
   'export.start': 'Export {{format}}',
   'export.progress.title': 'Exporting',
   'export.progress.heading': 'Stitching your film',
-  'export.progress.percent': '{{percent}}%',
   'export.progress.secondsLeft_one': 'about 1 second left',
   'export.progress.secondsLeft_other': 'about {{count}} seconds left',
   'export.progress.minutesLeft_one': 'about 1 minute left',

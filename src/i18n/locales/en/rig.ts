@@ -22,7 +22,6 @@ export const rig = {
   'rig.face.mouth.empty': 'Pick a mouth and your character can talk.',
   'rig.face.none': 'None',
   'rig.face.own': 'My own',
-  'rig.face.percent': '{{percent}}%',
   'rig.face.size': 'Size',
   'rig.face.tilt': 'Tilt',
   'rig.fill.action': 'Fill it',

@@ -6,7 +6,6 @@ export const sounds = {
   'sounds.stopListening': 'Stop listening',
   'sounds.deleteClip': 'Delete clip',
   'sounds.volume': 'Volume',
-  'sounds.volumeValue': '{{percent}}%',
   'sounds.playbackFailed': 'Couldn’t play the sound. Please try again.',
   'sounds.storageFull':
     'Not enough storage to play the sound. Free up some space.',

@@ -36,7 +36,7 @@ function LayerSummary({
   });
   const details = [
     t(`draw.blend.${layer.blend}`),
-    t('draw.percent', { percent: Math.round(layer.opacity * 100) }),
+    t('common.percent', { percent: Math.round(layer.opacity * 100) }),
     ...(visible ? [] : [t('draw.hidden')]),
   ];
   return (

@@ -23,7 +23,7 @@ export function PercentSlider({
       value={Math.round(value * 100)}
       min={min * 100}
       max={100}
-      formatValue={percent => t('draw.percent', { percent })}
+      formatValue={percent => t('common.percent', { percent })}
       onChange={percent => onChange(percent / 100)}
     />
   );

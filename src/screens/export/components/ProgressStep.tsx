@@ -93,7 +93,7 @@ export function ProgressStep({
       </AppText>
       <AppText tone="secondary" isNumeric className="pb-4 pt-1 text-center">
         <AppText variant="label" isNumeric>
-          {t('export.progress.percent', {
+          {t('common.percent', {
             percent: Math.round(totalFraction * 100),
           })}
         </AppText>

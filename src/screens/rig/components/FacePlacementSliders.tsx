@@ -27,7 +27,7 @@ export function FacePlacementSliders({
         step={0.05}
         value={attachment.scale}
         formatValue={scale =>
-          t('rig.face.percent', { percent: Math.round(scale * 100) })
+          t('common.percent', { percent: Math.round(scale * 100) })
         }
         onChange={scale => previewFacePlacement(session, { scale })}
         onCommit={scale => commitFacePlacement(session, { scale })}
