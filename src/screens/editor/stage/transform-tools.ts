@@ -24,10 +24,10 @@ import { updateTrack } from '../../../project/scene-tracks';
 import type { Transform } from '../../../project/schema/track';
 import { createDraftInteraction } from '../draft-interaction';
 import type { EditorContext } from '../editor-context';
+import { getCameraZoomRange, limitCameraPan } from './camera-limits';
 import type { StageModel } from './stage-model';
 
 export const NODE_SCALE_RANGE = { min: 0.05, max: 5 };
-export const CAMERA_ZOOM_RANGE = { min: 0.5, max: 5 };
 const SNAP_DEGREES = 5;
 
 /** Snaps to a right angle, so that a pinch that only means to scale leaves no tilt. */
@@ -125,12 +125,26 @@ export function beginNodePinch(
   }));
 }
 
+function beginCameraEdit<Input>(
+  context: EditorContext,
+  model: StageModel,
+  getCamera: (input: Input, start: Transform) => Transform,
+): Interaction<Input> {
+  return beginTransformEdit(context, model, null, (input, start) =>
+    limitCameraPan(
+      getCamera(input, start),
+      model.scene.background,
+      context.format.aspect,
+    ),
+  );
+}
+
 export function beginCameraDrag(
   context: EditorContext,
   model: StageModel,
   startPoint: Point,
 ): Interaction<Point> {
-  return beginTransformEdit(context, model, null, (point, start) => ({
+  return beginCameraEdit(context, model, (point, start) => ({
     ...start,
     ...subtractPoints(start, getSceneOffset(model, startPoint, point)),
   }));
@@ -142,14 +156,15 @@ export function beginCameraPinch(
   model: StageModel,
   startCenter: Point,
 ): Interaction<Pinch> {
+  const zoomRange = getCameraZoomRange(model.scene.background);
   const anchor = transformPoint(invertMatrix(model.sceneMatrix), startCenter);
-  return beginTransformEdit(context, model, null, (pinch, start) => {
+  return beginCameraEdit(context, model, (pinch, start) => {
     const camera = {
       ...start,
       scale: clampNumber(
         start.scale * pinch.scale,
-        CAMERA_ZOOM_RANGE.min,
-        CAMERA_ZOOM_RANGE.max,
+        zoomRange.min,
+        zoomRange.max,
       ),
       rotation: snapRotation(start.rotation - pinch.rotation),
     };
