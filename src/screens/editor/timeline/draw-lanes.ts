@@ -181,6 +181,19 @@ function drawRow(painter: TimelinePainter, row: TimelineRow): void {
   }
 }
 
+/** What lies past the scene's end is kept but does not play. */
+function dimPastSceneEnd({ canvas, model, colors }: TimelinePainter): void {
+  const x = getFrameX(model, model.scene.durationFrames) + LANE_OVERHANG;
+  if (x < model.width) {
+    drawRoundedRect(
+      canvas,
+      { x, y: 0, width: model.width - x, height: model.height },
+      0,
+      { color: colors.workspace, opacity: 0.7 },
+    );
+  }
+}
+
 export function drawLanes(painter: TimelinePainter): void {
   const { canvas, model } = painter;
   canvas.clipRect(
@@ -194,4 +207,5 @@ export function drawLanes(painter: TimelinePainter): void {
       drawRow(painter, row);
     }
   }
+  dimPastSceneEnd(painter);
 }
