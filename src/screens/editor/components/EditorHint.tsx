@@ -12,6 +12,7 @@ import { useActiveAccessor } from '../hooks/useActiveTrack';
 
 type HintName =
   | 'add'
+  | 'select'
   | 'pose'
   | 'transform'
   | 'camera'
@@ -24,15 +25,19 @@ function useHintName(): HintName {
   const scene = useEditorState(state => state.scene);
   const accessor = useActiveAccessor();
   if (accessor === null) {
-    return 'add';
+    return scene.nodes.length > 0 ? 'select' : 'add';
   }
   const { keyframes, blocks } = accessor.getTrack(scene);
   const keyframeCount = keyframes.length;
-  if (blocks.length > 0) {
-    return 'editBlock';
-  }
+  const blockFrameCount = blocks.reduce(
+    (sum, { startFrame, endFrame }) => sum + endFrame - startFrame + 1,
+    0,
+  );
   if (keyframeCount === 0) {
     return accessor.targetType;
+  }
+  if (keyframeCount <= blockFrameCount) {
+    return 'editBlock';
   }
   return keyframeCount === 1 ? 'secondKey' : 'editKeys';
 }
