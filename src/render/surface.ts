@@ -25,7 +25,7 @@ export function createSurface({ x, y, width, height }: Rect): SkSurface {
   return surface;
 }
 
-export function getImageInfo({ width, height }: Size): ImageInfo {
+function getImageInfo({ width, height }: Size): ImageInfo {
   return {
     width,
     height,

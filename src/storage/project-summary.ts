@@ -11,7 +11,7 @@ import {
 
 const UNKNOWN_TIMESTAMP = new Date(0).toISOString();
 
-export type Availability = 'available' | 'tooNew' | 'damaged';
+type Availability = 'available' | 'tooNew' | 'damaged';
 
 export interface ProjectSummary {
   id: string;

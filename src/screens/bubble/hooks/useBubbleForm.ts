@@ -19,7 +19,7 @@ import { createBubble } from '../create-bubble';
 
 const INK_CANVAS_SIZE = { width: 1200, height: 600 };
 
-export type InputMode = 'type' | 'handwrite';
+type InputMode = 'type' | 'handwrite';
 
 export interface BubbleForm {
   /** The bubble as it would be saved. */
