@@ -42,9 +42,11 @@ export function Screen({
   const columnClassName =
     variant === 'form' && !isWide && 'w-full max-w-[520px] self-center';
   const marginStyle = { paddingHorizontal: margin };
+  // A form without a footer scrolls under the home indicator and ends above it.
+  const scrolledInset = variant === 'form' && !footer ? insets.bottom : 0;
   const insetStyle = {
     paddingTop: hasTopInset ? insets.top : 0,
-    paddingBottom: hasBottomInset ? insets.bottom : 0,
+    paddingBottom: hasBottomInset ? insets.bottom - scrolledInset : 0,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -59,7 +61,7 @@ export function Screen({
           {variant === 'form' ? (
             <FormScrollView
               contentClassName={joinClassNames('grow pb-3', columnClassName)}
-              contentStyle={marginStyle}
+              contentStyle={[marginStyle, { marginBottom: scrolledInset }]}
             >
               {children}
             </FormScrollView>

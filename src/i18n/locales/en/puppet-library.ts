@@ -7,7 +7,7 @@ export const puppetLibrary = {
   'puppetLibrary.mine.emptyTitle': 'No characters yet',
   'puppetLibrary.mine.emptyMessage':
     'Draw one and give it bones, and it can star in all your cartoons.',
-  'puppetLibrary.mine.failedTitle': 'Couldn’t load your characters',
+  'puppetLibrary.mine.failedTitle': 'Characters didn’t load',
   'puppetLibrary.mine.failed': 'Couldn’t look through all your projects.',
   'puppetLibrary.mine.layerLimit':
     'Too many layers: this character has {{layerCount}}, and the scene has room for {{freeLayerCount}}.',

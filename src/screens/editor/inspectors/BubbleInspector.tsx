@@ -33,7 +33,7 @@ export function BubbleInspector({
       title={t(
         span.bubble.style === 'text'
           ? 'editor.action.text.short'
-          : 'editor.action.bubble.short',
+          : 'bubble.shaped.title',
       )}
       subtitle={formatRange(span.range, format.fps)}
       actions={
