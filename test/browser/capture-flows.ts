@@ -12,7 +12,10 @@ import { getButton, getTranslator } from './controls';
 import { getStage } from './editor-flows';
 import { waitForRecordedSeconds } from './recording-timer';
 
-const CAMERA_VIDEO_PATH = resolve('build/fixtures/waving-performer.mjpeg');
+/** Each Playwright worker writes its own file. */
+const CAMERA_VIDEO_PATH = resolve(
+  `build/fixtures/waving-performer-${process.env.TEST_PARALLEL_INDEX}.mjpeg`,
+);
 const WAVING_FRAMES = buildSequence(1, buildWavingPerformer);
 
 /** For `test.use`, with `test.beforeAll(writeCameraVideo)`: the camera shows a waving person whom the real model finds. */

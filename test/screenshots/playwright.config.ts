@@ -34,5 +34,6 @@ const projects: Project[] = [
 
 export default defineConfig(createPreviewConfig(), {
   projects,
+  workers: '50%',
   use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
 });
