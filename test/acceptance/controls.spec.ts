@@ -6,6 +6,7 @@ import { createDrawingProject } from '../browser/project-flows';
 import {
   createLinePath,
   dispatchTouch,
+  liftFingers,
   dragFinger,
   getElementPoint,
   tapPoints,
@@ -55,7 +56,7 @@ test('an item held at the edge scrolls to the end of a reorderable list', async 
   const start = await getElementPoint(handles.first());
   await dragAndHold(page, start, { x: start.x, y: 840 });
   await expect(handles.last()).toBeInViewport({ ratio: 1 });
-  await dispatchTouch(page, 'touchEnd');
+  await liftFingers(page);
   await expect(handles.last()).toHaveAccessibleName('Reorder Layer 10');
 });
 

@@ -32,6 +32,7 @@ import { getCommitCount, installCommitCounter } from '../browser/react-commits';
 import {
   createLinePath,
   dispatchTouch,
+  liftFingers,
   dragFinger,
   drawWithPen,
   getElementPoint,
@@ -113,7 +114,7 @@ test.describe('a new character', () => {
         pressure: index < 4 ? 0.1 : 1,
       })),
     );
-    await dispatchTouch(page, 'touchEnd');
+    await liftFingers(page);
 
     const bitmap = await waitForSavedBitmap(page);
     const light = await measureLine(page, bitmap, 450);
@@ -135,7 +136,7 @@ test.describe('a new character', () => {
     await dispatchTouch(page, 'touchMove', [first]);
     await dispatchTouch(page, 'touchStart', [first, second]);
     await dispatchTouch(page, 'touchMove', [first, spread]);
-    await dispatchTouch(page, 'touchEnd');
+    await liftFingers(page);
     await getButton(page, t('draw.resetZoom', { percent: 200 })).tap();
     await expect(
       getButton(page, t('draw.resetZoom', { percent: 100 })),

@@ -19,7 +19,7 @@ import {
 } from '../browser/motion-flows';
 import { setAppState, waitForFrame } from '../browser/preview';
 import { getCommitCount, installCommitCounter } from '../browser/react-commits';
-import { dispatchTouch } from '../browser/touch';
+import { liftFingers } from '../browser/touch';
 import { createMicrophoneOptions } from '../browser/voice-flows';
 import { SPEECH_PATH } from '../builders/audio-signals';
 import { buildScene } from '../builders/scenes';
@@ -81,7 +81,7 @@ test('one undo removes both the movement and the speech of a take', async ({
   page,
 }) => {
   await startSpokenDrag(page);
-  await dispatchTouch(page, 'touchEnd');
+  await liftFingers(page);
   await stopTake(page);
   await expectSpokenTake(page);
   await getButton(page, 'Close').tap();
@@ -99,7 +99,7 @@ test('going to the background keeps the partial take', async ({ page }) => {
 
 test('leaving the editor keeps the partial take', async ({ page }) => {
   await startSpokenDrag(page);
-  await dispatchTouch(page, 'touchEnd');
+  await liftFingers(page);
   await getButton(page, 'Back').tap();
   await expect(getButton(page, 'New Project')).toBeVisible();
   await expectSpokenTake(page);
@@ -107,7 +107,7 @@ test('leaving the editor keeps the partial take', async ({ page }) => {
 
 test('a take continues when the phone is rotated', async ({ page }) => {
   await startSpokenDrag(page);
-  await dispatchTouch(page, 'touchEnd');
+  await liftFingers(page);
   await page.setViewportSize({ width: 844, height: 390 });
   await stopTake(page);
   await expectSpokenTake(page);

@@ -12,6 +12,7 @@ import { listPreviewFiles } from '../browser/preview';
 import { getCommitCount, installCommitCounter } from '../browser/react-commits';
 import {
   dispatchTouch,
+  liftFingers,
   dragFinger,
   pinchFingers,
   tapPoints,
@@ -85,7 +86,7 @@ test('a range selected by holding and dragging is pasted at the playhead', async
   await dispatchTouch(page, 'touchMove', [
     await getTimelinePoint(page, 48, FIRST_ROW_Y),
   ]);
-  await dispatchTouch(page, 'touchEnd');
+  await liftFingers(page);
   await getButton(page, 'Copy').tap();
   await scrubToFrame(page, 84);
   await getButton(page, 'Paste').tap();

@@ -27,7 +27,8 @@ const PIXELS_PER_SECOND = 53;
 const FIRST_FRAME_X = 25;
 const RULER_HEIGHT = 44;
 /** Longer than the autosave delay. */
-const SAVE_TIMEOUT_MS = 700;
+const SAVE_TIMEOUT_MS = 550;
+const WRITE_PAUSE_MS = 200;
 
 /** Returns the stage once its artwork has loaded. */
 export async function getStage(page: Page): Promise<Locator> {
@@ -130,12 +131,28 @@ export async function chooseAddOption(
   await expect(page.getByText(t('add.title'))).toBeHidden();
 }
 
+/** Waits until a scheduled save has started, and then until the file system is quiet. */
+async function waitForAutosave(page: Page): Promise<void> {
+  await page.evaluate(
+    async ([saveTimeoutMs, writePauseMs]) => {
+      const { writeLog } = window.bobbinPreview.fileSystem;
+      await new Promise(resolve => setTimeout(resolve, saveTimeoutMs));
+      let writeCount;
+      do {
+        writeCount = writeLog.length;
+        await new Promise(resolve => setTimeout(resolve, writePauseMs));
+        await new Promise(resolve =>
+          requestIdleCallback(resolve, { timeout: 1000 }),
+        );
+      } while (writeLog.length > writeCount);
+    },
+    [SAVE_TIMEOUT_MS, WRITE_PAUSE_MS],
+  );
+}
+
 /** Waits for autosave and returns the first scene of the only project. */
 export async function readSavedScene(page: Page): Promise<Scene> {
-  await page.evaluate(
-    timeout => new Promise(resolve => setTimeout(resolve, timeout)),
-    SAVE_TIMEOUT_MS,
-  );
+  await waitForAutosave(page);
   const [manifestPath] = (await listPreviewFiles(page, '/documents/projects'))
     .filter(path => /projects\/[^/]+\/\d+\.json$/.test(path))
     .sort((first, second) =>

@@ -3,7 +3,7 @@ import { addPoints, type Point } from '../../src/geometry/point';
 import type { Aspect } from '../../src/project/schema/project';
 import { getButton, getTranslator } from './controls';
 import { chooseAddOption, getStagePoint } from './editor-flows';
-import { createLinePath, dispatchTouch } from './touch';
+import { createLinePath, dispatchTouch, liftFingers } from './touch';
 
 /** A take runs on the clock, so its drags must take time. */
 const DRAG_STEP_MS = 60;
@@ -66,6 +66,6 @@ export async function performDrag(
 ): Promise<void> {
   await startTake(page);
   await holdAndDrag(page, from, offset);
-  await dispatchTouch(page, 'touchEnd');
+  await liftFingers(page);
   await stopTake(page);
 }

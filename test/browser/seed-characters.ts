@@ -16,11 +16,11 @@ export function seedStickFigure(
   return buildStickFigure(name, color, async png => {
     const mediaKey = createHash('sha256').update(png).digest('hex');
     await page.evaluate(
-      ({ filePath, bytes }) =>
-        window.bobbinPreview.fileSystem.writeBytes(
-          filePath,
-          new Uint8Array(bytes),
-        ),
+      async ({ filePath, bytes }) => {
+        const { fileSystem } = window.bobbinPreview;
+        await fileSystem.createDirectory('/documents/media');
+        await fileSystem.writeBytes(filePath, new Uint8Array(bytes));
+      },
       { filePath: `/documents/media/${mediaKey}.png`, bytes: [...png] },
     );
     return { mediaKey, type: 'png', byteLength: png.length };

@@ -73,6 +73,12 @@ export async function longPressElement(locator: Locator): Promise<void> {
   await longPressPoint(locator.page(), await getElementPoint(locator));
 }
 
+export async function liftFingers(page: Page): Promise<void> {
+  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
+  await dispatchTouch(page, 'touchEnd');
+  await waitForFrame(page);
+}
+
 /** Moves one finger along each path. All paths have the same length. */
 export async function dragAlongPaths(
   page: Page,
@@ -85,9 +91,7 @@ export async function dragAlongPaths(
       paths.map(path => path[index]),
     );
   }
-  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
-  await dispatchTouch(page, 'touchEnd');
-  await waitForFrame(page);
+  await liftFingers(page);
 }
 
 export function createLinePath(
