@@ -43,6 +43,7 @@ const reactNativeProject = {
 // A test whose subject imports React Native must be named *.test.tsx.
 module.exports = {
   testTimeout: 60000,
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeConfig,
