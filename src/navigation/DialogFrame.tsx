@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useScreenInsets } from '../components/useScreenInsets';
+import { useScreenInsets } from '../components/layout/useScreenInsets';
 import { clampNumber } from '../geometry/scalar';
 import { DialogSizeContext } from '../theme/dialog-size-context';
 import { useLayout } from '../theme/useLayout';

@@ -3,11 +3,11 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Character } from '../../project/schema/character';
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { Icon } from '../Icon';
-import { InlineMessage } from '../InlineMessage';
-import { NodeThumbnail } from '../NodeThumbnail';
+import { Button } from '../controls/Button';
+import { Chip } from '../controls/Chip';
+import { Icon } from '../images/Icon';
+import { InlineMessage } from '../status/InlineMessage';
+import { NodeThumbnail } from '../images/NodeThumbnail';
 
 interface SpeakerPickerProps {
   characters: readonly Character[];

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_VOLUME } from '../../project/schema/audio-clip';
-import { Slider } from '../Slider';
+import { Slider } from '../slider/Slider';
 
 interface VolumeSliderProps {
   /** Linear gain. */

@@ -9,7 +9,7 @@ import type {
 } from '../../services/audio-player';
 import { CancelledError } from '../../services/cancellation';
 import { StorageFullError } from '../../services/file-system';
-import { useToast } from '../useToast';
+import { useToast } from '../toast/useToast';
 
 /** Never rejects: resolves to null for a null plan, and after showing a failure in a toast. */
 type PlayMix = (

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useApplication } from '../../app/useApplication';
 import { useProjectFormat } from '../../app/useEditor';
 import { useOnBackground } from '../../app/useOnBackground';
-import { type Permission, usePermission } from '../usePermission';
+import { type Permission, usePermission } from '../hooks/usePermission';
 import { type RecorderState, type Take, VoiceRecorder } from './voice-recorder';
 
 export interface VoiceRecorderControls {

@@ -6,8 +6,8 @@ import {
   MAX_GALLERY_FRAME_COUNT,
 } from '../../export/share-film';
 import type { Film } from '../../project/schema/film';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { AppText } from '../text/AppText';
+import { Button } from '../controls/Button';
 import { useFilmSharing } from './useFilmSharing';
 
 interface FilmShareButtonsProps {

@@ -10,7 +10,7 @@ import type { Size } from '../../geometry/rect';
 import type { Film } from '../../project/schema/film';
 import { drawImageInRect } from '../../render/draw-image';
 import { ThemeScope } from '../../theme/ThemeScope';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../controls/IconButton';
 import { PictureCanvas } from '../stage/PictureCanvas';
 
 interface SequencePlayerProps {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../app/useApplication';
 import { saveFilmToGallery, shareFilm } from '../../export/share-film';
 import type { Film } from '../../project/schema/film';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { useFailureToast } from '../useFailureToast';
-import { useToast } from '../useToast';
+import { ConfirmDialog } from '../modal/ConfirmDialog';
+import { useFailureToast } from '../toast/useFailureToast';
+import { useToast } from '../toast/useToast';
 
 export interface FilmSharing {
   shareFilm: (film: Film) => void;

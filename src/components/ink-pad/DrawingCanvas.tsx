@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fitViewport, type Viewport } from '../../drawing/canvas/viewport';
 import { useColors } from '../../theme/useColors';
-import { Badge } from '../Badge';
+import { Badge } from '../status/Badge';
 import { useMeasuredSize } from '../stage/useMeasuredSize';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../controls/Touchable';
 import { CanvasSurface, type CanvasSurfaceProps } from './CanvasSurface';
 
 /** A darker shade of the paper, in both themes. */

@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { DrawingEditor } from '../../drawing/document/drawing-editor';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../controls/IconButton';
 import { useDrawingActions } from './useDrawingActions';
 
 interface HistoryButtonProps {

@@ -8,12 +8,12 @@ import type { CanvasDecoration } from '../../drawing/canvas/content-recorder';
 import { setActiveRaster } from '../../drawing/document/drawing-document';
 import type { BrushName } from '../../drawing/stroke/brushes';
 import { useColors } from '../../theme/useColors';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 import { joinClassNames } from '../class-names';
-import { ColorSwatches, DEFAULT_SWATCHES } from '../ColorSwatches';
-import { IconButton } from '../IconButton';
-import { InlineMessage } from '../InlineMessage';
-import { Spinner } from '../Spinner';
+import { ColorSwatches, DEFAULT_SWATCHES } from '../color/ColorSwatches';
+import { IconButton } from '../controls/IconButton';
+import { InlineMessage } from '../status/InlineMessage';
+import { Spinner } from '../status/Spinner';
 import {
   BRUSH_ICONS,
   BRUSH_NAMES,

@@ -7,7 +7,7 @@ import type {
 } from '../../drawing/document/drawing-editor';
 import type { CanvasEvent } from '../../drawing/tools/tool';
 import { LimitExceededError } from '../../project/limits';
-import { useToast } from '../useToast';
+import { useToast } from '../toast/useToast';
 
 /** A failed action leaves the drawing unchanged and is explained in a toast. */
 export interface DrawingActions {

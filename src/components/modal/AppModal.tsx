@@ -8,7 +8,7 @@ import { ThemeScope } from '../../theme/ThemeScope';
 import { useFadeDuration } from '../../theme/useFadeDuration';
 import { joinClassNames } from '../class-names';
 import { SurfaceContext } from '../surface';
-import { ToastOutlet } from '../ToastOutlet';
+import { ToastOutlet } from '../toast/ToastOutlet';
 import {
   createModalQueue,
   ModalQueueContext,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FormScrollView } from '../FormScrollView';
-import { useScreenInsets } from '../useScreenInsets';
+import { AppText } from '../text/AppText';
+import { Button } from '../controls/Button';
+import { FormScrollView } from '../layout/FormScrollView';
+import { useScreenInsets } from '../layout/useScreenInsets';
 
 export interface DialogProps {
   title: string;

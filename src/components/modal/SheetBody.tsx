@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Footer } from '../Footer';
-import { FormScrollView } from '../FormScrollView';
+import { Footer } from '../layout/Footer';
+import { FormScrollView } from '../layout/FormScrollView';
 
 export interface SheetBodyProps {
   /** False omits the scroll view and its margins, for content that is itself a list. */

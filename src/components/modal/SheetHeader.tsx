@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { AppText } from '../text/AppText';
+import { IconButton } from '../controls/IconButton';
 import type { Tone } from '../tone';
 
 export interface SheetHeaderProps {

@@ -10,7 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { SHEET_SPRING } from '../../theme/motion';
 import { useLayout } from '../../theme/useLayout';
 import { joinClassNames } from '../class-names';
-import { useScreenInsets } from '../useScreenInsets';
+import { useScreenInsets } from '../layout/useScreenInsets';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 80;

@@ -2,7 +2,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { Icon } from '../Icon';
+import { Icon } from '../images/Icon';
 import type { ReorderController } from './useReorderDrag';
 
 interface DragHandleProps {

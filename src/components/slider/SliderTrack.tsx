@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { interpolateNumber } from '../../geometry/scalar';
 import { joinClassNames } from '../class-names';
-import { ControlText } from '../ControlText';
-import { Thumb } from '../Thumb';
+import { ControlText } from '../text/ControlText';
+import { Thumb } from '../controls/Thumb';
 import { getTrackFraction } from './slider-values';
 import { useSliderGesture } from './useSliderGesture';
 

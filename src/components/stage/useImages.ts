@@ -4,7 +4,7 @@ import { useApplication } from '../../app/useApplication';
 import { getRequestKey, type ImageLease } from '../../render/image-cache';
 import type { ImageRequest } from '../../render/list-image-requests';
 import type { LoadedImages } from '../../render/render-resources';
-import { useToast } from '../useToast';
+import { useToast } from '../toast/useToast';
 
 /**
  * Leases images from the cache while the component is mounted. Returns null

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { Screen } from '../Screen';
+import { Button } from '../controls/Button';
+import { EmptyState } from '../status/EmptyState';
+import { Screen } from '../layout/Screen';
 
 interface StartupFailureProps {
   onRetry: () => void;

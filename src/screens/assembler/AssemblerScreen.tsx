@@ -5,13 +5,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditorState } from '../../app/useEditor';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { joinClassNames } from '../../components/class-names';
-import { IconButton } from '../../components/IconButton';
-import { InlineMessage } from '../../components/InlineMessage';
-import { NavigationBar } from '../../components/NavigationBar';
-import { Screen } from '../../components/Screen';
-import { useBackHandler } from '../../components/useBackHandler';
+import { IconButton } from '../../components/controls/IconButton';
+import { InlineMessage } from '../../components/status/InlineMessage';
+import { NavigationBar } from '../../components/layout/NavigationBar';
+import { Screen } from '../../components/layout/Screen';
+import { useBackHandler } from '../../components/hooks/useBackHandler';
 import { formatDuration } from '../../i18n/format-time';
 import {
   getCartoonFrameCount,

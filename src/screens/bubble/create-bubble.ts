@@ -3,7 +3,7 @@ import {
   type EvaluatedScene,
   evaluateScene,
 } from '../../animation/evaluate-scene';
-import { DEFAULT_SWATCHES } from '../../components/ColorSwatches';
+import { DEFAULT_SWATCHES } from '../../components/color/ColorSwatches';
 import { intersectRects } from '../../drawing/raster/pixel-rect';
 import { invertMatrix } from '../../geometry/matrix';
 import {

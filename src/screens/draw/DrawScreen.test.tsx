@@ -7,7 +7,7 @@ import { renderComponent } from '../../../test/components/render-component';
 import { createFakeServices } from '../../../test/fakes/create-fake-services';
 import { createApplication } from '../../app/create-application';
 import { ApplicationContext } from '../../app/useApplication';
-import { ToastProvider } from '../../components/ToastProvider';
+import { ToastProvider } from '../../components/toast/ToastProvider';
 import { DrawingEditor } from '../../drawing/document/drawing-editor';
 import { createPropLayer, createSceneLayer } from '../../project/create-node';
 import { createScene } from '../../project/create-project';

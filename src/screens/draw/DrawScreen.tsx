@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditor } from '../../app/useEditor';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/status/EmptyState';
 import { useDrawingEditor } from '../../components/ink-pad/useDrawingEditor';
-import { NavigationBar } from '../../components/NavigationBar';
-import { Screen } from '../../components/Screen';
-import { Spinner } from '../../components/Spinner';
+import { NavigationBar } from '../../components/layout/NavigationBar';
+import { Screen } from '../../components/layout/Screen';
+import { Spinner } from '../../components/status/Spinner';
 import {
   createCharacterTarget,
   createSceneTarget,

@@ -1,4 +1,4 @@
-import { DEFAULT_SWATCHES } from '../../components/ColorSwatches';
+import { DEFAULT_SWATCHES } from '../../components/color/ColorSwatches';
 import {
   DEFAULT_BRUSH_SIZES,
   DEFAULT_STABILIZATION,

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useRequiredContext } from '../../app/useRequiredContext';
-import type { EditFunctions } from '../../components/useEdit';
+import type { EditFunctions } from '../../components/hooks/useEdit';
 import type { Editor } from '../../editor/editor';
 import type { ProjectFormat } from '../../project/schema/project';
 import type { HapticType } from '../../services/haptics';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { SkeletonGrid } from '../../components/SkeletonGrid';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Skeleton } from '../../components/status/Skeleton';
+import { SkeletonGrid } from '../../components/status/SkeletonGrid';
 import { HomeHeader } from './components/HomeHeader';
 
 /** Stands for Home while storage opens, so it uses neither the application nor the navigator. */

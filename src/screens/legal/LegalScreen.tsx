@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { NavigationBar } from '../../components/NavigationBar';
-import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
+import { NavigationBar } from '../../components/layout/NavigationBar';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/text/SectionHeading';
 import type { ScreenProps } from '../../types/routes';
 
 const PAGE_SECTIONS = {

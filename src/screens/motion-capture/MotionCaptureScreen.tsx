@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useEditorState } from '../../app/useEditor';
-import { NavigationBar } from '../../components/NavigationBar';
-import { Screen } from '../../components/Screen';
+import { NavigationBar } from '../../components/layout/NavigationBar';
+import { Screen } from '../../components/layout/Screen';
 import type { EditorState } from '../../editor/editor';
 import { listCharacters } from '../../project/node-operations';
 import type { Character } from '../../project/schema/character';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApplication } from '../../app/useApplication';
 import { createPriceQuery, getSavingPercent } from '../../billing/prices';
-import { InlineMessage } from '../../components/InlineMessage';
+import { InlineMessage } from '../../components/status/InlineMessage';
 import type { Plan } from '../../services/billing';
 import type { ScreenProps } from '../../types/routes';
 import { PaywallLayout } from './components/PaywallLayout';

@@ -2,12 +2,12 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditor } from '../../app/useEditor';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { NavigationBar } from '../../components/NavigationBar';
-import { Screen } from '../../components/Screen';
-import { Spinner } from '../../components/Spinner';
-import { useEdit } from '../../components/useEdit';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/status/EmptyState';
+import { NavigationBar } from '../../components/layout/NavigationBar';
+import { Screen } from '../../components/layout/Screen';
+import { Spinner } from '../../components/status/Spinner';
+import { useEdit } from '../../components/hooks/useEdit';
 import {
   createCharacterLayer,
   createDrawnCharacter,

@@ -3,12 +3,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApplication } from '../../app/useApplication';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
-import { MediaThumbnail } from '../../components/MediaThumbnail';
-import { useFailureToast } from '../../components/useFailureToast';
-import { useToast } from '../../components/useToast';
+import { AppText } from '../../components/text/AppText';
+import { Chip } from '../../components/controls/Chip';
+import { IconButton } from '../../components/controls/IconButton';
+import { MediaThumbnail } from '../../components/images/MediaThumbnail';
+import { useFailureToast } from '../../components/toast/useFailureToast';
+import { useToast } from '../../components/toast/useToast';
 import type { ProjectSummary } from '../../storage/project-summary';
 import { DAY_MS } from '../../storage/record-state';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { NavigationBar } from '../../components/NavigationBar';
-import { Screen } from '../../components/Screen';
+import { NavigationBar } from '../../components/layout/NavigationBar';
+import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../types/routes';
 import { AboutSection } from './sections/AboutSection';
 import { AccountSection } from './sections/AccountSection';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { ApiError } from '../../api/api-error';
-import { describeFailure } from '../../components/describe-failure';
+import { describeFailure } from '../../components/toast/describe-failure';
 
 const MINUTES_PER_HOUR = 60;
 

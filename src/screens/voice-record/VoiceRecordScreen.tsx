@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { NavigationBar } from '../../components/NavigationBar';
-import { Screen } from '../../components/Screen';
+import { DiscardGuard } from '../../components/modal/DiscardGuard';
+import { NavigationBar } from '../../components/layout/NavigationBar';
+import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../types/routes';
 import { MicrophoneRefused } from './components/MicrophoneRefused';
 import { RecorderLayout } from './components/RecorderLayout';

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditorState } from '../../../app/useEditor';
-import { Button } from '../../../components/Button';
-import { InlineMessage } from '../../../components/InlineMessage';
+import { Button } from '../../../components/controls/Button';
+import { InlineMessage } from '../../../components/status/InlineMessage';
 import {
   createTitleCard,
   hasOpeningTitle,

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { joinClassNames } from '../../../components/class-names';
 import { getContentName } from '../../../components/film/content-name';
 import { useMeasuredSize } from '../../../components/stage/useMeasuredSize';
-import { Touchable } from '../../../components/Touchable';
+import { Touchable } from '../../../components/controls/Touchable';
 import { fitRect } from '../../../geometry/rect';
 import { getSceneSize } from '../../../project/scene-size';
 import type { Project } from '../../../project/schema/project';

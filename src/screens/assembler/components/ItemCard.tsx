@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { AppText } from '../../../components/text/AppText';
+import { Card } from '../../../components/layout/Card';
 import {
   getContentName,
   getDefaultContentName,

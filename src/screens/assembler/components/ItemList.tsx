@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '../../../app/useEditor';
 import { getContentName } from '../../../components/film/content-name';
-import { ReorderableList } from '../../../components/ReorderableList';
-import { useEdit } from '../../../components/useEdit';
+import { ReorderableList } from '../../../components/reorder/ReorderableList';
+import { useEdit } from '../../../components/hooks/useEdit';
 import { moveItem, setTransition } from '../../../project/cartoon-items';
 import { insertContent } from '../../../project/cartoon-operations';
 import type {

@@ -3,10 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { PromptDialog } from '../../../components/PromptDialog';
-import { useEdit } from '../../../components/useEdit';
+import {
+  ActionSheet,
+  type SheetAction,
+} from '../../../components/modal/ActionSheet';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
+import { PromptDialog } from '../../../components/modal/PromptDialog';
+import { useEdit } from '../../../components/hooks/useEdit';
 import {
   copyContent,
   insertContentAfter,

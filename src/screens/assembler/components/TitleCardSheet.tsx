@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { ColorSwatches } from '../../../components/ColorSwatches';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Button } from '../../../components/controls/Button';
+import { ColorSwatches } from '../../../components/color/ColorSwatches';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
 import { FrameBox } from '../../../components/film/FrameBox';
 import { PosterCanvas } from '../../../components/film/PosterCanvas';
-import { Sheet } from '../../../components/Sheet';
-import { Slider } from '../../../components/Slider';
-import { TextField } from '../../../components/TextField';
+import { Sheet } from '../../../components/modal/Sheet';
+import { Slider } from '../../../components/slider/Slider';
+import { TextField } from '../../../components/controls/TextField';
 import { useFormatters } from '../../../i18n/useFormatters';
 import {
   isolateContent,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
-import { Slider } from '../../../components/Slider';
+import { Card } from '../../../components/layout/Card';
+import { Chip } from '../../../components/controls/Chip';
+import { Slider } from '../../../components/slider/Slider';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { MAX_TRANSITION_SECONDS } from '../../../project/limits';
 import {

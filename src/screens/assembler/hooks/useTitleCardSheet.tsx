@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useEdit } from '../../../components/useEdit';
+import { useEdit } from '../../../components/hooks/useEdit';
 import { putTitleCard } from '../../../project/cartoon-items';
 import type { Project, TitleCard } from '../../../project/schema/project';
 import { TitleCardSheet } from '../components/TitleCardSheet';

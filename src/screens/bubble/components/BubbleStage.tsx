@@ -18,7 +18,7 @@ import { useTouchGesture } from '../../../components/stage/useTouchGesture';
 import {
   type NudgeTarget,
   useNudgeActions,
-} from '../../../components/useNudgeActions';
+} from '../../../components/hooks/useNudgeActions';
 import {
   getMatrixScale,
   IDENTITY_MATRIX,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditorState } from '../../../app/useEditor';
-import { Chip } from '../../../components/Chip';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { Chip } from '../../../components/controls/Chip';
+import { SectionHeading } from '../../../components/text/SectionHeading';
 import { listCharacters } from '../../../project/node-operations';
 
 interface FollowSectionProps {

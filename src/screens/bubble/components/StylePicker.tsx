@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
-import { ControlText } from '../../../components/ControlText';
-import { Grid } from '../../../components/Grid';
-import { Icon } from '../../../components/Icon';
-import { Tile } from '../../../components/Tile';
+import { ControlText } from '../../../components/text/ControlText';
+import { Grid } from '../../../components/layout/Grid';
+import { Icon } from '../../../components/images/Icon';
+import { Tile } from '../../../components/controls/Tile';
 import {
   BUBBLE_STYLES,
   type BubbleStyle,

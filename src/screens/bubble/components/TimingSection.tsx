@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditorState, useProjectFormat } from '../../../app/useEditor';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { RangeSlider } from '../../../components/RangeSlider';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { AppText } from '../../../components/text/AppText';
+import { Card } from '../../../components/layout/Card';
+import { RangeSlider } from '../../../components/slider/RangeSlider';
+import { SectionHeading } from '../../../components/text/SectionHeading';
 import { formatTimecode } from '../../../i18n/format-time';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { FrameRange } from '../../../project/schema/track';

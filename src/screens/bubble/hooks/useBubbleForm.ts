@@ -6,8 +6,8 @@ import {
   type InkPadController,
   useInkPad,
 } from '../../../components/ink-pad/useInkPad';
-import { useEdit } from '../../../components/useEdit';
-import { useToast } from '../../../components/useToast';
+import { useEdit } from '../../../components/hooks/useEdit';
+import { useToast } from '../../../components/toast/useToast';
 import { removeBubble, saveBubble } from '../../../project/bubble-operations';
 import { createId } from '../../../project/create-id';
 import { getById } from '../../../project/list-operations';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/Row';
-import { Switch } from '../../../components/Switch';
+import { Row } from '../../../components/layout/Row';
+import { Switch } from '../../../components/controls/Switch';
 import type { StrokeStyle } from '../../../drawing/stroke/live-stroke';
 import { useDrawContext, useToolSettings } from '../draw-context';
 import { PercentSlider } from './PercentSlider';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Spinner } from '../../../components/Spinner';
+import { AppText } from '../../../components/text/AppText';
+import { Spinner } from '../../../components/status/Spinner';
 import { ThemeScope } from '../../../theme/ThemeScope';
 
 interface CanvasNoticeProps {

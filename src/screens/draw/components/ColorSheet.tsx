@@ -1,11 +1,11 @@
 import Pipette from 'lucide-react-native/icons/pipette';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ColorPicker } from '../../../components/ColorPicker';
-import { ColorSwatches } from '../../../components/ColorSwatches';
-import { IconButton } from '../../../components/IconButton';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Sheet } from '../../../components/Sheet';
+import { ColorPicker } from '../../../components/color/ColorPicker';
+import { ColorSwatches } from '../../../components/color/ColorSwatches';
+import { IconButton } from '../../../components/controls/IconButton';
+import { SectionHeading } from '../../../components/text/SectionHeading';
+import { Sheet } from '../../../components/modal/Sheet';
 import { useDrawContext, useToolSettings } from '../draw-context';
 import { useRecentColors } from '../hooks/useRecentColors';
 import { selectColor, selectTool } from '../tool-settings';

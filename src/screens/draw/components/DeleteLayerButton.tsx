@@ -1,8 +1,8 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { IconButton } from '../../../components/IconButton';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
+import { IconButton } from '../../../components/controls/IconButton';
 import { deleteLayer } from '../../../drawing/document/layer-edits';
 import { wouldDeleteKeyframes } from '../../../drawing/document/layer-placement';
 import { useDrawContext, useDrawing } from '../draw-context';

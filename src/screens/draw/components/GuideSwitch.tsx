@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { joinClassNames } from '../../../components/class-names';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
+import { Icon } from '../../../components/images/Icon';
+import { Touchable } from '../../../components/controls/Touchable';
 
 interface GuideSwitchProps {
   icon: LucideIcon;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '../../../components/Chip';
+import { Chip } from '../../../components/controls/Chip';
 import { SurfaceContext } from '../../../components/surface';
 import type { DrawingLayer } from '../../../drawing/document/drawing-document';
 import { updateLayer } from '../../../drawing/document/layer-edits';

@@ -5,10 +5,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '../../../app/useEditor';
-import { ActionSheet } from '../../../components/ActionSheet';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { IconButton } from '../../../components/IconButton';
-import { PromptDialog } from '../../../components/PromptDialog';
+import { ActionSheet } from '../../../components/modal/ActionSheet';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
+import { IconButton } from '../../../components/controls/IconButton';
+import { PromptDialog } from '../../../components/modal/PromptDialog';
 import { getActiveLayer } from '../../../drawing/document/drawing-document';
 import {
   canAddLayer,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { InlineMessage } from '../../../components/InlineMessage';
-import { InlineSheet } from '../../../components/InlineSheet';
-import { ReorderableList } from '../../../components/ReorderableList';
+import { InlineMessage } from '../../../components/status/InlineMessage';
+import { InlineSheet } from '../../../components/modal/InlineSheet';
+import { ReorderableList } from '../../../components/reorder/ReorderableList';
 import { canAddLayer, moveLayer } from '../../../drawing/document/layer-edits';
 import { useDrawContext, useDrawing } from '../draw-context';
 import { LayerPanelHeader } from './LayerPanelHeader';

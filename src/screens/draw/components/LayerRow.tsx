@@ -4,10 +4,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { joinClassNames } from '../../../components/class-names';
-import { ControlText } from '../../../components/ControlText';
-import { IconButton } from '../../../components/IconButton';
-import { Separator } from '../../../components/Separator';
-import { Touchable } from '../../../components/Touchable';
+import { ControlText } from '../../../components/text/ControlText';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Separator } from '../../../components/layout/Separator';
+import { Touchable } from '../../../components/controls/Touchable';
 import type { DrawingLayer } from '../../../drawing/document/drawing-document';
 import {
   activateLayer,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Slider } from '../../../components/Slider';
+import { Slider } from '../../../components/slider/Slider';
 
 interface PercentSliderProps {
   label: string;

@@ -5,7 +5,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ToolButton } from '../../../components/ToolButton';
+import { ToolButton } from '../../../components/controls/ToolButton';
 import type { EditFunction } from '../../../drawing/document/drawing-editor';
 import {
   cutSelectionToLayer,

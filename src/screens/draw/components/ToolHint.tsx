@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/images/Icon';
 
 interface ToolHintProps {
   icon: LucideIcon;

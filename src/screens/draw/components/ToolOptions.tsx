@@ -1,8 +1,8 @@
 import Lasso from 'lucide-react-native/icons/lasso';
 import Pipette from 'lucide-react-native/icons/pipette';
 import { useTranslation } from 'react-i18next';
-import { ColorSwatches } from '../../../components/ColorSwatches';
-import { Slider } from '../../../components/Slider';
+import { ColorSwatches } from '../../../components/color/ColorSwatches';
+import { Slider } from '../../../components/slider/Slider';
 import { MAX_TOLERANCE } from '../../../drawing/fill/fill-raster';
 import { useDrawContext, useDrawing, useToolSettings } from '../draw-context';
 import { getTool, selectColor } from '../tool-settings';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { joinClassNames } from '../../../components/class-names';
-import { InlineSheet } from '../../../components/InlineSheet';
-import { Separator } from '../../../components/Separator';
+import { InlineSheet } from '../../../components/modal/InlineSheet';
+import { Separator } from '../../../components/layout/Separator';
 import { useLayout } from '../../../theme/useLayout';
 import { ColorSheet } from './ColorSheet';
 import { Toolbar } from './Toolbar';

@@ -7,7 +7,7 @@ import {
   BRUSH_ICONS,
   BRUSH_NAMES,
 } from '../../../components/ink-pad/brush-presets';
-import { ToolButton } from '../../../components/ToolButton';
+import { ToolButton } from '../../../components/controls/ToolButton';
 import { useDrawContext, useToolSettings } from '../draw-context';
 import { selectTool } from '../tool-settings';
 import { ColorWheelIcon } from './ColorWheelIcon';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHaptics } from '../../../app/useHaptics';
-import { useToast } from '../../../components/useToast';
+import { useToast } from '../../../components/toast/useToast';
 import type { CanvasDecoration } from '../../../drawing/canvas/content-recorder';
 import { readCanvasColor } from '../../../drawing/canvas/read-canvas-color';
 import { updateLayer } from '../../../drawing/document/layer-edits';

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '../../../app/useEditor';
 import { useOnBackground } from '../../../app/useOnBackground';
-import { useToast } from '../../../components/useToast';
+import { useToast } from '../../../components/toast/useToast';
 import { createDrawingSaver } from '../../../drawing/document/drawing-saver';
 import { Autosaver, type SaveStatus } from '../../../editor/autosaver';
 import { useDrawContext } from '../draw-context';

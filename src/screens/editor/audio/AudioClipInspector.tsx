@@ -8,9 +8,9 @@ import { getSound } from '../../../catalog/sounds';
 import { SpeakerPicker } from '../../../components/audio/SpeakerPicker';
 import { useAudioPreview } from '../../../components/audio/useAudioPreview';
 import { VolumeSlider } from '../../../components/audio/VolumeSlider';
-import { IconButton } from '../../../components/IconButton';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useEdit } from '../../../components/useEdit';
+import { IconButton } from '../../../components/controls/IconButton';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { useEdit } from '../../../components/hooks/useEdit';
 import { useLanguage } from '../../../i18n/useLanguage';
 import {
   removeAudioClip,

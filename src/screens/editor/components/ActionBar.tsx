@@ -7,7 +7,7 @@ import Type from 'lucide-react-native/icons/type';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ToolButton } from '../../../components/ToolButton';
+import { ToolButton } from '../../../components/controls/ToolButton';
 import { useColors } from '../../../theme/useColors';
 import { useLayout } from '../../../theme/useLayout';
 import { useEditorContext } from '../editor-context';

@@ -6,7 +6,7 @@ import {
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../../app/useApplication';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
 
 interface CloseGuardProps {
   /** The editor stays open if it resolves to false. */

@@ -3,8 +3,8 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useEditorState } from '../../../app/useEditor';
-import { IconButton } from '../../../components/IconButton';
-import { NavigationBar } from '../../../components/NavigationBar';
+import { IconButton } from '../../../components/controls/IconButton';
+import { NavigationBar } from '../../../components/layout/NavigationBar';
 import { listScenes } from '../../../project/cartoon-operations';
 import { useEditorContext } from '../editor-context';
 

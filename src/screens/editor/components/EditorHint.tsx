@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApplication } from '../../../app/useApplication';
 import { useEditorState } from '../../../app/useEditor';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/images/Icon';
+import { IconButton } from '../../../components/controls/IconButton';
 import { useActiveAccessor } from '../hooks/useActiveTrack';
 
 type HintName =

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useScreenInsets } from '../../../components/useScreenInsets';
+import { useScreenInsets } from '../../../components/layout/useScreenInsets';
 import { clampNumber } from '../../../geometry/scalar';
 import { getSceneSize } from '../../../project/scene-size';
 import { useLayout } from '../../../theme/useLayout';

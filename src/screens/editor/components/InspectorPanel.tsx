@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { ControlText } from '../../../components/ControlText';
-import { IconButton } from '../../../components/IconButton';
+import { ControlText } from '../../../components/text/ControlText';
+import { IconButton } from '../../../components/controls/IconButton';
 import { SurfaceContext } from '../../../components/surface';
 
 interface InspectorPanelProps {

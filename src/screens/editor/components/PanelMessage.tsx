@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Illustration } from '../../../components/Illustration';
+import { AppText } from '../../../components/text/AppText';
+import { Button } from '../../../components/controls/Button';
+import { Illustration } from '../../../components/images/Illustration';
 import { useLayout } from '../../../theme/useLayout';
 
 interface PanelMessageProps {

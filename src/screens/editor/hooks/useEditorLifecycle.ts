@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { useEditorState } from '../../../app/useEditor';
 import { useOnBackground } from '../../../app/useOnBackground';
 import { NO_ZOOM } from '../../../components/stage/zoom-interactions';
-import { useBackHandler } from '../../../components/useBackHandler';
+import { useBackHandler } from '../../../components/hooks/useBackHandler';
 import { useEditorContext, useViewState } from '../editor-context';
 
 /** Pauses and saves when the editor loses the screen, and resets view state that no longer applies. */

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '../../../app/useEditor';
-import { useToast } from '../../../components/useToast';
+import { useToast } from '../../../components/toast/useToast';
 
 /** Shows a failed save, with Retry, until a save succeeds. */
 export function useSaveFailureToast(): void {

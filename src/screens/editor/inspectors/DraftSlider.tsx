@@ -1,4 +1,4 @@
-import { Slider } from '../../../components/Slider';
+import { Slider } from '../../../components/slider/Slider';
 import { clampNumber, roundNumber } from '../../../geometry/scalar';
 import type { Scene } from '../../../project/schema/scene';
 import { useEditorContext } from '../editor-context';

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { storePose } from '../../../animation/gesture-edits';
 import { samplePose } from '../../../animation/sample-pose';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
 import { normalizeAngle } from '../../../geometry/angle';
 import {
   getCharacter,

@@ -2,7 +2,7 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnyTrackAccessor } from '../../../animation/track-edits';
-import { PromptDialog } from '../../../components/PromptDialog';
+import { PromptDialog } from '../../../components/modal/PromptDialog';
 import { MAX_NAME_LENGTH } from '../../../project/limits';
 import {
   removeNode,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Switch } from '../../../components/Switch';
+import { AppText } from '../../../components/text/AppText';
+import { Switch } from '../../../components/controls/Switch';
 
 interface SwitchRowProps {
   label: string;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, View } from 'react-native';
-import { ToolButton } from '../../../components/ToolButton';
+import { ToolButton } from '../../../components/controls/ToolButton';
 import { useLayout } from '../../../theme/useLayout';
 
 export interface Tool {

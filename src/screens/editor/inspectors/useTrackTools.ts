@@ -9,7 +9,7 @@ import {
   mirrorRange,
 } from '../../../animation/track-edits';
 import { useEditorState } from '../../../app/useEditor';
-import { useToast } from '../../../components/useToast';
+import { useToast } from '../../../components/toast/useToast';
 import type { FrameRange } from '../../../project/schema/track';
 import { useEditorContext, useViewState } from '../editor-context';
 import { useLiveValue } from '../hooks/useLiveValue';

@@ -7,8 +7,8 @@ import {
 } from '../../../animation/motions/bake-motion';
 import { useEditorState } from '../../../app/useEditor';
 import { getMotionPreset } from '../../../catalog/motions';
-import { Button } from '../../../components/Button';
-import { InlineMessage } from '../../../components/InlineMessage';
+import { Button } from '../../../components/controls/Button';
+import { InlineMessage } from '../../../components/status/InlineMessage';
 import { formatTimecode } from '../../../i18n/format-time';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { getAvailableFrameCount } from '../../../project/cartoon-duration';

@@ -3,9 +3,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MotionSettings } from '../../../animation/motions/bake-motion';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 
 const SPEEDS = [
   { name: 'slow', value: 0.7 },

@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { InlineMessage } from '../../../components/InlineMessage';
+import { AppText } from '../../../components/text/AppText';
+import { Button } from '../../../components/controls/Button';
+import { InlineMessage } from '../../../components/status/InlineMessage';
 import { formatDuration } from '../../../i18n/format-time';
 import { useEditorContext } from '../editor-context';
 import { usePuppetry, usePuppetryState } from './puppetry-context';

@@ -2,11 +2,11 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApplication } from '../../../app/useApplication';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { InlineMessage } from '../../../components/InlineMessage';
-import { Switch } from '../../../components/Switch';
+import { AppText } from '../../../components/text/AppText';
+import { Button } from '../../../components/controls/Button';
+import { Icon } from '../../../components/images/Icon';
+import { InlineMessage } from '../../../components/status/InlineMessage';
+import { Switch } from '../../../components/controls/Switch';
 import { usePuppetry, usePuppetryState } from './puppetry-context';
 import { isTakeInProgress } from './puppetry-session';
 

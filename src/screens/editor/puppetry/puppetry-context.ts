@@ -5,7 +5,7 @@ import { useOnBackground } from '../../../app/useOnBackground';
 import { useRequiredContext } from '../../../app/useRequiredContext';
 import { useVoiceRecorder } from '../../../components/audio/useVoiceRecorder';
 import type { RecorderFailure } from '../../../components/audio/voice-recorder';
-import type { Permission } from '../../../components/usePermission';
+import type { Permission } from '../../../components/hooks/usePermission';
 import { useEditorContext, useViewState } from '../editor-context';
 import { PuppetrySession, type PuppetryState } from './puppetry-session';
 

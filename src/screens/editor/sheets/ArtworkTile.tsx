@@ -1,7 +1,7 @@
 import type { LocalizedText } from '../../../catalog/artwork-types';
-import { ControlText } from '../../../components/ControlText';
-import { Illustration } from '../../../components/Illustration';
-import { Tile } from '../../../components/Tile';
+import { ControlText } from '../../../components/text/ControlText';
+import { Illustration } from '../../../components/images/Illustration';
+import { Tile } from '../../../components/controls/Tile';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { AssetModule } from '../../../services/bundled-assets';
 

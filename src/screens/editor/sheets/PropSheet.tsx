@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Prop } from '../../../catalog/artwork-types';
 import { PROPS } from '../../../catalog/props';
-import { Grid } from '../../../components/Grid';
-import { Sheet } from '../../../components/Sheet';
+import { Grid } from '../../../components/layout/Grid';
+import { Sheet } from '../../../components/modal/Sheet';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { createPropLayer, findSpawnPoint } from '../../../project/create-node';
 import { addNode } from '../../../project/node-operations';

@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditorState } from '../../../app/useEditor';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { Grid } from '../../../components/Grid';
-import { PromptDialog } from '../../../components/PromptDialog';
-import { Sheet } from '../../../components/Sheet';
-import { ToolButton } from '../../../components/ToolButton';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
+import { Grid } from '../../../components/layout/Grid';
+import { PromptDialog } from '../../../components/modal/PromptDialog';
+import { Sheet } from '../../../components/modal/Sheet';
+import { ToolButton } from '../../../components/controls/ToolButton';
 import { getContentName } from '../../../components/film/content-name';
 import {
   copyContent,

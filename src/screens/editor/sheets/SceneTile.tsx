@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { getBackdrop } from '../../../catalog/backdrops';
-import { ControlText } from '../../../components/ControlText';
-import { Illustration } from '../../../components/Illustration';
-import { Tile } from '../../../components/Tile';
+import { ControlText } from '../../../components/text/ControlText';
+import { Illustration } from '../../../components/images/Illustration';
+import { Tile } from '../../../components/controls/Tile';
 import { formatDuration } from '../../../i18n/format-time';
 import { listCharacters } from '../../../project/node-operations';
 import type { Scene } from '../../../project/schema/scene';
-import { NodeThumbnail } from '../../../components/NodeThumbnail';
+import { NodeThumbnail } from '../../../components/images/NodeThumbnail';
 
 const MAX_PORTRAIT_COUNT = 3;
 

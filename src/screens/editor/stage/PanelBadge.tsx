@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Badge } from '../../../components/Badge';
+import { Badge } from '../../../components/status/Badge';
 import { useEditorContext } from '../editor-context';
 import { usePuppetryState } from '../puppetry/puppetry-context';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useEditorState } from '../../../app/useEditor';
-import { Spinner } from '../../../components/Spinner';
+import { Spinner } from '../../../components/status/Spinner';
 import { PictureCanvas } from '../../../components/stage/PictureCanvas';
 import { useMeasuredSize } from '../../../components/stage/useMeasuredSize';
 import type { DrawFunction } from '../../../components/stage/usePublishedPicture';

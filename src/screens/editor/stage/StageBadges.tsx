@@ -2,8 +2,8 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Badge } from '../../../components/Badge';
-import { Touchable } from '../../../components/Touchable';
+import { Badge } from '../../../components/status/Badge';
+import { Touchable } from '../../../components/controls/Touchable';
 import { NO_ZOOM } from '../../../components/stage/zoom-interactions';
 import { useEditorContext } from '../editor-context';
 import {

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
 import { type EditorContext, useEditorContext } from '../editor-context';
 import { useLiveValue } from '../hooks/useLiveValue';
 import { clampFrame } from './timeline-model';

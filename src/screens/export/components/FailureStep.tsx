@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/status/EmptyState';
 import { describeOutput } from '../../../components/film/describe-film';
-import { NavigationBar } from '../../../components/NavigationBar';
-import { Screen } from '../../../components/Screen';
-import { useAnnouncement } from '../../../components/useAnnouncement';
+import { NavigationBar } from '../../../components/layout/NavigationBar';
+import { Screen } from '../../../components/layout/Screen';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import type { ExportPlan } from '../../../export/export-plan';
 import {
   formatResolution,

@@ -3,10 +3,10 @@ import Images from 'lucide-react-native/icons/images';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ControlText } from '../../../components/ControlText';
-import { Icon } from '../../../components/Icon';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Tile } from '../../../components/Tile';
+import { ControlText } from '../../../components/text/ControlText';
+import { Icon } from '../../../components/images/Icon';
+import { SectionHeading } from '../../../components/text/SectionHeading';
+import { Tile } from '../../../components/controls/Tile';
 import { type ExportPlan, getOutputFps } from '../../../export/export-plan';
 import { FILM_FORMATS, type FilmFormat } from '../../../project/schema/film';
 

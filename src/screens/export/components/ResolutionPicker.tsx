@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { isResolutionLocked } from '../../../billing/export-permission';
-import { Card } from '../../../components/Card';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { usePaywall } from '../../../components/usePaywall';
+import { Card } from '../../../components/layout/Card';
+import { SectionHeading } from '../../../components/text/SectionHeading';
+import { usePaywall } from '../../../components/hooks/usePaywall';
 import { estimateFileBytes } from '../../../export/estimate-size';
 import type { ExportPlan } from '../../../export/export-plan';
 import { useFormatters } from '../../../i18n/useFormatters';

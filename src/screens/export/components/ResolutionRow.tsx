@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/text/AppText';
 import { joinClassNames } from '../../../components/class-names';
-import { ProBadge } from '../../../components/ProBadge';
-import { Radio } from '../../../components/Radio';
+import { ProBadge } from '../../../components/status/ProBadge';
+import { Radio } from '../../../components/controls/Radio';
 import { type ExportPlan, MAX_RESOLUTIONS } from '../../../export/export-plan';
 import {
   formatResolution,

@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { Spinner } from '../../../components/Spinner';
+import { AppText } from '../../../components/text/AppText';
+import { Card } from '../../../components/layout/Card';
+import { Icon } from '../../../components/images/Icon';
+import { Row } from '../../../components/layout/Row';
+import { Spinner } from '../../../components/status/Spinner';
 import {
   EXPORT_STAGES,
   type ExportProgress,

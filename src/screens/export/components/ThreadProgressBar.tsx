@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Mascot } from '../../../components/Mascot';
+import { Mascot } from '../../../components/images/Mascot';
 import { useMeasuredSize } from '../../../components/stage/useMeasuredSize';
 import { useColors } from '../../../theme/useColors';
 

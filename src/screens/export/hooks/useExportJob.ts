@@ -2,7 +2,7 @@ import throttle from 'lodash.throttle';
 import { useEffect, useRef, useState } from 'react';
 import { useApplication } from '../../../app/useApplication';
 import { useHaptics } from '../../../app/useHaptics';
-import { usePaywall } from '../../../components/usePaywall';
+import { usePaywall } from '../../../components/hooks/usePaywall';
 import {
   ProRequiredError,
   UnsupportedSizeError,

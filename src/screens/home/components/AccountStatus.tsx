@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAuthState, useSyncStatus } from '../../../app/useAccount';
-import { ControlText } from '../../../components/ControlText';
-import { StatusDot } from '../../../components/StatusDot';
+import { ControlText } from '../../../components/text/ControlText';
+import { StatusDot } from '../../../components/status/StatusDot';
 
 const TONES = {
   guest: 'secondary',

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
-import { ControlText } from '../../../components/ControlText';
-import { Illustration } from '../../../components/Illustration';
-import { NAVIGATION_BAR_HEIGHT } from '../../../components/NavigationBar';
+import { ControlText } from '../../../components/text/ControlText';
+import { Illustration } from '../../../components/images/Illustration';
+import { NAVIGATION_BAR_HEIGHT } from '../../../components/layout/NavigationBar';
 import { useLayout } from '../../../theme/useLayout';
 
 interface HomeHeaderProps {

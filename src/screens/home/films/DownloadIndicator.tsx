@@ -4,7 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Icon } from '../../../components/Icon';
+import { Icon } from '../../../components/images/Icon';
 import { useColors } from '../../../theme/useColors';
 import type { DownloadState } from './useFilmDownloads';
 

@@ -3,10 +3,13 @@ import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../../app/useApplication';
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import {
+  ActionSheet,
+  type SheetAction,
+} from '../../../components/modal/ActionSheet';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
 import { describeFilm } from '../../../components/film/describe-film';
-import { useFailureToast } from '../../../components/useFailureToast';
+import { useFailureToast } from '../../../components/toast/useFailureToast';
 import {
   canSaveToGallery,
   MAX_GALLERY_FRAME_COUNT,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/text/AppText';
 import { SyncBadge } from '../projects/SyncBadge';
 import { useBadgeKind } from '../projects/useBadgeKind';
 import type { FilmItemProps } from './film-item-props';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../../../components/class-names';
 import { Checkerboard } from '../../../components/film/Checkerboard';
-import { MediaImage } from '../../../components/MediaImage';
-import { MediaThumbnail } from '../../../components/MediaThumbnail';
+import { MediaImage } from '../../../components/images/MediaImage';
+import { MediaThumbnail } from '../../../components/images/MediaThumbnail';
 import { DownloadIndicator } from './DownloadIndicator';
 import type { FilmItemProps } from './film-item-props';
 

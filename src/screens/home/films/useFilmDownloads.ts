@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuthState } from '../../../app/useAccount';
 import { useApplication } from '../../../app/useApplication';
-import { useFailureToast } from '../../../components/useFailureToast';
-import { useToast } from '../../../components/useToast';
+import { useFailureToast } from '../../../components/toast/useFailureToast';
+import { useToast } from '../../../components/toast/useToast';
 import type { StoredFilm } from '../../../storage/film-repository';
 
 /** The fraction received so far, or the outcome of the last attempt. */

@@ -3,13 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
-import { AppText } from '../../../components/AppText';
-import { CappedFontScale } from '../../../components/CappedFontScale';
-import { Felt } from '../../../components/Felt';
-import { Icon } from '../../../components/Icon';
-import { Illustration } from '../../../components/Illustration';
-import { Touchable } from '../../../components/Touchable';
-import { useIsPro } from '../../../components/useIsPro';
+import { AppText } from '../../../components/text/AppText';
+import { CappedFontScale } from '../../../components/text/CappedFontScale';
+import { Felt } from '../../../components/images/Felt';
+import { Icon } from '../../../components/images/Icon';
+import { Illustration } from '../../../components/images/Illustration';
+import { Touchable } from '../../../components/controls/Touchable';
+import { useIsPro } from '../../../components/hooks/useIsPro';
 
 const FELT_COLOR = '#4B3AA0';
 

@@ -2,9 +2,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { PromptDialog } from '../../../components/PromptDialog';
+import {
+  ActionSheet,
+  type SheetAction,
+} from '../../../components/modal/ActionSheet';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
+import { PromptDialog } from '../../../components/modal/PromptDialog';
 import { MAX_TITLE_LENGTH } from '../../../project/limits';
 import type { ProjectSummary } from '../../../storage/project-summary';
 import { RESTORABLE_DAY_COUNT } from '../../../storage/record-state';

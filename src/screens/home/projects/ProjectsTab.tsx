@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHaptics } from '../../../app/useHaptics';
-import { CardList } from '../../../components/CardList';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { useCurrentMinute } from '../../../components/useCurrentMinute';
+import { CardList } from '../../../components/layout/CardList';
+import { SectionHeading } from '../../../components/text/SectionHeading';
+import { useCurrentMinute } from '../../../components/hooks/useCurrentMinute';
 import type { ProjectSummary } from '../../../storage/project-summary';
 import { EmptyProjects } from './EmptyProjects';
 import { ProBanner } from './ProBanner';

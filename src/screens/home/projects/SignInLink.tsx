@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAuthState } from '../../../app/useAccount';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 
 export function SignInLink(): React.JSX.Element | null {
   const { t } = useTranslation();

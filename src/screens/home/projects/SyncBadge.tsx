@@ -5,8 +5,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ControlText } from '../../../components/ControlText';
-import { Icon } from '../../../components/Icon';
+import { ControlText } from '../../../components/text/ControlText';
+import { Icon } from '../../../components/images/Icon';
 import type { BadgeKind } from './useBadgeKind';
 
 const APPEARANCES = {

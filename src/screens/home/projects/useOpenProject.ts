@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../../app/useApplication';
-import { useToast } from '../../../components/useToast';
+import { useToast } from '../../../components/toast/useToast';
 import type { ProjectSummary } from '../../../storage/project-summary';
 
 /** Returns a function that opens a project in the editor, and reports a recovery or a failure. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../../app/useApplication';
-import { useToast } from '../../../components/useToast';
+import { useToast } from '../../../components/toast/useToast';
 import { MAX_TITLE_LENGTH } from '../../../project/limits';
 import { appendSuffix } from '../../../project/text';
 import { StorageFullError } from '../../../services/file-system';

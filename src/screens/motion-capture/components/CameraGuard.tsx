@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { PermissionDenied } from '../../../components/PermissionDenied';
-import { Spinner } from '../../../components/Spinner';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/status/EmptyState';
+import { PermissionDenied } from '../../../components/status/PermissionDenied';
+import { Spinner } from '../../../components/status/Spinner';
 import type { CameraFacing } from '../../../services/camera';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 

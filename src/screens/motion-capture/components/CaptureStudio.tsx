@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { joinClassNames } from '../../../components/class-names';
-import { DiscardGuard } from '../../../components/DiscardGuard';
-import { EmptyState } from '../../../components/EmptyState';
+import { DiscardGuard } from '../../../components/modal/DiscardGuard';
+import { EmptyState } from '../../../components/status/EmptyState';
 import { useLayout } from '../../../theme/useLayout';
 import {
   type CaptureOptions,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/text/AppText';
 import { useLayout } from '../../../theme/useLayout';
 
 interface ControlBarProps {

@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 
 interface CountdownProps {
   remainingSeconds: number;

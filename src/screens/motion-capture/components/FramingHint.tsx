@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Framing } from '../../../capture/framing';
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { useAnnouncement } from '../../../components/useAnnouncement';
+import { AppText } from '../../../components/text/AppText';
+import { Badge } from '../../../components/status/Badge';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 
 interface FramingHintProps {
   framing: Framing;

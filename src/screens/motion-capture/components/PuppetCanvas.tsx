@@ -5,7 +5,7 @@ import {
 } from '../../../animation/evaluate-scene';
 import { samplePose } from '../../../animation/sample-pose';
 import { useProjectFormat } from '../../../app/useEditor';
-import { Spinner } from '../../../components/Spinner';
+import { Spinner } from '../../../components/status/Spinner';
 import { PictureCanvas } from '../../../components/stage/PictureCanvas';
 import type { DrawFunction } from '../../../components/stage/usePublishedPicture';
 import { useSceneResources } from '../../../components/stage/useSceneResources';

@@ -1,8 +1,8 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { RecordButton } from '../../../components/RecordButton';
-import { ToolButton } from '../../../components/ToolButton';
+import { RecordButton } from '../../../components/controls/RecordButton';
+import { ToolButton } from '../../../components/controls/ToolButton';
 import type { CaptureSession } from '../hooks/useCaptureSession';
 import { CharacterButton } from './CharacterButton';
 import { ControlBar } from './ControlBar';

@@ -3,8 +3,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Take } from '../../../capture/take';
-import { ReplayButton } from '../../../components/ReplayButton';
-import { ToolButton } from '../../../components/ToolButton';
+import { ReplayButton } from '../../../components/controls/ReplayButton';
+import { ToolButton } from '../../../components/controls/ToolButton';
 import type { CaptureSession } from '../hooks/useCaptureSession';
 import { ControlBar } from './ControlBar';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/status/EmptyState';
 import type { Character } from '../../../project/schema/character';
 import type { ScreenProps } from '../../../types/routes';
 

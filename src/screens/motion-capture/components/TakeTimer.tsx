@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Badge } from '../../../components/Badge';
+import { Badge } from '../../../components/status/Badge';
 import { formatDuration } from '../../../i18n/format-time';
 import type { TakeRecorder } from '../take-recorder';
 

@@ -3,7 +3,7 @@ import { useApplication } from '../../../app/useApplication';
 import {
   type Permission,
   usePermission,
-} from '../../../components/usePermission';
+} from '../../../components/hooks/usePermission';
 import type { CameraFacing } from '../../../services/camera';
 
 interface CameraAccess extends Permission {

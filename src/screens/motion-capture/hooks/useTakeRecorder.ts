@@ -10,8 +10,8 @@ import {
   type Take,
 } from '../../../capture/take';
 import { useMixedAudio } from '../../../components/audio/useMixedAudio';
-import { useEdit } from '../../../components/useEdit';
-import { useToast } from '../../../components/useToast';
+import { useEdit } from '../../../components/hooks/useEdit';
+import { useToast } from '../../../components/toast/useToast';
 import { type RecorderState, TakeRecorder } from '../take-recorder';
 
 export interface TakeControls {

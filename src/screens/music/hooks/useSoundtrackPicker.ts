@@ -2,9 +2,9 @@ import { useEditorState } from '../../../app/useEditor';
 import { planSoundtrackPreview } from '../../../audio/mix-plan';
 import type { MusicTrack } from '../../../catalog/music';
 import { useAudioPreview } from '../../../components/audio/useAudioPreview';
-import { useEdit } from '../../../components/useEdit';
-import { useIsPro } from '../../../components/useIsPro';
-import { usePaywall } from '../../../components/usePaywall';
+import { useEdit } from '../../../components/hooks/useEdit';
+import { useIsPro } from '../../../components/hooks/useIsPro';
+import { usePaywall } from '../../../components/hooks/usePaywall';
 import type { Soundtrack } from '../../../project/schema/project';
 
 export interface SoundtrackPicker {

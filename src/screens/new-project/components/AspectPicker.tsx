@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
-import { ControlText } from '../../../components/ControlText';
-import { Grid } from '../../../components/Grid';
-import { Illustration } from '../../../components/Illustration';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Tile } from '../../../components/Tile';
+import { ControlText } from '../../../components/text/ControlText';
+import { Grid } from '../../../components/layout/Grid';
+import { Illustration } from '../../../components/images/Illustration';
+import { SectionHeading } from '../../../components/text/SectionHeading';
+import { Tile } from '../../../components/controls/Tile';
 import { type Aspect, ASPECTS } from '../../../project/schema/project';
 import { useLayout } from '../../../theme/useLayout';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SectionHeading } from '../../../components/text/SectionHeading';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { FRAME_RATES, type FrameRate } from '../../../project/schema/project';
 
 interface FrameRatePickerProps {

@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Illustration } from '../../../components/Illustration';
-import { Spinner } from '../../../components/Spinner';
-import { Tile } from '../../../components/Tile';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/images/Icon';
+import { Illustration } from '../../../components/images/Illustration';
+import { Spinner } from '../../../components/status/Spinner';
+import { Tile } from '../../../components/controls/Tile';
 import type { AssetModule } from '../../../services/bundled-assets';
 import { useLayout } from '../../../theme/useLayout';
 

@@ -4,8 +4,8 @@ import Music from 'lucide-react-native/icons/music';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/images/Icon';
 import { useThemeName } from '../../../theme/theme-context';
 import { useLayout } from '../../../theme/useLayout';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getMonthlyAmount } from '../../../billing/prices';
-import { AppText } from '../../../components/AppText';
-import { ProBadge } from '../../../components/ProBadge';
-import { Radio } from '../../../components/Radio';
-import { Tile } from '../../../components/Tile';
+import { AppText } from '../../../components/text/AppText';
+import { ProBadge } from '../../../components/status/ProBadge';
+import { Radio } from '../../../components/controls/Radio';
+import { Tile } from '../../../components/controls/Tile';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { Price } from '../../../services/billing';
 import { formatPrice } from '../format-price';

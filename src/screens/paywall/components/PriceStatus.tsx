@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Spinner } from '../../../components/Spinner';
+import { AppText } from '../../../components/text/AppText';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { Spinner } from '../../../components/status/Spinner';
 import { StoreUnavailableError } from '../../../services/billing';
 
 interface PriceStatusProps {

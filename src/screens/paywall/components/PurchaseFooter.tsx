@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { AppText } from '../../../components/text/AppText';
+import { Button } from '../../../components/controls/Button';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { Price } from '../../../services/billing';
 import { formatPrice } from '../format-price';

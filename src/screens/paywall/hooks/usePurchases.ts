@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../../app/useApplication';
 import { useHaptics } from '../../../app/useHaptics';
-import { useToast } from '../../../components/useToast';
+import { useToast } from '../../../components/toast/useToast';
 import { type Plan, StoreUnavailableError } from '../../../services/billing';
 
 interface Purchases {

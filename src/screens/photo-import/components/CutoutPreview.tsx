@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Felt } from '../../../components/Felt';
-import { MediaImage } from '../../../components/MediaImage';
+import { AppText } from '../../../components/text/AppText';
+import { Felt } from '../../../components/images/Felt';
+import { MediaImage } from '../../../components/images/MediaImage';
 import type { Bitmap } from '../../../project/schema/layer';
 
 /** A mid tone, on which both leftover paper and dark lines show. */

@@ -4,11 +4,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { AppText } from '../../../components/text/AppText';
+import { Card } from '../../../components/layout/Card';
 import { joinClassNames } from '../../../components/class-names';
-import { Illustration } from '../../../components/Illustration';
-import { Row } from '../../../components/Row';
+import { Illustration } from '../../../components/images/Illustration';
+import { Row } from '../../../components/layout/Row';
 import { useLayout } from '../../../theme/useLayout';
 
 export function PhotoTips(): React.JSX.Element {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { NavigationBar } from '../../../components/NavigationBar';
-import { Screen } from '../../../components/Screen';
+import { Button } from '../../../components/controls/Button';
+import { NavigationBar } from '../../../components/layout/NavigationBar';
+import { Screen } from '../../../components/layout/Screen';
 import { useLayout } from '../../../theme/useLayout';
 
 interface LibraryAction {

@@ -1,4 +1,4 @@
-import { MediaImage } from '../../../components/MediaImage';
+import { MediaImage } from '../../../components/images/MediaImage';
 import { getArtworkBounds } from '../../../project/reusable-characters';
 import type { Character } from '../../../project/schema/character';
 import { useColors } from '../../../theme/useColors';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Puppet } from '../../../catalog/artwork-types';
-import { Illustration } from '../../../components/Illustration';
+import { Illustration } from '../../../components/images/Illustration';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { createPuppetCharacter } from '../../../project/create-node';
 import { type CardSelectionProps, CharacterCard } from './CharacterCard';

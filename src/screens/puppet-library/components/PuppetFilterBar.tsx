@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '../../../components/Chip';
+import { Chip } from '../../../components/controls/Chip';
 import { useLayout } from '../../../theme/useLayout';
 
 const FILTERS = ['all', 'free', 'pro', 'mine'] as const;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEditor } from '../../../app/useEditor';
-import { useEdit } from '../../../components/useEdit';
+import { useEdit } from '../../../components/hooks/useEdit';
 import type { Point } from '../../../geometry/point';
 import { findSpawnPoint } from '../../../project/create-node';
 import { addNode } from '../../../project/node-operations';

@@ -14,7 +14,7 @@ import {
   NO_ZOOM,
   type Zoom,
 } from '../../../components/stage/zoom-interactions';
-import { useNudgeActions } from '../../../components/useNudgeActions';
+import { useNudgeActions } from '../../../components/hooks/useNudgeActions';
 import { getDistance, interpolatePoint } from '../../../geometry/point';
 import type { Size } from '../../../geometry/rect';
 import { clampNumber } from '../../../geometry/scalar';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ControlText } from '../../../components/ControlText';
-import { RangeSlider } from '../../../components/RangeSlider';
+import { ControlText } from '../../../components/text/ControlText';
+import { RangeSlider } from '../../../components/slider/RangeSlider';
 import type { Bone } from '../../../project/schema/bone';
 import { updateBone } from '../../../rig/skeleton-edits';
 import { useThrottledView } from '../hooks/useThrottledView';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
-import { MediaImage } from '../../../components/MediaImage';
-import { Row } from '../../../components/Row';
-import { Sheet } from '../../../components/Sheet';
+import { Card } from '../../../components/layout/Card';
+import { Chip } from '../../../components/controls/Chip';
+import { MediaImage } from '../../../components/images/MediaImage';
+import { Row } from '../../../components/layout/Row';
+import { Sheet } from '../../../components/modal/Sheet';
 import {
   bindLayer,
   createRigidBinding,

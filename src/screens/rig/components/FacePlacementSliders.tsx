@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Slider } from '../../../components/Slider';
+import { Slider } from '../../../components/slider/Slider';
 import type { FaceAttachment } from '../../../project/schema/character';
 import { MAX_FACE_SCALE, MIN_FACE_SCALE } from '../../../rig/face-placement';
 import { commitFacePlacement, previewFacePlacement } from '../canvas/face-tool';

@@ -3,7 +3,7 @@ import Spline from 'lucide-react-native/icons/spline';
 import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
+import { Card } from '../../../components/layout/Card';
 import type { Bone } from '../../../project/schema/bone';
 import {
   isHandlePinned,

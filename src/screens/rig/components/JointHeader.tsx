@@ -5,12 +5,15 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { Chip } from '../../../components/Chip';
-import { ControlText } from '../../../components/ControlText';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { Touchable } from '../../../components/Touchable';
+import {
+  ActionSheet,
+  type SheetAction,
+} from '../../../components/modal/ActionSheet';
+import { Chip } from '../../../components/controls/Chip';
+import { ControlText } from '../../../components/text/ControlText';
+import { Icon } from '../../../components/images/Icon';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Touchable } from '../../../components/controls/Touchable';
 import { BONE_ROLES, type BoneRole } from '../../../project/schema/bone';
 import { inferRoles } from '../../../rig/infer-roles';
 import {

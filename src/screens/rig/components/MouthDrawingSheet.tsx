@@ -5,12 +5,12 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MOUTH_SETS } from '../../../catalog/faces';
-import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Button } from '../../../components/controls/Button';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
 import { InkPad } from '../../../components/ink-pad/InkPad';
-import { InlineMessage } from '../../../components/InlineMessage';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Sheet } from '../../../components/Sheet';
+import { InlineMessage } from '../../../components/status/InlineMessage';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { Sheet } from '../../../components/modal/Sheet';
 import {
   MOUTH_SHAPES,
   type MouthShape,

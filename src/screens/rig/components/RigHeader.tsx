@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Brush from 'lucide-react-native/icons/brush';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { NavigationBar } from '../../../components/NavigationBar';
-import { useBackHandler } from '../../../components/useBackHandler';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { NavigationBar } from '../../../components/layout/NavigationBar';
+import { useBackHandler } from '../../../components/hooks/useBackHandler';
 import { useRig, useRigView } from '../rig-context';
 import { type RigMode, setRigMode } from '../rig-view';
 

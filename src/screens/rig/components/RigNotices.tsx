@@ -1,9 +1,9 @@
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { InlineMessage } from '../../../components/InlineMessage';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { InlineMessage } from '../../../components/status/InlineMessage';
 import {
   bindUnboundLayers,
   listUnboundLayers,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { joinClassNames } from '../../../components/class-names';
-import { Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/layout/Screen';
 import type { Character } from '../../../project/schema/character';
 import { useLayout } from '../../../theme/useLayout';
 import { RigCanvas } from '../canvas/RigCanvas';

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { ControlText } from '../../../components/ControlText';
-import { Icon } from '../../../components/Icon';
-import { Switch } from '../../../components/Switch';
+import { ControlText } from '../../../components/text/ControlText';
+import { Icon } from '../../../components/images/Icon';
+import { Switch } from '../../../components/controls/Switch';
 import type { Tone } from '../../../components/tone';
 
 interface SwitchCellProps {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { storeBitmap } from '../../../app/store-bitmap';
 import { useApplication } from '../../../app/useApplication';
-import { useToast } from '../../../components/useToast';
+import { useToast } from '../../../components/toast/useToast';
 import { waitForPaint } from '../../../components/wait-for-paint';
 import { createCharacterLayer } from '../../../project/create-node';
 import type { Bitmap } from '../../../project/schema/layer';

@@ -4,7 +4,7 @@ import { createCharacterState } from '../../../animation/evaluate-character';
 import { useEditor } from '../../../app/useEditor';
 import { useHaptics } from '../../../app/useHaptics';
 import { useImages } from '../../../components/stage/useImages';
-import { useEdit } from '../../../components/useEdit';
+import { useEdit } from '../../../components/hooks/useEdit';
 import type { Rect } from '../../../geometry/rect';
 import { createRestPose } from '../../../project/create-track';
 import {

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../../app/useApplication';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { describeFailure } from '../../../components/describe-failure';
-import { InlineMessage } from '../../../components/InlineMessage';
-import { useToast } from '../../../components/useToast';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
+import { describeFailure } from '../../../components/toast/describe-failure';
+import { InlineMessage } from '../../../components/status/InlineMessage';
+import { useToast } from '../../../components/toast/useToast';
 import { deleteAccount } from '../../../sync/leave-account';
 
 interface DeleteAccountDialogProps {

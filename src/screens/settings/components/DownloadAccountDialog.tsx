@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../../app/useApplication';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { describeFailure } from '../../../components/describe-failure';
-import { InlineMessage } from '../../../components/InlineMessage';
+import { AppText } from '../../../components/text/AppText';
+import { Button } from '../../../components/controls/Button';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
+import { describeFailure } from '../../../components/toast/describe-failure';
+import { InlineMessage } from '../../../components/status/InlineMessage';
 import { downloadAccount } from '../../../sync/leave-account';
 
 interface DownloadAccountDialogProps {

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuthState } from '../../../app/useAccount';
 import { useApplication } from '../../../app/useApplication';
-import { Card } from '../../../components/Card';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { describeFailure } from '../../../components/describe-failure';
-import { InlineMessage } from '../../../components/InlineMessage';
-import { Row } from '../../../components/Row';
-import { Switch } from '../../../components/Switch';
+import { Card } from '../../../components/layout/Card';
+import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
+import { describeFailure } from '../../../components/toast/describe-failure';
+import { InlineMessage } from '../../../components/status/InlineMessage';
+import { Row } from '../../../components/layout/Row';
+import { Switch } from '../../../components/controls/Switch';
 import { signOutAndRemoveSyncedWork } from '../../../sync/leave-account';
 
 interface SignOutDialogProps {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/text/AppText';
 import { joinClassNames } from '../../../components/class-names';
-import { Skeleton } from '../../../components/Skeleton';
+import { Skeleton } from '../../../components/status/Skeleton';
 
 interface UsageSegment {
   byteCount: number;

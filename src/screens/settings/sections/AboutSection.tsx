@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import packageJson from '../../../../package.json';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Illustration } from '../../../components/Illustration';
-import { Row } from '../../../components/Row';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { AppText } from '../../../components/text/AppText';
+import { Card } from '../../../components/layout/Card';
+import { Illustration } from '../../../components/images/Illustration';
+import { Row } from '../../../components/layout/Row';
+import { SectionHeading } from '../../../components/text/SectionHeading';
 
 export function AboutSection(): React.JSX.Element {
   const { t } = useTranslation();

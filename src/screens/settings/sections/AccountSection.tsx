@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { useAuthState, useUnownedWork } from '../../../app/useAccount';
 import { ILLUSTRATIONS } from '../../../catalog/illustrations';
 import { PUPPETS } from '../../../catalog/puppets';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Illustration } from '../../../components/Illustration';
-import { Row } from '../../../components/Row';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { StatusDot } from '../../../components/StatusDot';
+import { AppText } from '../../../components/text/AppText';
+import { Card } from '../../../components/layout/Card';
+import { Illustration } from '../../../components/images/Illustration';
+import { Row } from '../../../components/layout/Row';
+import { SectionHeading } from '../../../components/text/SectionHeading';
+import { StatusDot } from '../../../components/status/StatusDot';
 import { SyncStatusRow } from '../components/SyncStatusRow';
 import { ICON_BACKGROUNDS } from '../icon-backgrounds';
 

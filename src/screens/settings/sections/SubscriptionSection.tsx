@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useApplication } from '../../../app/useApplication';
-import { Card } from '../../../components/Card';
-import { ProBadge } from '../../../components/ProBadge';
-import { Row } from '../../../components/Row';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { useIsPro } from '../../../components/useIsPro';
-import { useOpenLink } from '../../../components/useOpenLink';
+import { Card } from '../../../components/layout/Card';
+import { ProBadge } from '../../../components/status/ProBadge';
+import { Row } from '../../../components/layout/Row';
+import { SectionHeading } from '../../../components/text/SectionHeading';
+import { useIsPro } from '../../../components/hooks/useIsPro';
+import { useOpenLink } from '../../../components/hooks/useOpenLink';
 import { formatCalendarDate } from '../../../i18n/format-date';
 import { ICON_BACKGROUNDS } from '../icon-backgrounds';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { applyCodeEdit, CODE_LENGTH } from '../../../auth/credentials';
 import { joinClassNames } from '../../../components/class-names';
-import { ControlText } from '../../../components/ControlText';
+import { ControlText } from '../../../components/text/ControlText';
 import { useThemeName } from '../../../theme/theme-context';
 
 const CELL_INDICES = Array.from({ length: CODE_LENGTH }, (_, index) => index);

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { hasStatus } from '../../../api/api-error';
 import { useApplication } from '../../../app/useApplication';
 import { isValidEmail, normalizeEmail } from '../../../auth/credentials';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { NavigationBar } from '../../../components/NavigationBar';
-import { Screen } from '../../../components/Screen';
-import { TextField } from '../../../components/TextField';
+import { AppText } from '../../../components/text/AppText';
+import { Button } from '../../../components/controls/Button';
+import { NavigationBar } from '../../../components/layout/NavigationBar';
+import { Screen } from '../../../components/layout/Screen';
+import { TextField } from '../../../components/controls/TextField';
 import { describeSignInError, isRetryable } from '../describe-sign-in-error';
 import { StepHeading } from './StepHeading';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Mascot, type MascotMood } from '../../../components/Mascot';
+import { AppText } from '../../../components/text/AppText';
+import { Mascot, type MascotMood } from '../../../components/images/Mascot';
 import { useLayout } from '../../../theme/useLayout';
 
 interface StepHeadingProps {

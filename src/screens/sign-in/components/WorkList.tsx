@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { MediaThumbnail } from '../../../components/MediaThumbnail';
-import { Radio } from '../../../components/Radio';
-import { Row } from '../../../components/Row';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { Card } from '../../../components/layout/Card';
+import { MediaThumbnail } from '../../../components/images/MediaThumbnail';
+import { Radio } from '../../../components/controls/Radio';
+import { Row } from '../../../components/layout/Row';
+import { SectionHeading } from '../../../components/text/SectionHeading';
 import type { UnownedItem } from '../../../sync/unowned-work';
 
 interface WorkListProps {

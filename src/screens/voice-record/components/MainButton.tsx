@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RecordButton } from '../../../components/RecordButton';
-import { ReplayButton } from '../../../components/ReplayButton';
-import { Spinner } from '../../../components/Spinner';
+import { RecordButton } from '../../../components/controls/RecordButton';
+import { ReplayButton } from '../../../components/controls/ReplayButton';
+import { Spinner } from '../../../components/status/Spinner';
 import type { VoiceSession } from '../hooks/useVoiceSession';
 
 interface MainButtonProps {

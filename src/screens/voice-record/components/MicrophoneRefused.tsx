@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState';
-import { PermissionDenied } from '../../../components/PermissionDenied';
-import type { PermissionRefusal } from '../../../components/usePermission';
+import { EmptyState } from '../../../components/status/EmptyState';
+import { PermissionDenied } from '../../../components/status/PermissionDenied';
+import type { PermissionRefusal } from '../../../components/hooks/usePermission';
 
 interface MicrophoneRefusedProps {
   refusal: PermissionRefusal;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SpeakerPicker } from '../../../components/audio/SpeakerPicker';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { SectionHeading } from '../../../components/text/SectionHeading';
 import { useLayout } from '../../../theme/useLayout';
 import type { VoiceSession } from '../hooks/useVoiceSession';
 import { SpeakerCloseUp } from './SpeakerCloseUp';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { ControlText } from '../../../components/ControlText';
+import { AppText } from '../../../components/text/AppText';
+import { Card } from '../../../components/layout/Card';
+import { ControlText } from '../../../components/text/ControlText';
 import { useMeasuredSize } from '../../../components/stage/useMeasuredSize';
-import { StatusDot } from '../../../components/StatusDot';
+import { StatusDot } from '../../../components/status/StatusDot';
 import type { Tone } from '../../../components/tone';
 import { formatDuration, formatTimecode } from '../../../i18n/format-time';
 import { useLayout } from '../../../theme/useLayout';

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { hasSpeech } from '../../../audio/analyze-speech';
-import { InlineMessage } from '../../../components/InlineMessage';
+import { InlineMessage } from '../../../components/status/InlineMessage';
 import type { VoiceSession } from '../hooks/useVoiceSession';
 
 interface TakeNoticeProps {

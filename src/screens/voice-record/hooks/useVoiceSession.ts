@@ -12,7 +12,7 @@ import type {
   RecorderState,
   Take,
 } from '../../../components/audio/voice-recorder';
-import { useEdit } from '../../../components/useEdit';
+import { useEdit } from '../../../components/hooks/useEdit';
 import {
   addDialogueLine,
   getFrameAfterClip,
