@@ -152,12 +152,14 @@ function FullScreenLayout(): React.JSX.Element {
 }
 
 export function EditorLayout(): React.JSX.Element {
-  const { isTablet, isLandscape } = useLayout();
+  const { isTablet, isLandscape, width, height } = useLayout();
+  const { aspect } = useEditorContext().format;
   const isFullScreen = useViewState(state => state.isFullScreen);
   if (isFullScreen) {
     return <FullScreenLayout />;
   }
-  if (isTablet) {
+  // On an upright tablet, a side inspector would leave a wide stage too small.
+  if (isTablet && (width > height || aspect !== '16:9')) {
     return <TabletLayout />;
   }
   return isLandscape ? <LandscapeLayout /> : <PortraitLayout />;

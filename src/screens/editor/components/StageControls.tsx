@@ -73,7 +73,7 @@ export function ModeStrip(): React.JSX.Element {
   const currentMode = useViewState(state => state.mode);
   const options = useStageOptions();
   return (
-    <View className="flex-row items-center justify-between py-1 pl-2 pr-1">
+    <View className="flex-row items-center justify-between bg-background py-1 pl-2 pr-1">
       <SegmentedControl
         label={t('editor.mode')}
         options={MODES.map(({ mode, icon }) => ({
