@@ -13,7 +13,7 @@ import {
   createRigidBinding,
   listUnboundLayers,
 } from './layer-binding';
-import { setSkeleton } from './set-skeleton';
+import { dropsKeyedBone, setSkeleton } from './set-skeleton';
 import { placeJoint } from './skeleton-edits';
 
 const WHOLE_ARM_BOUNDS = { x: 0, y: -20, width: 200, height: 40 };
@@ -149,3 +149,21 @@ describe('bindings', () => {
     ).toBe('head');
   });
 });
+
+test.each([
+  [[0, 30], true],
+  [[30, 0], false],
+])(
+  'with keyed angles %j, removing the lower arm drops a keyed bone: %s',
+  (angles, expected) => {
+    const character = buildCharacter();
+    const poseTrack = setKeyframe(character.poseTrack, 0, {
+      x: 0,
+      y: 0,
+      angles,
+    });
+    expect(
+      dropsKeyedBone({ ...character, poseTrack }, character.bones.slice(0, 1)),
+    ).toBe(expected);
+  },
+);

@@ -21,6 +21,19 @@ function findPreviousIndex(
     : previousBones.findIndex(bone => bone.role === role);
 }
 
+/** Returns whether replacing the skeleton with `bones` would drop a bone that a keyframe rotates. */
+export function dropsKeyedBone(
+  { bones: previousBones, poseTrack }: Character,
+  bones: readonly Bone[],
+): boolean {
+  const keptIndices = bones.map(bone => findPreviousIndex(previousBones, bone));
+  return previousBones.some(
+    (_, index) =>
+      !keptIndices.includes(index) &&
+      poseTrack.keyframes.some(({ value }) => value.angles[index] !== 0),
+  );
+}
+
 /** A binding that the user chose stays for as long as its bone does. */
 function rebindLayer(
   layer: CharacterLayer,

@@ -3,6 +3,11 @@ import { getPolarPoint } from '../../src/geometry/angle';
 import { listAccessibilityFaults } from '../browser/accessibility';
 import { getButton } from '../browser/controls';
 import { ARM_JOINTS } from '../browser/draw-flows';
+import {
+  getJointPosition,
+  getStagePoint,
+  readSavedScene,
+} from '../browser/editor-flows';
 import { expect, test } from '../browser/fixtures';
 import { openApp } from '../browser/preview';
 import {
@@ -176,4 +181,23 @@ test('every control of a selected joint has a role, a label and a 44 px target',
   await tapPoints(page, convertPoint(elbow));
   await expect(page.getByRole('switch', { name: 'IK' })).toBeChecked();
   expect(await listAccessibilityFaults(page)).toEqual([]);
+});
+
+test('a template that lacks a keyed bone asks before replacing the skeleton', async ({
+  page,
+}) => {
+  await createRiggedBiped(page);
+  await finishRig(page);
+  await getButton(page, 'Key').tap();
+  const wrist = await getStagePoint(
+    page,
+    getJointPosition(await readSavedScene(page), 'leftHand'),
+  );
+  await dragFinger(page, wrist, { x: wrist.x, y: wrist.y - 30 });
+  await page.getByRole('button', { name: 'Track: Character' }).tap();
+  await getButton(page, 'Rig').tap();
+  await getButton(page, 'Chain').tap();
+  await getButton(page, 'Replace').tap();
+
+  expect((await readSavedCharacter(page)).bones.length).toBeLessThan(14);
 });

@@ -5,6 +5,10 @@ export const rig: Translations<typeof english> = {
   'rig.autoRig': 'Automatisch',
   'rig.autoRig.blank':
     'Hier ist nichts zu sehen. Zeichne etwas oder blende eine Ebene ein.',
+  'rig.autoRig.replace': 'Ersetzen',
+  'rig.autoRig.replaceMessage':
+    'Dem neuen Skelett fehlen Knochen, die du animiert hast. Ihre Bewegung wird entfernt.',
+  'rig.autoRig.replaceTitle': 'Skelett ersetzen?',
   'rig.autoRig.failed':
     'Deine Zeichnung konnte nicht gelesen werden. Versuch es noch einmal.',
   'rig.binding.none': 'Nicht verbunden',

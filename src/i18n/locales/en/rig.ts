@@ -2,6 +2,10 @@ export const rig = {
   'rig.autoRig': 'Auto-rig',
   'rig.autoRig.blank':
     'There’s nothing to rig. Draw something, or show a hidden layer.',
+  'rig.autoRig.replace': 'Replace',
+  'rig.autoRig.replaceMessage':
+    'The new skeleton lacks some bones that you animated. Their movement will be removed.',
+  'rig.autoRig.replaceTitle': 'Replace the skeleton?',
   'rig.autoRig.failed': 'Couldn’t read your drawing. Try again.',
   'rig.binding.none': 'Not attached',
   'rig.binding.skinned': 'Bends with all bones',

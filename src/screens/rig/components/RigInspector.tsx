@@ -4,6 +4,7 @@ import { useAutoRig } from '../hooks/useAutoRig';
 import { useRig, useRigView } from '../rig-context';
 import { FaceCard } from './FaceCard';
 import { JointCard } from './JointCard';
+import { ReplaceSkeletonDialog } from './ReplaceSkeletonDialog';
 import { RigActions } from './RigActions';
 import { RigNotices } from './RigNotices';
 import { SkeletonCard } from './SkeletonCard';
@@ -38,6 +39,7 @@ export function RigInspector(): React.JSX.Element {
         {mode === 'face' && <FaceCard />}
       </ScrollView>
       <RigActions autoRig={autoRig} />
+      <ReplaceSkeletonDialog autoRig={autoRig} />
     </View>
   );
 }

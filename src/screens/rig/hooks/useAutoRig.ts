@@ -18,7 +18,7 @@ import {
   type SkeletonKind,
 } from '../../../rig/auto-rig/auto-rig';
 import { SKINNED_BINDING } from '../../../rig/layer-binding';
-import { setFittedSkeleton } from '../../../rig/set-skeleton';
+import { dropsKeyedBone, setFittedSkeleton } from '../../../rig/set-skeleton';
 import { createOutlineFill } from '../fill-outline';
 import { useRig } from '../rig-context';
 
@@ -29,6 +29,9 @@ export interface AutoRig {
   /** True after fitting to an unfilled outline, until it is filled. */
   offersFill: boolean;
   fitTemplate: (kind: SkeletonKind) => void;
+  /** True while a fitted skeleton that would drop keyed movement awaits an answer. */
+  needsConfirmation: boolean;
+  resolveConfirmation: (isConfirmed: boolean) => void;
   fillOutline: () => void;
 }
 
@@ -38,6 +41,8 @@ export function useAutoRig(): AutoRig {
   const { showToast } = useToast();
   const { character, view, editCharacter, triggerHaptic } = useRig();
   const [offersFill, setOffersFill] = useState(false);
+  const [unconfirmedSkeleton, setUnconfirmedSkeleton] =
+    useState<FittedSkeleton | null>(null);
 
   /** Resolves to null if no layer is visible. */
   async function analyzeArtwork<Result>(
@@ -71,15 +76,28 @@ export function useAutoRig(): AutoRig {
     onError: () => showToast({ message: t('rig.fill.failed'), kind: 'error' }),
   });
 
-  function applySkeleton(skeleton: FittedSkeleton | null): void {
-    if (skeleton === null) {
-      showToast({ message: t('rig.autoRig.blank'), kind: 'error' });
-      return;
-    }
+  function applySkeleton(skeleton: FittedSkeleton): void {
     view.setState({ selectedHandle: null, testPose: null, tool: 'move' });
     editCharacter(current => setFittedSkeleton(current, skeleton.bones));
     setOffersFill(skeleton.isUnfilledOutline);
     triggerHaptic('success');
+  }
+
+  function handleFitted(skeleton: FittedSkeleton | null): void {
+    if (skeleton === null) {
+      showToast({ message: t('rig.autoRig.blank'), kind: 'error' });
+    } else if (dropsKeyedBone(character, skeleton.bones)) {
+      setUnconfirmedSkeleton(skeleton);
+    } else {
+      applySkeleton(skeleton);
+    }
+  }
+
+  function resolveConfirmation(isConfirmed: boolean): void {
+    if (isConfirmed && unconfirmedSkeleton !== null) {
+      applySkeleton(unconfirmedSkeleton);
+    }
+    setUnconfirmedSkeleton(null);
   }
 
   function addFillLayer(bitmap: Bitmap | null): void {
@@ -103,7 +121,9 @@ export function useAutoRig(): AutoRig {
   return {
     isBusy: fitting.isPending || filling.isPending,
     offersFill,
-    fitTemplate: kind => fitting.mutate(kind, { onSuccess: applySkeleton }),
+    fitTemplate: kind => fitting.mutate(kind, { onSuccess: handleFitted }),
+    needsConfirmation: unconfirmedSkeleton !== null,
+    resolveConfirmation,
     fillOutline: () => filling.mutate(undefined, { onSuccess: addFillLayer }),
   };
 }
