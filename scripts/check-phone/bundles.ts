@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { findDevelopmentSources } from './development-sources';
 import {
@@ -26,6 +27,7 @@ function buildReleaseBundle(platform: Platform): string[] {
     `--entry-file=${ENTRY_FILE}`,
     '--dev=false',
     '--minify=false',
+    `--max-workers=${availableParallelism()}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
