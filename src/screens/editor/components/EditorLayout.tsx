@@ -4,6 +4,7 @@ import { clampNumber } from '../../../geometry/scalar';
 import { getSceneSize } from '../../../project/scene-size';
 import { useLayout } from '../../../theme/useLayout';
 import { useEditorContext, useViewState } from '../editor-context';
+import { useHasSideInspector } from '../hooks/useHasSideInspector';
 import { usePanel } from '../hooks/usePanel';
 import { useInspector } from '../inspectors/useInspector';
 import { Timeline } from '../timeline/Timeline';
@@ -152,14 +153,13 @@ function FullScreenLayout(): React.JSX.Element {
 }
 
 export function EditorLayout(): React.JSX.Element {
-  const { isTablet, isLandscape, width, height } = useLayout();
-  const { aspect } = useEditorContext().format;
+  const { isLandscape } = useLayout();
+  const hasSideInspector = useHasSideInspector();
   const isFullScreen = useViewState(state => state.isFullScreen);
   if (isFullScreen) {
     return <FullScreenLayout />;
   }
-  // On an upright tablet, a side inspector would leave a wide stage too small.
-  if (isTablet && (width > height || aspect !== '16:9')) {
+  if (hasSideInspector) {
     return <TabletLayout />;
   }
   return isLandscape ? <LandscapeLayout /> : <PortraitLayout />;

@@ -7,7 +7,7 @@ import { Grid } from '../../../components/layout/Grid';
 import { Tile } from '../../../components/controls/Tile';
 import { type Easing, EASINGS } from '../../../project/schema/track';
 import { useColors } from '../../../theme/useColors';
-import { useLayout } from '../../../theme/useLayout';
+import { useHasSideInspector } from '../hooks/useHasSideInspector';
 
 const CURVE_WIDTH = 44;
 const CURVE_HEIGHT = 26;
@@ -43,10 +43,10 @@ export function EasingPicker({
 }: EasingPickerProps): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isTablet } = useLayout();
+  const hasSideInspector = useHasSideInspector();
   return (
     <View role="radiogroup" aria-label={t('keys.easing')}>
-      <Grid columnCount={isTablet ? 2 : 4} gap={8}>
+      <Grid columnCount={hasSideInspector ? 2 : 4} gap={8}>
         {EASINGS.map(easing => {
           const color = easing === value ? colors.accentText : colors.secondary;
           const label = t(`keys.easing.${easing}`);

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, View } from 'react-native';
 import { ToolButton } from '../../../components/controls/ToolButton';
-import { useLayout } from '../../../theme/useLayout';
+import { useHasSideInspector } from '../hooks/useHasSideInspector';
 
 export interface Tool {
   label: string;
@@ -17,18 +17,18 @@ interface ToolRowProps {
 
 /** Scrolls sideways on a phone and wraps in a tablet's taller inspector. */
 export function ToolRow({ tools }: ToolRowProps): React.JSX.Element {
-  const { isTablet } = useLayout();
+  const hasSideInspector = useHasSideInspector();
   const buttons = tools.map(
     ({ isHidden, ...tool }) =>
       !isHidden && (
         <ToolButton
           key={tool.label}
-          className={isTablet ? 'w-1/3' : 'min-w-[56px] px-1.5'}
+          className={hasSideInspector ? 'w-1/3' : 'min-w-[56px] px-1.5'}
           {...tool}
         />
       ),
   );
-  if (isTablet) {
+  if (hasSideInspector) {
     return <View className="flex-row flex-wrap">{buttons}</View>;
   }
   return (
