@@ -20,7 +20,7 @@ export function createPreviewConfig(): PlaywrightTestConfig {
     outputDir: resolve('build/playwright', process.env.PLAYWRIGHT_RUN_ID),
     globalSetup: resolve('test/browser/build-bundle.ts'),
     reporter: 'list',
-    workers: 2,
+    workers: 3,
     forbidOnly: Boolean(process.env.CI),
     timeout: 180_000,
     expect: { timeout: 20_000 },
