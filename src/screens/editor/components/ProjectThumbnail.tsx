@@ -15,6 +15,7 @@ import { useEditorState } from '../../../app/useEditor';
 import { PictureView } from '../../../components/stage/PictureView';
 import { usePublishedPicture } from '../../../components/stage/usePublishedPicture';
 import { listCanvasImages } from '../../../components/stage/useSceneResources';
+import { waitForFrames } from '../../../components/wait-for-paint';
 import { fitRect } from '../../../geometry/rect';
 import { listScenes } from '../../../project/cartoon-operations';
 import { getSceneSize } from '../../../project/scene-size';
@@ -29,12 +30,6 @@ const PIXELS_PER_POINT = 2;
 const CAPTURE_DELAY_MS = 2000;
 /** One display frame each to publish, receive, draw and present a picture. */
 const PRESENTATION_FRAME_COUNT = 4;
-
-async function waitForFrames(frameCount: number): Promise<void> {
-  for (let index = 0; index < frameCount; index++) {
-    await new Promise(requestAnimationFrame);
-  }
-}
 
 export interface ThumbnailHandle {
   /** Captures the thumbnail if the first scene has changed since the last capture. */
